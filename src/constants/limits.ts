@@ -1,0 +1,11 @@
+/** Maximum lengths, in code points. */
+export const MAX_LENGTH = {
+  rawText: 5000,
+  title: 80,
+  provisionalTitle: 60,
+  summary: 300,
+  itemText: 200,
+  reminderLabel: 200,
+} as const;
+
+export const PAGE_SIZE = 30;

@@ -1,0 +1,5 @@
+export interface Page<Row> {
+  rows: Row[];
+  /** Null on the last page. */
+  nextOffset: number | null;
+}

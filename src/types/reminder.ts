@@ -1,0 +1,88 @@
+import type { Memory, Origin } from './memory';
+import type { Instant, LocalDateTime, LocalTime } from './time';
+
+/**
+ * - `scheduled`: an occurrence is still to come.
+ * - `fired`: the last occurrence has passed.
+ * - `dismissed`: in the past when saved, or dismissed by the user.
+ * - `cancelled`: silenced before it fired.
+ */
+export const REMINDER_STATES = ['scheduled', 'fired', 'dismissed', 'cancelled'] as const;
+export type ReminderState = (typeof REMINDER_STATES)[number];
+
+export const ADVANCE_NOTICES = ['hourBefore', 'eveningBefore'] as const;
+export type AdvanceNotice = (typeof ADVANCE_NOTICES)[number];
+
+export const OCCURRENCE_ACTIONS = ['done', 'skipped', 'snoozed', 'moved'] as const;
+export type OccurrenceAction = (typeof OCCURRENCE_ACTIONS)[number];
+
+export interface Repeat {
+  /** An RFC 5545 RRULE value without DTSTART, for example `FREQ=WEEKLY;BYDAY=TU`. */
+  rule: string;
+  /**
+   * The clock times on each day that `rule` selects; empty means the time of the first occurrence.
+   * COUNT counts occurrences, so 3 times a day for 7 days is `FREQ=DAILY;COUNT=21` with 3 times.
+   */
+  timesOfDay: LocalTime[];
+  /** Whether the interval restarts at each completion. */
+  fromCompletion: boolean;
+}
+
+/** A repeat anchored at its first occurrence. Hourly rules use `startAt`, others `startLocalTime`. */
+export interface AnchoredRepeat extends Repeat {
+  startAt: Instant;
+  startLocalTime: LocalDateTime;
+}
+
+/** A change to a single occurrence. `fireAt` is the new time of a snoozed or moved one. */
+export interface OccurrenceOverride {
+  occurrenceKey: string;
+  action: OccurrenceAction;
+  fireAt: Instant | null;
+}
+
+export interface Reminder {
+  id: string;
+  memoryId: string;
+  label: string;
+  /** The next occurrence, or the last one when none remains. */
+  fireAt: Instant;
+  notificationId: string | null;
+  state: ReminderState;
+  origin: Origin;
+  /** The item whose completion silences this reminder. */
+  itemId: string | null;
+  advanceNotices: AdvanceNotice[];
+  repeat: AnchoredRepeat | null;
+  overrides: OccurrenceOverride[];
+  /** The latest occurrence that passed unanswered, until the user deals with it. */
+  missedAt: Instant | null;
+  /** The time that an organiser proposed. It identifies the reminder when a later result merges. */
+  proposedAt: Instant | null;
+}
+
+/** The part of a reminder that a user or an organiser specifies. */
+export interface ReminderFields extends Pick<Reminder, 'label' | 'itemId' | 'advanceNotices'> {
+  /** The first occurrence. */
+  fireAt: Instant;
+  repeat: Repeat | null;
+}
+
+export type ReminderReference = Pick<Reminder, 'id' | 'memoryId'>;
+
+/** One entry of a memory's history. It holds no user text and outlives its reminder and item. */
+export interface OccurrenceLogEntry {
+  id: string;
+  memoryId: string;
+  reminderId: string;
+  itemId: string | null;
+  occurrenceKey: string;
+  action: OccurrenceAction;
+  recordedAt: Instant;
+}
+
+/** A reminder with the fields of its memory that lists and notifications need. */
+export interface ListedReminder {
+  reminder: Reminder;
+  memory: Pick<Memory, 'id' | 'title' | 'category' | 'priority' | 'isEvent'>;
+}
