@@ -1,0 +1,97 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+import { createEmitter } from '../../utils/emitter';
+import type { Unsubscribe } from '../../utils/emitter';
+import type { DatabaseFile, SqlDriver, SqlValue } from '../ports/database';
+import { installChangeTracking, takeChangedMemoryIds } from './changeTracking';
+import { migrateDatabase } from './migrate';
+import { toStorageError } from './storageErrors';
+import { runTransaction } from './transaction';
+
+export type Connection = SqliteRemoteDatabase;
+
+export interface Commit {
+  /** The memories that the transaction inserted, updated or deleted. */
+  memoryIds: string[];
+}
+
+/**
+ * Serialises all access to the single connection. Calling `read` or `write` from inside an
+ * operation deadlocks: pass the operation's `Connection` to storage functions instead.
+ */
+export interface Database {
+  read: <Result>(operation: (connection: Connection) => Promise<Result>) => Promise<Result>;
+  /** Runs `operation` in a transaction and notifies subscribers after the commit. */
+  write: <Result>(operation: (transaction: Connection) => Promise<Result>) => Promise<Result>;
+  subscribeToCommits: (listener: (commit: Commit) => void) => Unsubscribe;
+  close: () => Promise<void>;
+}
+
+const CONNECTION_PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  // Deleted text must leave the disk. A write-ahead log would keep it until the next checkpoint.
+  'PRAGMA secure_delete = ON',
+  'PRAGMA journal_mode = DELETE',
+  'PRAGMA temp_store = MEMORY',
+];
+
+/** Builds a query builder over `execute`. Queries must be awaited as lists, not with `.get()`. */
+export function createConnection(execute: SqlDriver['execute']): Connection {
+  return drizzle(async (sql, parameters) => ({ rows: await execute(sql, parameters) }));
+}
+
+function createDatabase(driver: SqlDriver): Database {
+  const limit = pLimit(1);
+  const commits = createEmitter<Commit>();
+
+  async function execute(sql: string, parameters?: SqlValue[]) {
+    try {
+      return await driver.execute(sql, parameters);
+    } catch (error) {
+      throw toStorageError(error, 'queryFailed');
+    }
+  }
+  const connection = createConnection(execute);
+
+  async function enqueueOperation<Result>(operation: () => Promise<Result>) {
+    try {
+      return await limit(operation);
+    } catch (error) {
+      // DrizzleQueryError's message lists the bound parameters, which are user text.
+      throw error instanceof DrizzleQueryError ? error.cause : error;
+    }
+  }
+
+  return {
+    read: (operation) => enqueueOperation(() => operation(connection)),
+    async write(operation) {
+      const { result, memoryIds } = await enqueueOperation(() =>
+        runTransaction({ execute }, async () => ({
+          result: await operation(connection),
+          memoryIds: await takeChangedMemoryIds({ execute }),
+        })),
+      );
+      commits.emit({ memoryIds });
+      return result;
+    },
+    subscribeToCommits: commits.subscribe,
+    close: () => enqueueOperation(() => driver.close()),
+  };
+}
+
+/** Opens and migrates the database. On failure it throws a `StorageError` and leaves the file. */
+export async function openDatabase(file: DatabaseFile): Promise<Database> {
+  let driver: SqlDriver | undefined;
+  try {
+    driver = await file.open();
+    for (const pragma of CONNECTION_PRAGMAS) await driver.execute(pragma);
+    await migrateDatabase(driver);
+    await installChangeTracking(driver);
+    return createDatabase(driver);
+  } catch (error) {
+    await driver?.close().catch(() => undefined);
+    throw toStorageError(error, 'queryFailed');
+  }
+}
