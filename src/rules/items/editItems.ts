@@ -1,0 +1,69 @@
+import { MAX_LENGTH } from '../../constants/limits';
+import type { Category, ChecklistItem, ItemFields, ItemKind, Origin } from '../../types/memory';
+import type { EditContext, MemoryRecord } from '../../types/record';
+import { updateById } from '../../utils/collections';
+import { validateText } from '../memories/validation';
+import { rejectItem } from '../merging/rejectSuggestions';
+
+export const ITEM_TEXT_CONSTRAINTS = { maxLength: MAX_LENGTH.itemText };
+
+export function getDefaultItemKind(category: Category): ItemKind {
+  return category === 'shopping' ? 'buy' : 'task';
+}
+
+export function appendItems(
+  record: MemoryRecord,
+  newItems: ItemFields[],
+  origin: Origin,
+  { now, generateId }: EditContext,
+): MemoryRecord {
+  const nextPosition = Math.max(-1, ...record.items.map((item) => item.position)) + 1;
+  const appendedItems = newItems.map((fields, index): ChecklistItem => ({
+    id: generateId(),
+    memoryId: record.memory.id,
+    text: validateText(fields.text, ITEM_TEXT_CONSTRAINTS),
+    done: false,
+    doneAt: null,
+    dueDate: fields.dueDate,
+    priority: fields.priority,
+    position: nextPosition + index,
+    kind: fields.kind,
+    origin,
+    createdAt: now,
+  }));
+  return { ...record, items: [...record.items, ...appendedItems] };
+}
+
+export function editItem(record: MemoryRecord, itemId: string, fields: ItemFields): MemoryRecord {
+  const text = validateText(fields.text, ITEM_TEXT_CONSTRAINTS);
+  const items = updateById(record.items, itemId, (item) => ({
+    ...item,
+    ...fields,
+    text,
+    origin: 'user' as const,
+  }));
+  return { ...rejectItem(record, itemId), items };
+}
+
+export function removeItem(record: MemoryRecord, itemId: string): MemoryRecord {
+  const items = record.items.filter((item) => item.id !== itemId);
+  return { ...rejectItem(record, itemId), items };
+}
+
+/** Swaps an item with its neighbour. At either end of the list, nothing changes. */
+export function moveItem(
+  record: MemoryRecord,
+  itemId: string,
+  direction: 'up' | 'down',
+): MemoryRecord {
+  const index = record.items.findIndex((item) => item.id === itemId);
+  const neighbourIndex = direction === 'up' ? index - 1 : index + 1;
+  const item = record.items[index];
+  const neighbour = record.items[neighbourIndex];
+  if (!item || !neighbour) return record;
+
+  const items = [...record.items];
+  items[index] = { ...neighbour, position: item.position };
+  items[neighbourIndex] = { ...item, position: neighbour.position };
+  return { ...record, items };
+}

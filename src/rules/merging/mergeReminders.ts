@@ -1,0 +1,88 @@
+import type { ChecklistItem, Organiser } from '../../types/memory';
+import type { ProposedReminder } from '../../types/organisedNote';
+import type { EditContext, MemoryRecord } from '../../types/record';
+import type { Reminder, ReminderFields } from '../../types/reminder';
+import type { Instant } from '../../types/time';
+import { removeDuplicates } from '../../utils/collections';
+import { createReminder } from '../reminders/editReminders';
+import { resolveProposedTime } from '../time/proposedTime';
+import { toLocalDate } from '../time/zones';
+import { pairProposals } from './pairing';
+import { getMatchKey, isSimilarText } from './textMatching';
+
+// Only an equal text links: completing "Book the dentist" must not silence "Dentist".
+function findLinkedItemId(label: string, items: ChecklistItem[]): string | null {
+  const labelKey = getMatchKey(label);
+  return items.find((item) => getMatchKey(item.text) === labelKey)?.id ?? null;
+}
+
+function resolveProposals(record: MemoryRecord, proposals: ProposedReminder[]): ReminderFields[] {
+  const resolvedProposals = proposals.flatMap((proposal) => {
+    const fireAt = resolveProposedTime(proposal, record.memory);
+    if (!fireAt) return [];
+    const { label, repeat } = proposal;
+    const itemId = findLinkedItemId(label, record.items);
+    return { label, fireAt, repeat, itemId, advanceNotices: [] };
+  });
+  return removeDuplicates(resolvedProposals, ({ fireAt, label }) => fireAt + getMatchKey(label));
+}
+
+function pairReminders(record: MemoryRecord, proposals: ReminderFields[]) {
+  const { rejectedSuggestions, capturedTimeZone } = record.memory;
+  const rejectedReminders = rejectedSuggestions.reminderTimes.map((fireAt) => ({
+    label: '',
+    fireAt,
+    proposedAt: fireAt,
+  }));
+  const candidates = [...record.reminders, ...rejectedReminders];
+  const isSolePair =
+    proposals.length === 1 && candidates.filter(({ proposedAt }) => proposedAt).length === 1;
+
+  function isSameDay(first: Instant, second: Instant) {
+    return toLocalDate(first, capturedTimeZone) === toLocalDate(second, capturedTimeZone);
+  }
+
+  // A reminder that the user created has no `proposedAt`, and matches only by its exact time.
+  return pairProposals(candidates, proposals, [
+    (reminder, { fireAt, label }) => reminder.proposedAt === fireAt && reminder.label === label,
+    (reminder, { fireAt }) => reminder.proposedAt === fireAt || reminder.fireAt === fireAt,
+    ({ proposedAt }, { fireAt }) => proposedAt !== null && isSameDay(proposedAt, fireAt),
+    ({ proposedAt, label }, proposal) =>
+      proposedAt !== null && isSimilarText(label, proposal.label),
+    ({ proposedAt }) => proposedAt !== null && isSolePair,
+  ]);
+}
+
+/**
+ * Replaces the reminders of earlier AI results with `proposals`. The user's reminders are kept as
+ * they are. The device's are refined but never removed, because the user saw them being set.
+ */
+export function mergeReminders(
+  record: MemoryRecord,
+  proposals: ProposedReminder[],
+  organiser: Organiser,
+  context: EditContext,
+): MemoryRecord {
+  const { pairs, unpairedProposals } = pairReminders(record, resolveProposals(record, proposals));
+
+  function refineReminder(reminder: Reminder, proposal: ReminderFields): Reminder {
+    const repeat = proposal.repeat ?? reminder.repeat;
+    const itemId = proposal.itemId ?? reminder.itemId;
+    const hasSameSchedule =
+      reminder.proposedAt === proposal.fireAt && reminder.repeat?.rule === repeat?.rule;
+    if (hasSameSchedule) return { ...reminder, label: proposal.label, itemId };
+    const fields = { ...proposal, repeat, itemId, advanceNotices: reminder.advanceNotices };
+    return { ...createReminder(record.memory, fields, organiser, context), id: reminder.id };
+  }
+
+  const keptReminders = record.reminders.flatMap((reminder) => {
+    if (reminder.origin === 'user') return [reminder];
+    const proposal = pairs.get(reminder);
+    if (proposal) return [refineReminder(reminder, proposal)];
+    return reminder.origin === 'device' ? [reminder] : [];
+  });
+  const addedReminders = unpairedProposals.map((proposal) =>
+    createReminder(record.memory, proposal, organiser, context),
+  );
+  return { ...record, reminders: [...keptReminders, ...addedReminders] };
+}

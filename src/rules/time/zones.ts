@@ -1,0 +1,43 @@
+// The only conversion between instants and local times. Hermes caches the offset of Date's local
+// methods until restart, so this uses Luxon, which reads Intl.DateTimeFormat with an explicit zone.
+import { DateTime } from 'luxon';
+import type {
+  CurrentTime,
+  Instant,
+  InstantRange,
+  LocalDate,
+  LocalDateTime,
+} from '../../types/time';
+import { addDays, getDatePart, joinDateAndTime } from './calendar';
+
+export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
+  const isoText = DateTime.fromMillis(Date.parse(instant), { zone: timeZone }).toISO();
+  if (!isoText) throw new RangeError(`Invalid instant ${instant} or timeZone ${timeZone}`);
+  return isoText.slice(0, 'YYYY-MM-DDTHH:mm'.length);
+}
+
+export function toLocalDate(instant: Instant, timeZone: string): LocalDate {
+  return getDatePart(toLocalDateTime(instant, timeZone));
+}
+
+/** As in RFC 5545, a skipped local time moves forward and a repeated one is its first instance. */
+export function toInstant(localDateTime: LocalDateTime, timeZone: string): Instant {
+  const candidates = DateTime.fromISO(localDateTime, { zone: timeZone }).getPossibleOffsets();
+  return new Date(Math.min(...candidates.map((candidate) => candidate.toMillis()))).toISOString();
+}
+
+export function getToday({ now, timeZone }: CurrentTime): LocalDate {
+  return toLocalDate(now, timeZone);
+}
+
+/** Returns the interval from the start of `firstDate` to the end of `lastDate`. */
+export function getDateRange(
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+  timeZone: string,
+): InstantRange {
+  return {
+    start: toInstant(joinDateAndTime(firstDate, '00:00'), timeZone),
+    end: toInstant(joinDateAndTime(addDays(lastDate, 1), '00:00'), timeZone),
+  };
+}
