@@ -1,0 +1,5 @@
+import type { BaseDependencies } from '../baseServices';
+
+export function createAskServices(_dependencies: BaseDependencies) {
+  return {};
+}

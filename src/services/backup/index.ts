@@ -1,0 +1,5 @@
+import type { BaseDependencies } from '../baseServices';
+
+export function createBackupServices(_dependencies: BaseDependencies) {
+  return {};
+}

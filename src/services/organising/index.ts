@@ -1,0 +1,5 @@
+import type { BaseDependencies } from '../baseServices';
+
+export function createOrganisingServices(_dependencies: BaseDependencies) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BaseDependencies } from '../baseServices';
+
+export function createShoppingServices(_dependencies: BaseDependencies) {
+  return {};
+}
