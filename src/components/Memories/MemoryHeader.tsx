@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CATEGORY_ICONS } from '../../constants/icons';
+import { SPACE } from '../../constants/theme';
+import type { MemoryChanges } from '../../rules/memories/editFields';
+import { CATEGORIES, PRIORITIES } from '../../types/memory';
+import type { Memory } from '../../types/memory';
+import { ChoiceChip } from '../UI/ChoiceChip';
+import { Icon } from '../UI/Icon';
+import { OptionDialog } from '../UI/OptionDialog';
+import { PressableArea } from '../UI/PressableArea';
+import { Typography } from '../UI/Typography';
+import { WrappingRow } from '../UI/WrappingRow';
+import type { MemoryTextField } from './MemoryTextDialog';
+
+interface MemoryHeaderProps {
+  memory: Memory;
+  onEditText: (field: MemoryTextField) => void;
+  onChange: (changes: MemoryChanges) => void;
+}
+
+export function MemoryHeader({ memory, onEditText, onChange }: MemoryHeaderProps) {
+  const { t } = useTranslation();
+  const [openDialog, setOpenDialog] = useState<'category' | 'priority' | null>(null);
+  const categoryLabel = t(`common.categories.${memory.category}`);
+  const priorityLabel = t(`common.priorities.${memory.priority}`);
+  const summaryText = memory.summary || t('memory.addSummary');
+
+  function describeControl(label: string, value: string) {
+    return t('common.labelledValue', { label, value });
+  }
+
+  return (
+    <>
+      <PressableArea
+        aria-label={describeControl(t('memory.edit.title'), memory.title)}
+        onPress={() => onEditText('title')}
+        style={styles.titleButton}
+      >
+        <Typography variant="screenTitle" role="heading" style={styles.title}>
+          {memory.title}
+        </Typography>
+        <Icon name="pencil-outline" size={18} tone="muted" />
+      </PressableArea>
+      <PressableArea
+        aria-label={describeControl(t('memory.edit.summary'), summaryText)}
+        onPress={() => onEditText('summary')}
+        style={styles.summaryButton}
+      >
+        <Typography tone="muted">{summaryText}</Typography>
+      </PressableArea>
+      <WrappingRow>
+        <ChoiceChip
+          icon={CATEGORY_ICONS[memory.category]}
+          label={categoryLabel}
+          accessibilityLabel={describeControl(t('memory.fields.category'), categoryLabel)}
+          onPress={() => setOpenDialog('category')}
+        />
+        <ChoiceChip
+          icon="flag-outline"
+          label={priorityLabel}
+          accessibilityLabel={describeControl(t('memory.fields.priority'), priorityLabel)}
+          onPress={() => setOpenDialog('priority')}
+        />
+        <ChoiceChip
+          icon="people-outline"
+          label={t('memory.fields.isEvent')}
+          isSelected={memory.isEvent}
+          onPress={() => onChange({ isEvent: !memory.isEvent })}
+        />
+      </WrappingRow>
+      {openDialog === 'category' && (
+        <OptionDialog
+          title={t('memory.fields.category')}
+          values={CATEGORIES}
+          selectedValue={memory.category}
+          getLabel={(category) => t(`common.categories.${category}`)}
+          getIcon={(category) => CATEGORY_ICONS[category]}
+          onSelect={(category) => onChange({ category })}
+          onClose={() => setOpenDialog(null)}
+        />
+      )}
+      {openDialog === 'priority' && (
+        <OptionDialog
+          title={t('memory.fields.priority')}
+          values={PRIORITIES}
+          selectedValue={memory.priority}
+          getLabel={(priority) => t(`common.priorities.${priority}`)}
+          onSelect={(priority) => onChange({ priority })}
+          onClose={() => setOpenDialog(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleButton: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  title: { flex: 1 },
+  summaryButton: { paddingBottom: SPACE.s },
+});

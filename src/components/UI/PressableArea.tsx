@@ -1,0 +1,23 @@
+import { Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { TOUCH_TARGET_SIZE } from '../../constants/theme';
+
+interface PressableAreaProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every custom control: a full-size touch target that dims while pressed. */
+export function PressableArea({ role = 'button', style, ...rest }: PressableAreaProps) {
+  return (
+    <Pressable
+      {...rest}
+      role={role}
+      style={({ pressed }) => [styles.area, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.55 },
+});
