@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FeedbackProvider } from './contexts/FeedbackProvider';
+import { LocaleProvider } from './contexts/LocaleProvider';
+import { QueryProvider } from './contexts/QueryProvider';
+import { SettingsProvider } from './contexts/SettingsProvider';
+import { ThemeProvider } from './contexts/ThemeProvider';
+import { useAppFonts } from './hooks/useAppFonts';
+import { useRuntime } from './hooks/useRuntime';
+import { ServicesContext } from './hooks/useServices';
+import { AppNavigator } from './navigation';
+import { RecoveryScreen } from './navigation/screens/RecoveryScreen';
+import { createI18n } from './services/localisation';
+import type { Ports } from './services/ports';
+
+interface AppProps {
+  ports: Ports;
+}
+
+export function App({ ports }: AppProps) {
+  const [i18n] = useState(() => createI18n(ports.systemSettings.getLocale()));
+  const areFontsReady = useAppFonts();
+  const { state, retryStart } = useRuntime(ports, i18n);
+  if (!areFontsReady || state.status === 'starting') return null;
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <SafeAreaProvider>
+        {state.status === 'failed' ? (
+          <ThemeProvider preference={state.theme} systemUi={ports.systemUi}>
+            <RecoveryScreen error={state.error} onRetry={retryStart} />
+          </ThemeProvider>
+        ) : (
+          <ServicesContext value={state.runtime.services}>
+            <QueryProvider>
+              <LocaleProvider>
+                <SettingsProvider initialSettings={state.runtime.initialSettings}>
+                  <FeedbackProvider>
+                    <AppNavigator />
+                  </FeedbackProvider>
+                </SettingsProvider>
+              </LocaleProvider>
+            </QueryProvider>
+          </ServicesContext>
+        )}
+      </SafeAreaProvider>
+    </I18nextProvider>
+  );
+}

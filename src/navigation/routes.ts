@@ -1,0 +1,51 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RouteParameters = {
+  FirstRun: undefined;
+  Home: undefined;
+  /** `text` comes from a link or another app. Only the boolean `true` starts the microphone. */
+  Capture: { text?: string; startsListening?: boolean } | undefined;
+  MemoryDetail: { id: string };
+  Tasks: undefined;
+  Ask: undefined;
+  Briefing: undefined;
+  ToBuy: undefined;
+  Calendar: undefined;
+  Settings: undefined;
+  AiSettings: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParameters> = NativeStackScreenProps<
+  RouteParameters,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RouteParameters {}
+  }
+}
+
+export const LINKING: LinkingOptions<RouteParameters> = {
+  prefixes: ['homewren://'],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      FirstRun: 'welcome',
+      Home: '',
+      Capture: 'capture',
+      MemoryDetail: 'memory/:id',
+      Tasks: 'tasks',
+      Ask: 'ask',
+      Briefing: 'briefing',
+      ToBuy: 'to-buy',
+      Calendar: 'calendar',
+      Settings: 'settings',
+      AiSettings: 'settings/ai',
+      About: 'settings/about',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export function CorrectionOffer(_props: { text: string; onApplied: () => void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportPromptBanner() {
+  return null;
+}

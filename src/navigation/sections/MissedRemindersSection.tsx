@@ -1,0 +1,3 @@
+export function MissedRemindersSection() {
+  return null;
+}

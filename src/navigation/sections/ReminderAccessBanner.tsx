@@ -1,0 +1,3 @@
+export function ReminderAccessBanner() {
+  return null;
+}
