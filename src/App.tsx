@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackProvider } from './contexts/FeedbackProvider';
@@ -13,15 +13,21 @@ import { AppNavigator } from './navigation';
 import { RecoveryScreen } from './navigation/screens/RecoveryScreen';
 import { createI18n } from './services/localisation';
 import type { Ports } from './services/ports';
+import type { Runtime } from './services/startRuntime';
 
 interface AppProps {
   ports: Ports;
+  /** Gives the entry point access to the services each time they start. */
+  onRuntimeStarted?: (runtime: Runtime) => void;
 }
 
-export function App({ ports }: AppProps) {
+export function App({ ports, onRuntimeStarted }: AppProps) {
   const [i18n] = useState(() => createI18n(ports.systemSettings.getLocale()));
   const areFontsReady = useAppFonts();
   const { state, retryStart } = useRuntime(ports, i18n);
+  useEffect(() => {
+    if (state.status === 'running') onRuntimeStarted?.(state.runtime);
+  }, [onRuntimeStarted, state]);
   if (!areFontsReady || state.status === 'starting') return null;
 
   return (
