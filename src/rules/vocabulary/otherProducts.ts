@@ -1,0 +1,56 @@
+// Goods other than food, by aisle. See lexicon.ts for the entry format.
+export const OTHER_PRODUCTS = {
+  baby: `
+baby food, baby formula, baby milk, baby oil, baby powder, baby shampoo, baby wipe, baby bottle, bib
+babygro, diaper, diaper cream, diaper rash cream, dummy, formula, muslin, nappy, nappy bag, nappy sack
+nappy cream, onesie, pacifier, pull ups, rusk, sippy cup, sudocrem, teether, teething gel, wet wipe
+wipes, pampers, huggies, stroller, pushchair, pram, high chair, car seat, baby gate, baby monitor`,
+  health: `
+advil, aftershave, after sun, antacid, antihistamine, antiseptic, antiseptic cream, aspirin, band aid
+bandage, bandaid, benadryl, body wash, bubble bath, calpol, chapstick, claritin, cleanser, cologne
+comb, concealer, conditioner, condom, contact solution, contact lens solution, cotton ball, cotton bud
+cotton pad, cotton wool, cough drop, cough medicine, cough mixture, cough sweets, cough syrup, floss
+dental floss, deodorant, epsom salt, eye drop, eyeliner, face cream, face mask, face wash, fish oil
+first aid kit, gauze, gaviscon, hair band, hair dye, hair gel, hair tie, hairbrush, hairspray, lemsip
+hand cream, hand sanitiser, hand sanitizer, hand soap, hand wash, ibuprofen, insect repellent, lotion
+bug spray, lip balm, lipstick, lozenge, makeup, mascara, melatonin, moisturiser, moisturizer, motrin
+mouthwash, multivitamin, nail clipper, nail polish, nail varnish, nurofen, nyquil, pads, painkiller
+panty liner, paracetamol, pedialyte, perfume, piriton, plasters, q tip, razor, razor blade, shampoo
+sanitary pad, sanitary towel, savlon, shaving cream, shaving foam, shower gel, soap, sun cream, tampon
+sunblock, suncream, sunscreen, thermometer, toothbrush, toothpaste, tooth paste, tums, tweezers
+tylenol, vaseline, vitamin, zyrtec, head and shoulders, toiletries, strepsils, nit comb, earplug`,
+  household: `
+air freshener, aluminium foil, aluminum foil, baking paper, battery, bin bag, bin liner, bleach, broom
+bucket, bulb, candle, charcoal, cleaner, cleaning supplies, cling film, clingfilm, cloth, coffee filter
+descaler, detergent, dettol, dish soap, dishcloth, dishwasher pod, dishwasher salt, dishwasher tablet
+dishwasher tab, disinfectant, dryer sheet, duster, dustpan, fabric conditioner, fabric softener, foil
+fairy liquid, firelighter, freezer bag, furniture polish, garbage bag, greaseproof paper, hoover bag
+kitchen roll, kitchen towel, kleenex, laundry detergent, laundry pod, laundry soap, light bulb, lysol
+lightbulb, loo roll, loo paper, mop, napkin, paper cup, paper plate, paper towel, parchment paper, peg
+plastic wrap, rinse aid, rubber glove, sandwich bag, saran wrap, scourer, serviette, sponge, tin foil
+stain remover, tea light, tea towel, tinfoil, tissue, toilet paper, toilet roll, toilet tissue, tp
+toothpick, trash bag, tupperware, vacuum bag, washing liquid, washing pod, washing powder, windex
+washing up liquid, wax paper, ziploc, ziploc bag, ziplock bag, tide pod, drain unblocker, straws
+surface spray, kitchen spray, clorox, clorox wipes, mouse trap, kindling, firewood, propane`,
+  pets: `
+bird seed, birdseed, bird food, cat food, cat litter, cat treat, cat biscuit, catnip, chew, chew toy
+dog biscuit, dog food, dog treat, fish food, flea collar, flea treatment, flea and tick, hamster food
+hay, kibble, kitten food, kitty litter, leash, litter, pet food, poo bag, poop bag, puppy food
+puppy pad, rabbit food, sawdust, treats, wormer, pet supplies, chicken feed, fat ball, dog bed`,
+  other: `
+adapter, adaptor, backpack, balloon, bedding, belt, binder, birthday card, blanket, blazer, blu tack
+boots, bra, cable, calculator, cardigan, cartridge, caulk, charger, christmas card, cleats, coat
+compost, costume, crayon, cushion, decoration, dress, drill bit, duct tape, duvet, earbuds, envelope
+eraser, extension cord, extension lead, face paint, fertiliser, fertilizer, filler, flashlight, flowers
+flip flops, folder, gift, gift card, glitter, glove, glue, glue stick, goggles, grass seed, grout, hat
+greeting card, hanger, headphones, helmet, highlighter, hoodie, ice melt, ink, jacket, jeans, jumper
+leggings, leotard, lunch box, lunchbox, marker, masking tape, mitten, mulch, notebook, notepad, paint
+paint brush, paintbrush, pajamas, pants, pen, pencil, pencil case, pillow, plimsolls, potting soil
+presents, printer ink, printer paper, pyjamas, raincoat, ribbon, rucksack, ruler, sandals, sandpaper
+scarf, scissors, screws, sealant, seeds, sellotape, sharpie, shin guard, shin pad, shirt, shoe, shorts
+shoelace, skirt, sleeping bag, slippers, sneakers, sock, stamps, stapler, sticker, sweater, swim cap
+swimsuit, t shirt, tape, tarp, tights, toner, torch, towel, toy, trainers, trousers, umbrella, usb
+underwear, uniform, vest, water bottle, wd40, weed killer, wellies, wrapping paper, emulsion, hdmi
+screenwash, de icer, antifreeze, wiper blade, phone case, post it notes, index card, poster board
+air filter, furnace filter, water filter, groceries, ingredients, supplies, food, zip tie, padlock`,
+};
