@@ -1,13 +1,54 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Slide } from '../../components/FirstRun/Slide';
+import { SlideDots } from '../../components/FirstRun/SlideDots';
+import {
+  ALARM_DRAWING,
+  HOUSE_DRAWING,
+  WASHING_LINE_DRAWING,
+} from '../../components/FirstRun/slideDrawings';
 import { PillButton } from '../../components/UI/PillButton';
 import { ScreenFrame } from '../../components/UI/ScreenFrame';
-import { useSettingsUpdate } from '../../hooks/useSettings';
+import { SPACE } from '../../constants/theme';
+import { SLIDES, useFirstRun } from '../../hooks/useFirstRun';
+import { DeviceSortingSwitch } from '../sections/DeviceSortingSwitch';
+import { RestoreButton } from '../sections/RestoreButton';
+
+const DRAWINGS = { intro: HOUSE_DRAWING, notifications: ALARM_DRAWING, ai: WASHING_LINE_DRAWING };
 
 export function FirstRunScreen() {
   const { t } = useTranslation();
-  const updateSettings = useSettingsUpdate();
-  const completeFirstRun = () => updateSettings({ isFirstRunComplete: true });
+  const { slide, slideIndex, showNextSlide, completeFirstRun } = useFirstRun();
+  const isLastSlide = slideIndex === SLIDES.length - 1;
+
+  const footer = (
+    <>
+      <SlideDots slideIndex={slideIndex} slideCount={SLIDES.length} />
+      <PillButton
+        label={isLastSlide ? t('firstRun.finish') : t('common.next')}
+        onPress={isLastSlide ? completeFirstRun : showNextSlide}
+      />
+    </>
+  );
+
   return (
-    <ScreenFrame footer={<PillButton label={t('common.skip')} onPress={completeFirstRun} />} />
+    <ScreenFrame footer={footer} isScrollable={false}>
+      <View style={styles.topBar}>
+        <PillButton label={t('common.skip')} variant="text" onPress={completeFirstRun} />
+      </View>
+      <Slide
+        key={slide}
+        drawing={DRAWINGS[slide]}
+        headline={t(`firstRun.slides.${slide}.headline`)}
+        text={t(`firstRun.slides.${slide}.text`)}
+      >
+        {slide === 'intro' && <RestoreButton />}
+        {slide === 'ai' && <DeviceSortingSwitch />}
+      </Slide>
+    </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  topBar: { alignItems: 'flex-end', paddingTop: SPACE.s },
+});
