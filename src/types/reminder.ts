@@ -86,3 +86,30 @@ export interface ListedReminder {
   reminder: Reminder;
   memory: Pick<Memory, 'id' | 'title' | 'category' | 'priority' | 'isEvent'>;
 }
+
+/**
+ * - `missed`: it passed unanswered, and no later occurrence has replaced it.
+ * - `past`: it passed and needs no answer.
+ */
+export type OccurrenceStatus = 'upcoming' | 'missed' | 'past' | 'done' | 'skipped';
+
+/** One time at which a reminder fires. It is derived from the reminder and never stored. */
+export interface Occurrence {
+  /** Identifies it within its reminder. A snooze or a change of time zone keeps the key. */
+  key: string;
+  fireAt: Instant;
+  status: OccurrenceStatus;
+  /** Why `fireAt` differs from the regular time, while the occurrence is unanswered. */
+  rescheduledBy: 'snoozed' | 'moved' | null;
+  /** Its position in a repeat that has a COUNT. `number` starts at 1. */
+  dose: { number: number; count: number } | null;
+}
+
+export interface OccurrenceReference {
+  reminderId: string;
+  occurrenceKey: string;
+}
+
+export interface ListedOccurrence extends ListedReminder {
+  occurrence: Occurrence;
+}

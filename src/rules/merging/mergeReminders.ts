@@ -4,7 +4,10 @@ import type { EditContext, MemoryRecord } from '../../types/record';
 import type { Reminder, ReminderFields } from '../../types/reminder';
 import type { Instant } from '../../types/time';
 import { removeDuplicates } from '../../utils/collections';
-import { createReminder } from '../reminders/editReminders';
+import { completeOccurrence } from '../reminders/editOccurrences';
+import { anchorRepeat, createReminder, isSameRepeat } from '../reminders/editReminders';
+import { isPartOfRepeat } from '../reminders/repeatCoverage';
+import { findRepeatError } from '../reminders/validateRepeat';
 import { resolveProposedTime } from '../time/proposedTime';
 import { toLocalDate } from '../time/zones';
 import { pairProposals } from './pairing';
@@ -20,7 +23,11 @@ function resolveProposals(record: MemoryRecord, proposals: ProposedReminder[]): 
   const resolvedProposals = proposals.flatMap((proposal) => {
     const fireAt = resolveProposedTime(proposal, record.memory);
     if (!fireAt) return [];
-    const { label, repeat } = proposal;
+    const { label } = proposal;
+    const anchored =
+      proposal.repeat && anchorRepeat(proposal.repeat, fireAt, record.memory.capturedTimeZone);
+    // An invalid repeat leaves its first occurrence as a one-off reminder.
+    const repeat = anchored && findRepeatError(anchored) ? null : proposal.repeat;
     const itemId = findLinkedItemId(label, record.items);
     return { label, fireAt, repeat, itemId, advanceNotices: [] };
   });
@@ -53,6 +60,25 @@ function pairReminders(record: MemoryRecord, proposals: ReminderFields[]) {
   ]);
 }
 
+/** Silences new one-off reminders whose item the user completed before the result arrived. */
+function silenceForDoneItems(
+  record: MemoryRecord,
+  addedReminders: Reminder[],
+  context: EditContext,
+) {
+  let silenced = record;
+  for (const { id: reminderId, itemId, repeat, fireAt } of addedReminders) {
+    const doneAt = record.items.find((item) => item.id === itemId)?.doneAt;
+    if (repeat || !doneAt) continue;
+    silenced = completeOccurrence(
+      silenced,
+      { reminderId, occurrenceKey: fireAt },
+      { ...context, now: doneAt },
+    );
+  }
+  return silenced;
+}
+
 /**
  * Replaces the reminders of earlier AI results with `proposals`. The user's reminders are kept as
  * they are. The device's are refined but never removed, because the user saw them being set.
@@ -63,13 +89,19 @@ export function mergeReminders(
   organiser: Organiser,
   context: EditContext,
 ): MemoryRecord {
+  const { capturedTimeZone } = record.memory;
   const { pairs, unpairedProposals } = pairReminders(record, resolveProposals(record, proposals));
 
   function refineReminder(reminder: Reminder, proposal: ReminderFields): Reminder {
     const repeat = proposal.repeat ?? reminder.repeat;
     const itemId = proposal.itemId ?? reminder.itemId;
+    // A repeat that the organiser returned in several parts keeps its own label and schedule.
+    const isPart = (candidate: ReminderFields) =>
+      isPartOfRepeat(candidate, reminder, capturedTimeZone);
+    if (isPart(proposal) && unpairedProposals.some(isPart)) return { ...reminder, itemId };
+
     const hasSameSchedule =
-      reminder.proposedAt === proposal.fireAt && reminder.repeat?.rule === repeat?.rule;
+      reminder.proposedAt === proposal.fireAt && isSameRepeat(reminder.repeat, repeat);
     if (hasSameSchedule) return { ...reminder, label: proposal.label, itemId };
     const fields = { ...proposal, repeat, itemId, advanceNotices: reminder.advanceNotices };
     return { ...createReminder(record.memory, fields, organiser, context), id: reminder.id };
@@ -81,8 +113,14 @@ export function mergeReminders(
     if (proposal) return [refineReminder(reminder, proposal)];
     return reminder.origin === 'device' ? [reminder] : [];
   });
-  const addedReminders = unpairedProposals.map((proposal) =>
-    createReminder(record.memory, proposal, organiser, context),
-  );
-  return { ...record, reminders: [...keptReminders, ...addedReminders] };
+  const addedReminders: Reminder[] = [];
+  for (const proposal of unpairedProposals) {
+    const isCovered = [...keptReminders, ...addedReminders].some((reminder) =>
+      isPartOfRepeat(proposal, reminder, capturedTimeZone),
+    );
+    if (!isCovered)
+      addedReminders.push(createReminder(record.memory, proposal, organiser, context));
+  }
+  const merged = { ...record, reminders: [...keptReminders, ...addedReminders] };
+  return silenceForDoneItems(merged, addedReminders, context);
 }

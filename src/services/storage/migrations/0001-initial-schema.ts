@@ -68,6 +68,8 @@ export const initialSchema = [
   'CREATE INDEX remindersByState ON reminders (state, fireAt)',
   'CREATE INDEX remindersByItem ON reminders (itemId) WHERE itemId IS NOT NULL',
   'CREATE INDEX missedReminders ON reminders (missedAt) WHERE missedAt IS NOT NULL',
+  'CREATE INDEX repeatingReminders ON reminders (state, fireAt) WHERE repeat IS NOT NULL',
+  'CREATE INDEX armedReminders ON reminders (notificationId) WHERE notificationId IS NOT NULL',
 
   `CREATE TABLE occurrenceLog (
     id TEXT PRIMARY KEY NOT NULL,

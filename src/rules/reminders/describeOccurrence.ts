@@ -1,0 +1,39 @@
+import type { ListedOccurrence, ListedReminder } from '../../types/reminder';
+import { describeRepeat } from './describeRepeat';
+import type { Wording } from './describeRepeat';
+import { parseRepeat } from './parseRepeat';
+import { isSeveralTimesADay } from './repeatCoverage';
+
+/** Whether occurrences are called doses. A course in a memory that is not sorted yet counts. */
+export function hasDoses({ reminder, memory }: ListedReminder): boolean {
+  const pattern = reminder.repeat && parseRepeat(reminder.repeat);
+  if (!pattern || (pattern.unit !== 'hour' && pattern.unit !== 'day')) return false;
+  if (memory.category === 'medical') return true;
+  return memory.category === 'general' && pattern.count !== null && isSeveralTimesADay(pattern);
+}
+
+/** "Dose 8 of 21", or null outside a repeat that has a count. */
+export function describeDose(listed: ListedOccurrence, { t }: Wording): string | null {
+  const { dose } = listed.occurrence;
+  if (!dose) return null;
+  const values = { number: dose.number, total: dose.count };
+  return t(hasDoses(listed) ? 'reminders.dose' : 'reminders.position', values);
+}
+
+/** The dose or the repeat of an occurrence, or null for a one-off reminder. */
+export function describeRecurrence(listed: ListedOccurrence, wording: Wording): string | null {
+  const { repeat } = listed.reminder;
+  return describeDose(listed, wording) ?? (repeat && describeRepeat(repeat, wording));
+}
+
+/** "Missed", "Snoozed" and so on, or null where there is nothing to say. */
+export function describeStatus(
+  { reminder, occurrence }: ListedOccurrence,
+  { t }: Wording,
+): string | null {
+  const { status, rescheduledBy } = occurrence;
+  if (status === 'past') return null;
+  if (status === 'upcoming') return rescheduledBy && t(`reminders.status.${rescheduledBy}`);
+  const isDismissed = status === 'skipped' && !reminder.repeat;
+  return t(`reminders.status.${isDismissed ? 'dismissed' : status}`);
+}
