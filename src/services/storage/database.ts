@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
+import { StorageError } from '../../types/errors';
 import { createEmitter } from '../../utils/emitter';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { DatabaseFile, SqlDriver, SqlValue } from '../ports/database';
@@ -26,6 +27,9 @@ export interface Database {
   /** Runs `operation` in a transaction and notifies subscribers after the commit. */
   write: <Result>(operation: (transaction: Connection) => Promise<Result>) => Promise<Result>;
   subscribeToCommits: (listener: (commit: Commit) => void) => Unsubscribe;
+  /** Whether an operation has found damage in the file since it was opened. */
+  isCorrupted: () => boolean;
+  subscribeToCorruption: (listener: () => void) => Unsubscribe;
   close: () => Promise<void>;
 }
 
@@ -37,14 +41,29 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA temp_store = MEMORY',
 ];
 
+const READ_ONLY_PRAGMAS = [
+  'PRAGMA query_only = ON',
+  // Without it, SQLite refuses the whole of a file that is cut short or has a damaged schema entry.
+  'PRAGMA writable_schema = ON',
+];
+
 /** Builds a query builder over `execute`. Queries must be awaited as lists, not with `.get()`. */
 export function createConnection(execute: SqlDriver['execute']): Connection {
   return drizzle(async (sql, parameters) => ({ rows: await execute(sql, parameters) }));
 }
 
+/** Replaces the query builder's errors, whose messages quote user text. */
+function sanitiseError(error: unknown): unknown {
+  if (error instanceof DrizzleQueryError) return error.cause;
+  // Only a JSON column whose bytes are damaged fails to parse.
+  return error instanceof SyntaxError ? new StorageError('corrupted') : error;
+}
+
 function createDatabase(driver: SqlDriver): Database {
   const limit = pLimit(1);
   const commits = createEmitter<Commit>();
+  const corruptions = createEmitter();
+  let isCorrupted = false;
 
   async function execute(sql: string, parameters?: SqlValue[]) {
     try {
@@ -58,9 +77,13 @@ function createDatabase(driver: SqlDriver): Database {
   async function enqueueOperation<Result>(operation: () => Promise<Result>) {
     try {
       return await limit(operation);
-    } catch (error) {
-      // DrizzleQueryError's message lists the bound parameters, which are user text.
-      throw error instanceof DrizzleQueryError ? error.cause : error;
+    } catch (caughtError) {
+      const error = sanitiseError(caughtError);
+      if (error instanceof StorageError && error.code === 'corrupted') {
+        isCorrupted = true;
+        corruptions.emit();
+      }
+      throw error;
     }
   }
 
@@ -77,6 +100,8 @@ function createDatabase(driver: SqlDriver): Database {
       return result;
     },
     subscribeToCommits: commits.subscribe,
+    isCorrupted: () => isCorrupted,
+    subscribeToCorruption: corruptions.subscribe,
     close: () => enqueueOperation(() => driver.close()),
   };
 }
@@ -93,5 +118,22 @@ export async function openDatabase(file: DatabaseFile): Promise<Database> {
   } catch (error) {
     await driver?.close().catch(() => undefined);
     throw toStorageError(error, 'queryFailed');
+  }
+}
+
+/** Reads a database that `openDatabase` refused, without migrating it or writing to its file. */
+export async function readUnopenedDatabase<Result>(
+  file: DatabaseFile,
+  operation: (connection: Connection) => Promise<Result>,
+): Promise<Result> {
+  const driver = await file.open().catch((error: unknown) => {
+    throw toStorageError(error, 'queryFailed');
+  });
+  try {
+    // A file that fails these fails `operation` too, which can say more about it.
+    for (const pragma of READ_ONLY_PRAGMAS) await driver.execute(pragma).catch(() => undefined);
+    return await createDatabase(driver).read(operation);
+  } finally {
+    await driver.close();
   }
 }

@@ -1,0 +1,111 @@
+import { JSONParser, TokenType } from '@streamparser/json';
+import type { ParsedElementInfo, ParsedTokenInfo } from '@streamparser/json';
+import type { ZodError } from 'zod';
+import { BackupError } from '../../types/backup';
+import { BACKUP_FORMAT, BACKUP_VERSION, entrySchema, headerSchema } from './format';
+import type { BackupEntry, BackupHeader } from './format';
+
+const SELECTED_PATHS = [...Object.keys(headerSchema.shape), 'memories.*'].map((key) => `$.${key}`);
+// The library's time per value grows with the depth.
+const MAX_DEPTH = 32;
+// A file with neither `format` nor a memory within this many characters is not read further.
+const MAX_UNRECOGNISED_LENGTH = 1_000_000;
+
+export interface NumberedEntry {
+  entry: BackupEntry;
+  /** The position in the file, from 1. */
+  memoryNumber: number;
+}
+
+function getFieldPath(error: ZodError): string | undefined {
+  return error.issues[0]?.path.join('.');
+}
+
+/**
+ * Parses a backup chunk by chunk, holding one memory at a time. Both methods throw `BackupError`.
+ * Keys come in any order, so an invalid memory is reported only once `format` and `version` have
+ * shown that the file is neither foreign nor newer.
+ */
+export function createBackupParser() {
+  const parser = new JSONParser({ paths: SELECTED_PATHS, keepStack: false });
+  const header: Record<string, unknown> = {};
+  const entries: NumberedEntry[] = [];
+  let entryError: BackupError | null = null;
+  let memoryCount = 0;
+  let characterCount = 0;
+  let depth = 0;
+  let lastString: unknown;
+  let hasMemoryArray = false;
+
+  const isRecognised = () => header.format === BACKUP_FORMAT || hasMemoryArray;
+
+  function trackStructure({ token, value }: ParsedTokenInfo) {
+    if (depth === 0 && token !== TokenType.LEFT_BRACE) throw new TypeError('Root is no object');
+    if (token === TokenType.STRING) {
+      lastString = value;
+    } else if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) {
+      depth -= 1;
+    } else if (token === TokenType.LEFT_BRACE) {
+      depth += 1;
+    } else if (token === TokenType.LEFT_BRACKET) {
+      hasMemoryArray ||= depth === 1 && lastString === 'memories';
+      depth += 1;
+    }
+    if (depth > MAX_DEPTH) throw new RangeError(`Depth exceeds ${MAX_DEPTH}`);
+  }
+
+  function collectValue({ key, value, stack }: ParsedElementInfo) {
+    if (stack.length === 1) {
+      header[String(key)] = value;
+      return;
+    }
+    if (entryError) return;
+    memoryCount += 1;
+    const result = entrySchema.safeParse(value);
+    if (result.success) {
+      entries.push({ entry: result.data, memoryNumber: memoryCount });
+    } else {
+      const location = { memoryNumber: memoryCount, fieldPath: getFieldPath(result.error) };
+      entryError = new BackupError('invalidMemory', location);
+    }
+  }
+
+  function throwKnownError() {
+    const { format, version } = header;
+    if (format === undefined) return;
+    if (format !== BACKUP_FORMAT) throw new BackupError('foreignFile');
+    if (Number(version) > BACKUP_VERSION) throw new BackupError('newerFile');
+    if (version === BACKUP_VERSION && entryError) throw entryError;
+  }
+
+  /** Returns the entries that `text` completes. */
+  function parseChunk(text: string): NumberedEntry[] {
+    characterCount += text.length;
+    try {
+      parser.write(text);
+    } catch {
+      // The library's messages quote the file, so they are not kept as the cause.
+      throwKnownError();
+      throw new BackupError(isRecognised() ? 'malformedFile' : 'foreignFile');
+    }
+    throwKnownError();
+    if (!isRecognised() && characterCount > MAX_UNRECOGNISED_LENGTH) {
+      throw new BackupError('foreignFile');
+    }
+    return entries.splice(0);
+  }
+
+  function finishParsing(): BackupHeader {
+    if (characterCount === 0) throw new BackupError('emptyFile');
+    if (!parser.isEnded && isRecognised()) throw new BackupError('truncatedFile');
+    if (header.format !== BACKUP_FORMAT) throw new BackupError('foreignFile');
+    if (!hasMemoryArray) throw new BackupError('invalidHeader', { fieldPath: 'memories' });
+    const result = headerSchema.safeParse(header);
+    if (result.success) return result.data;
+    throw new BackupError('invalidHeader', { fieldPath: getFieldPath(result.error) });
+  }
+
+  parser.onToken = trackStructure;
+  parser.onValue = collectValue;
+  return { parseChunk, finishParsing };
+}

@@ -1,0 +1,50 @@
+import { ignoreRejection } from '../../utils/async';
+import type { Unsubscribe } from '../../utils/emitter';
+import type { BaseDependencies } from '../baseServices';
+import type { NotificationService } from '../reminders/notificationService';
+import { deleteAllRows, hasMemories } from '../storage/backup';
+import { writeSettings } from '../storage/settings';
+import { deleteBackupFiles, deleteDeviceData } from './deviceData';
+
+// Present from before the commit of Delete all until its last step clears the store.
+const DELETION_MARKER_KEY = 'isDeletionInProgress';
+
+interface Dependencies extends BaseDependencies {
+  notifications: NotificationService;
+}
+
+export function createDeletionService(dependencies: Dependencies) {
+  const { database, keyValueStore, notifications, secretStore, settings } = dependencies;
+
+  async function deleteAllData(): Promise<void> {
+    await keyValueStore.setItem(DELETION_MARKER_KEY, 'true');
+    await notifications.cancelAllBeforeDeletion(() =>
+      database.write(async (transaction) => {
+        await deleteAllRows(transaction);
+        await writeSettings(transaction, { isFirstRunComplete: true });
+      }),
+    );
+    await deleteDeviceData(dependencies);
+    await settings.applySettings();
+  }
+
+  /** The database shows whether the deletion committed. This never deletes a row. */
+  async function finishInterruptedDeletion() {
+    if (!(await keyValueStore.getItem(DELETION_MARKER_KEY))) return;
+    const { hasCustomKey } = await settings.getSettings();
+    if (!hasCustomKey) await secretStore.deleteSecret();
+    if (await database.read((connection) => hasMemories(connection))) {
+      await keyValueStore.removeItem(DELETION_MARKER_KEY);
+    } else {
+      await keyValueStore.clear();
+    }
+  }
+
+  function startBackgroundWork(): Unsubscribe {
+    ignoreRejection(deleteBackupFiles(dependencies));
+    ignoreRejection(finishInterruptedDeletion());
+    return () => undefined;
+  }
+
+  return { deleteAllData, startBackgroundWork };
+}
