@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackProvider } from './contexts/FeedbackProvider';
@@ -7,6 +8,7 @@ import { QueryProvider } from './contexts/QueryProvider';
 import { SettingsProvider } from './contexts/SettingsProvider';
 import { ThemeProvider } from './contexts/ThemeProvider';
 import { useAppFonts } from './hooks/useAppFonts';
+import { RecoveryContext } from './hooks/useRecovery';
 import { useRuntime } from './hooks/useRuntime';
 import { ServicesContext } from './hooks/useServices';
 import { AppNavigator } from './navigation';
@@ -21,10 +23,26 @@ interface AppProps {
   onRuntimeStarted?: (runtime: Runtime) => void;
 }
 
+function RunningApp({ runtime }: { runtime: Runtime }) {
+  return (
+    <ServicesContext value={runtime.services}>
+      <QueryProvider>
+        <LocaleProvider>
+          <SettingsProvider initialSettings={runtime.initialSettings}>
+            <FeedbackProvider>
+              <AppNavigator />
+            </FeedbackProvider>
+          </SettingsProvider>
+        </LocaleProvider>
+      </QueryProvider>
+    </ServicesContext>
+  );
+}
+
 export function App({ ports, onRuntimeStarted }: AppProps) {
   const [i18n] = useState(() => createI18n(ports.systemSettings.getLocale()));
   const areFontsReady = useAppFonts();
-  const { state, retryStart } = useRuntime(ports, i18n);
+  const { state, retryStart, openRecovery } = useRuntime(ports, i18n);
   useEffect(() => {
     if (state.status === 'running') onRuntimeStarted?.(state.runtime);
   }, [onRuntimeStarted, state]);
@@ -35,20 +53,20 @@ export function App({ ports, onRuntimeStarted }: AppProps) {
       <SafeAreaProvider>
         {state.status === 'failed' ? (
           <ThemeProvider preference={state.theme} systemUi={ports.systemUi}>
-            <RecoveryScreen error={state.error} onRetry={retryStart} />
+            <RecoveryScreen
+              ports={ports}
+              cause={state.cause}
+              hasRetryFailed={state.hasRetryFailed}
+              onRetry={retryStart}
+            />
           </ThemeProvider>
         ) : (
-          <ServicesContext value={state.runtime.services}>
-            <QueryProvider>
-              <LocaleProvider>
-                <SettingsProvider initialSettings={state.runtime.initialSettings}>
-                  <FeedbackProvider>
-                    <AppNavigator />
-                  </FeedbackProvider>
-                </SettingsProvider>
-              </LocaleProvider>
-            </QueryProvider>
-          </ServicesContext>
+          // Dialogs render outside their screen, so the screen's own boundary misses their errors.
+          <ErrorBoundary fallback={null} onError={() => openRecovery('crash')}>
+            <RecoveryContext value={openRecovery}>
+              <RunningApp runtime={state.runtime} />
+            </RecoveryContext>
+          </ErrorBoundary>
         )}
       </SafeAreaProvider>
     </I18nextProvider>

@@ -15,7 +15,13 @@ interface RecoveryLayoutProps extends PropsWithChildren {
 }
 
 /** Explains a fault on a full screen. `children` are its buttons, which scroll with large text. */
-export function RecoveryLayout({ icon, title, explanation, onBack, children }: RecoveryLayoutProps) {
+export function RecoveryLayout({
+  icon,
+  title,
+  explanation,
+  onBack,
+  children,
+}: RecoveryLayoutProps) {
   useAnnouncement(title);
   return (
     <ScreenFrame onBack={onBack}>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { EmptyMessage } from './EmptyMessage';
+import { ReadFailure } from '../Recovery/ReadFailure';
 
 interface QueryFallbackProps extends PropsWithChildren {
-  query: { status: 'pending' | 'error' | 'success'; refetch: () => unknown };
+  query: { status: 'pending' | 'error' | 'success'; error?: unknown; refetch: () => unknown };
 }
 
 /** Renders the loading or error state of `query`, and `children` once it has succeeded. */
@@ -15,13 +15,7 @@ export function QueryFallback({ query, children }: QueryFallbackProps) {
   const { colors } = useAppTheme();
   if (query.status === 'success') return children;
   if (query.status === 'error') {
-    return (
-      <EmptyMessage
-        icon="alert-circle-outline"
-        message={t('common.loadFailed')}
-        action={{ label: t('common.tryAgain'), onPress: () => query.refetch() }}
-      />
-    );
+    return <ReadFailure error={query.error} onRetry={() => query.refetch()} />;
   }
   return (
     <ActivityIndicator
