@@ -16,6 +16,22 @@ export interface ProviderConnection {
   key: string | null;
 }
 
+/** The provider form as typed. An empty `key` keeps the key saved for the same origin. */
+export interface ProviderInput {
+  address: string;
+  model: string;
+  key: string;
+}
+
+export type AddressErrorCode =
+  'addressEmpty' | 'addressMalformed' | 'addressInsecure' | 'addressHasCredentials';
+
+export interface ProviderInputErrors {
+  address?: AddressErrorCode;
+  model?: 'modelEmpty' | 'modelMalformed';
+  key?: 'keyEmpty' | 'keyForOtherOrigin' | 'keyMalformed';
+}
+
 export interface OrganiseRequest {
   rawText: string;
   today: LocalDate;

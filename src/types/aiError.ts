@@ -1,3 +1,5 @@
+import type { ProviderInputErrors } from './ai';
+
 /** Fixed codes, so that no provider text or key can reach the database or the screen. */
 export const AI_ERROR_CODES = [
   'unreachable',
@@ -14,7 +16,9 @@ export const AI_ERROR_CODES = [
   'invalidReply',
   'unknownCategory',
   'truncatedReply',
+  'oversizedReply',
   'refused',
+  'replyNotSaved',
 ] as const;
 export type AiErrorCode = (typeof AI_ERROR_CODES)[number];
 
@@ -28,5 +32,16 @@ export class AiError extends Error {
     this.name = 'AiError';
     this.code = code;
     this.retryAfterMs = retryAfterMs;
+  }
+}
+
+/** A provider address, model or key that was refused. The message holds none of the values. */
+export class ProviderInputError extends Error {
+  readonly fieldErrors: ProviderInputErrors;
+
+  constructor(fieldErrors: ProviderInputErrors) {
+    super(`Provider input was refused with codes ${JSON.stringify(fieldErrors)}`);
+    this.name = 'ProviderInputError';
+    this.fieldErrors = fieldErrors;
   }
 }
