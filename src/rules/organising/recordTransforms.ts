@@ -1,0 +1,34 @@
+import type { Memory } from '../../types/memory';
+import type { OrganisedNote } from '../../types/organisedNote';
+import type { EditContext, MemoryRecord } from '../../types/record';
+import { mergeOrganisedNote } from '../merging/mergeOrganisedNote';
+
+function updateMemory(record: MemoryRecord, changes: Partial<Memory>): MemoryRecord {
+  return { ...record, memory: { ...record.memory, ...changes } };
+}
+
+export function applyAiReply(
+  record: MemoryRecord,
+  reply: OrganisedNote,
+  context: EditContext,
+): MemoryRecord {
+  const merged = mergeOrganisedNote(record, reply, 'ai', context);
+  return updateMemory(merged, { aiStatus: 'done', aiError: null });
+}
+
+/** Records the user's consent and lets the next reply replace the fields that they edited. */
+export function prepareReprocessing(record: MemoryRecord): MemoryRecord {
+  return updateMemory(record, {
+    editedFields: [],
+    hasAiConsent: true,
+    aiStatus: 'pending',
+    aiError: null,
+  });
+}
+
+/** Consent does not return when `keptFromAi` is cleared: only Reprocess restores it. */
+export function setKeptFromAi(record: MemoryRecord, keptFromAi: boolean): MemoryRecord {
+  if (!keptFromAi) return updateMemory(record, { keptFromAi });
+  const aiStatus = record.memory.organisedBy === 'ai' ? 'done' : 'off';
+  return updateMemory(record, { keptFromAi, hasAiConsent: false, aiStatus, aiError: null });
+}
