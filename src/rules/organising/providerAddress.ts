@@ -1,4 +1,4 @@
-import { isValid as isIpAddress, process as parseIpAddress } from 'ipaddr.js';
+import * as ipaddr from 'ipaddr.js';
 import type { AddressErrorCode } from '../../types/ai';
 
 export const COMPLETIONS_PATH = '/chat/completions';
@@ -41,7 +41,7 @@ function isSingleLabel(hostname: string): boolean {
 
 function isPrivateHost(hostname: string): boolean {
   const ipText = hostname.replace(/[[\]]/g, '');
-  if (isIpAddress(ipText)) return PRIVATE_IP_RANGES.includes(parseIpAddress(ipText).range());
+  if (ipaddr.isValid(ipText)) return PRIVATE_IP_RANGES.includes(ipaddr.process(ipText).range());
   return PRIVATE_DOMAIN.test(hostname) || isSingleLabel(hostname);
 }
 
