@@ -1,10 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { App } from '../src/App';
 import { createPreviewDevice } from './device';
 import { createPreviewApi } from './previewApi';
+import { PreviewShell } from './shell/PreviewShell';
 
 const device = createPreviewDevice();
-window.preview = createPreviewApi(device);
+const preview = { device, api: createPreviewApi(device) };
+window.preview = preview.api;
 
-registerRootComponent(() => createElement(App, { ports: device.ports }));
+registerRootComponent(() => createElement(PreviewShell, { preview }));

@@ -1,5 +1,6 @@
 import type { NotificationPermission, NotificationResponse } from '../src/types/notification';
 import type { PreviewDevice } from './device';
+import { loadSampleHousehold } from './sampleHousehold';
 
 export type PreviewApi = ReturnType<typeof createPreviewApi>;
 
@@ -52,10 +53,18 @@ function createNotificationApi({ ports }: PreviewDevice) {
 
 /** The controls of the simulated phone. The panel, the console and browser tests all use them. */
 export function createPreviewApi(device: PreviewDevice) {
-  const { store } = device;
-  const { lifecycle, network, speechRecogniser } = device.ports;
+  const { runtime, store } = device;
+  const { databaseFile, lifecycle, network, speechRecogniser } = device.ports;
   return {
     ...createNotificationApi(device),
+    loadSampleHousehold: async () => loadSampleHousehold(await runtime.waitForServices()),
+    /** Returns to a fresh install. */
+    async wipeDevice() {
+      await runtime.stopRuntime();
+      await databaseFile.delete();
+      localStorage.clear();
+      location.assign('/');
+    },
     getDeviceState: store.getState,
     updateDeviceState: store.updateState,
     setOffline: network.setOffline,

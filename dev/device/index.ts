@@ -3,6 +3,7 @@ import { clock } from '../../src/services/device/clock';
 import { generateId } from '../../src/services/device/generateId';
 import type { Ports } from '../../src/services/ports';
 import { systemUiStandIn } from '../../test/standIns/system';
+import { createRuntimeHandle } from '../runtimeHandle';
 import { createBrowserDatabaseFile } from './databaseFile';
 import { createDeviceStore } from './deviceState';
 import { browserKeyValueStore } from './localStore';
@@ -42,5 +43,5 @@ export function createPreviewDevice() {
     systemUi: systemUiStandIn,
   } satisfies Ports;
 
-  return { store, ports };
+  return { store, ports, runtime: createRuntimeHandle() };
 }

@@ -6,6 +6,7 @@ import type { DatabaseFault } from '../../../dev/device/deviceState';
 import type { PreviewApi } from '../../../dev/previewApi';
 import type { NotificationPermission, NotificationResponse } from '../../../src/types/notification';
 import type { SpeechEvent, SpeechSupport } from '../../../src/types/speech';
+import { getCard } from './actions';
 
 /** Calls a method of the page's global `preview` object. */
 function callPreview<Name extends keyof PreviewApi>(
@@ -141,4 +142,11 @@ export function setDatabaseFault(page: Page, databaseFault: DatabaseFault | null
 /** While it is on, each screen that formats a date or time, such as Settings, throws in render. */
 export function setScreenCrash(page: Page, isCrashing: boolean) {
   return callPreview(page, 'setInvalidLocale', isCrashing);
+}
+
+/** Opens a fresh install with the sample household and the notification permission, on Home. */
+export async function openSampleHousehold(page: Page) {
+  await page.goto('/');
+  await callPreview(page, 'loadSampleHousehold');
+  await expect(getCard(page, 'Weekend groceries')).toBeVisible();
 }
