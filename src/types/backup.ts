@@ -12,6 +12,7 @@ export type BackupErrorCode =
   | 'malformedFile'
   | 'invalidHeader'
   | 'invalidMemory'
+  | 'invalidRepeat'
   | 'duplicateId'
   | 'conflictingId'
   | 'unreadableDatabase'

@@ -65,8 +65,9 @@ export function createBackupParser() {
     if (result.success) {
       entries.push({ entry: result.data, memoryNumber: memoryCount });
     } else {
-      const location = { memoryNumber: memoryCount, fieldPath: getFieldPath(result.error) };
-      entryError = new BackupError('invalidMemory', location);
+      const fieldPath = getFieldPath(result.error);
+      const code = fieldPath?.endsWith('.repeat') ? 'invalidRepeat' : 'invalidMemory';
+      entryError = new BackupError(code, { memoryNumber: memoryCount, fieldPath });
     }
   }
 

@@ -15,6 +15,7 @@ import {
 import { ADVANCE_NOTICES, OCCURRENCE_ACTIONS, REMINDER_STATES } from '../../types/reminder';
 import { LANGUAGE_PREFERENCES, THEME_PREFERENCES } from '../../types/settings';
 import { countCodePoints } from '../../utils/text';
+import { findRepeatError } from '../reminders/validateRepeat';
 
 export const BACKUP_FORMAT = 'homewren-backup';
 export const BACKUP_VERSION = 1;
@@ -28,6 +29,8 @@ const id = z.string().regex(/^[\w-]{1,64}$/);
 const localDate = z.string().date();
 const localTime = z.string().time().length('HH:mm'.length);
 const localDateTime = z.string().datetime({ local: true }).length('YYYY-MM-DDTHH:mm'.length);
+// An instant or a local date and time.
+const occurrenceKey = z.string().datetime({ local: true });
 // Instants are compared as strings, so other ISO 8601 spellings are converted.
 const instant = z
   .string()
@@ -92,7 +95,7 @@ const repeatSchema = z.object({
 });
 
 const overrideSchema = z.object({
-  occurrenceKey: z.string(),
+  occurrenceKey,
   action: z.enum(OCCURRENCE_ACTIONS),
   fireAt: instant.nullable(),
 });
@@ -105,7 +108,7 @@ export const reminderSchema = z.object({
   origin: z.enum(ORIGINS),
   itemId: id.nullable(),
   advanceNotices: z.enum(ADVANCE_NOTICES).array(),
-  repeat: repeatSchema.nullable(),
+  repeat: repeatSchema.refine((repeat) => findRepeatError(repeat) === null).nullable(),
   overrides: overrideSchema.array(),
   missedAt: instant.nullable(),
   proposedAt: instant.nullable(),
@@ -115,7 +118,7 @@ export const logEntrySchema = z.object({
   id,
   reminderId: id,
   itemId: id.nullable(),
-  occurrenceKey: z.string(),
+  occurrenceKey,
   action: z.enum(OCCURRENCE_ACTIONS),
   recordedAt: instant,
 });

@@ -2,6 +2,8 @@ import { BackupError } from '../../types/backup';
 import type { MemoryRecord } from '../../types/record';
 import type { Reminder } from '../../types/reminder';
 import type { CurrentTime } from '../../types/time';
+import { findNextOccurrence } from '../reminders/occurrences';
+import { compareFireTimes } from '../reminders/series';
 import type { NumberedEntry } from './backupParser';
 
 const LISTED_REMINDER_COUNT = 5;
@@ -28,10 +30,14 @@ export function createPreviewBuilder(time: CurrentTime) {
   function addRestoredRecords(records: MemoryRecord[]) {
     const upcomingReminders = records
       .flatMap((record) => record.reminders)
-      .filter(({ state, fireAt }) => state === 'scheduled' && fireAt > time.now);
+      .filter((reminder) => reminder.state === 'scheduled')
+      .flatMap((reminder) => {
+        const occurrence = findNextOccurrence(reminder, time);
+        return occurrence ? { ...reminder, fireAt: occurrence.fireAt } : [];
+      });
     counts.upcomingReminderCount += upcomingReminders.length;
     soonestReminders = [...soonestReminders, ...upcomingReminders]
-      .sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt))
+      .sort(compareFireTimes)
       .slice(0, LISTED_REMINDER_COUNT);
   }
 

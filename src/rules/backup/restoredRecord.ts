@@ -6,7 +6,6 @@ import type { BackupEntry } from './format';
 export function toRestoredRecord(entry: BackupEntry, deviceTimeZone: string): MemoryRecord {
   const { items, reminders, log, ...memory } = entry;
   const memoryId = memory.id;
-  const hadJob = memory.aiStatus === 'pending' || memory.aiStatus === 'processing';
   // An older phone may not know a zone that was added or renamed recently.
   const isZoneKnown = Info.normalizeZone(memory.capturedTimeZone).isValid;
   const itemIds = new Set<string | null>(items.map((item) => item.id));
@@ -14,8 +13,9 @@ export function toRestoredRecord(entry: BackupEntry, deviceTimeZone: string): Me
     memory: {
       ...memory,
       hasAiConsent: false,
-      aiStatus: hadJob ? 'off' : memory.aiStatus,
-      aiError: hadJob ? null : memory.aiError,
+      // The other statuses describe a job, and no job is restored.
+      aiStatus: memory.aiStatus === 'done' ? 'done' : 'off',
+      aiError: null,
       capturedTimeZone: isZoneKnown ? memory.capturedTimeZone : deviceTimeZone,
     },
     items: items.map((item) => ({ ...item, memoryId })),

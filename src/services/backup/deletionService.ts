@@ -14,7 +14,7 @@ interface Dependencies extends BaseDependencies {
 }
 
 export function createDeletionService(dependencies: Dependencies) {
-  const { database, keyValueStore, notifications, secretStore, settings } = dependencies;
+  const { database, keyValueStore, notifications, settings } = dependencies;
 
   async function deleteAllData(): Promise<void> {
     await keyValueStore.setItem(DELETION_MARKER_KEY, 'true');
@@ -28,11 +28,12 @@ export function createDeletionService(dependencies: Dependencies) {
     await settings.applySettings();
   }
 
-  /** The database shows whether the deletion committed. This never deletes a row. */
+  /**
+   * Clears the cached values if the deletion committed. It never deletes a row. The provider
+   * service deletes a key that the settings no longer list.
+   */
   async function finishInterruptedDeletion() {
     if (!(await keyValueStore.getItem(DELETION_MARKER_KEY))) return;
-    const { hasCustomKey } = await settings.getSettings();
-    if (!hasCustomKey) await secretStore.deleteSecret();
     if (await database.read((connection) => hasMemories(connection))) {
       await keyValueStore.removeItem(DELETION_MARKER_KEY);
     } else {

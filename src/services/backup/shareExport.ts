@@ -3,11 +3,11 @@ import type { BackupHeader } from '../../rules/backup/format';
 import { getToday } from '../../rules/time/zones';
 import { BackupError } from '../../types/backup';
 import type { ExportReport, ProgressOptions } from '../../types/backup';
+import { StorageError } from '../../types/errors';
 import type { Instant } from '../../types/time';
 import type { Ports } from '../ports';
 import type { Connection, Database } from '../storage/database';
 import { createExportReader } from '../storage/exportReader';
-import { toCodedError } from './backupErrors';
 import { reportProgress } from './progress';
 
 interface Dependencies extends Pick<Ports, 'clock' | 'shareSheet'> {
@@ -69,7 +69,8 @@ export async function shareExport(
       },
     });
   } catch (error) {
-    throw toCodedError(error, 'exportFailed');
+    const hasCode = error instanceof BackupError || error instanceof StorageError;
+    throw hasCode ? error : new BackupError('exportFailed');
   }
   if (!report) throw new BackupError('exportFailed');
   return report;
