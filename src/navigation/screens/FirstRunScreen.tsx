@@ -9,9 +9,11 @@ import {
 } from '../../components/FirstRun/slideDrawings';
 import { PillButton } from '../../components/UI/PillButton';
 import { ScreenFrame } from '../../components/UI/ScreenFrame';
+import { SectionHeading } from '../../components/UI/SectionHeading';
 import { SPACE } from '../../constants/theme';
 import { SLIDES, useFirstRun } from '../../hooks/useFirstRun';
 import { DeviceSortingSwitch } from '../sections/DeviceSortingSwitch';
+import { ProviderForm } from '../sections/ProviderForm';
 import { RestoreButton } from '../sections/RestoreButton';
 
 const DRAWINGS = { intro: HOUSE_DRAWING, notifications: ALARM_DRAWING, ai: WASHING_LINE_DRAWING };
@@ -43,7 +45,13 @@ export function FirstRunScreen() {
         text={t(`firstRun.slides.${slide}.text`)}
       >
         {slide === 'intro' && <RestoreButton />}
-        {slide === 'ai' && <DeviceSortingSwitch />}
+        {slide === 'ai' && (
+          <>
+            <DeviceSortingSwitch />
+            <SectionHeading title={t('firstRun.keyHeading')} detail={t('firstRun.optional')} />
+            <ProviderForm onSaved={completeFirstRun} />
+          </>
+        )}
       </Slide>
     </ScreenFrame>
   );
