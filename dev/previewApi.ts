@@ -1,6 +1,7 @@
 import type { NotificationPermission, NotificationResponse } from '../src/types/notification';
 import type { PreviewDevice } from './device';
 import { loadSampleHousehold } from './sampleHousehold';
+import { TEST_PROVIDER } from './testProvider';
 
 export type PreviewApi = ReturnType<typeof createPreviewApi>;
 
@@ -58,6 +59,12 @@ export function createPreviewApi(device: PreviewDevice) {
   return {
     ...createNotificationApi(device),
     loadSampleHousehold: async () => loadSampleHousehold(await runtime.waitForServices()),
+    /** Saves the stand-in as the provider, switches AI on and releases the waiting notes. */
+    async connectStandInAi() {
+      const { provider, settings } = await runtime.waitForServices();
+      await provider.saveProvider({ ...TEST_PROVIDER, sendsWaitingNotes: true });
+      await settings.updateSettings({ aiEnabled: true, isFirstRunComplete: true });
+    },
     /** Returns to a fresh install. */
     async wipeDevice() {
       await runtime.stopRuntime();

@@ -1,6 +1,7 @@
 import type { NotificationResponse } from '../../src/types/notification';
 import type { SpeechSupport } from '../../src/types/speech';
 import { createEmitter } from '../../src/utils/emitter';
+import type { AiBehaviour } from '../../test/standIns/aiProviderResponses';
 import { readStoredState, writeStoredState } from './localStore';
 
 /** A condition of the database file. It takes effect when the file is next opened. */
@@ -12,6 +13,7 @@ export type SystemPage = 'app' | 'exactAlarms';
 export interface DeviceState {
   secret: string | null;
   isOffline: boolean;
+  aiBehaviour: AiBehaviour;
   isMicrophonePermitted: boolean;
   speechSupport: SpeechSupport;
   /** What the microphone hears each time it starts; empty means silence. */
@@ -33,6 +35,7 @@ const STORAGE_NAME = 'device';
 const DEFAULT_STATE: DeviceState = {
   secret: null,
   isOffline: false,
+  aiBehaviour: 'success',
   isMicrophonePermitted: true,
   speechSupport: 'onDevice',
   dictationPhrase: 'Optician for Leo on Monday at four, and we need lemons and yoghurt',

@@ -4,6 +4,7 @@ import { generateId } from '../../src/services/device/generateId';
 import type { Ports } from '../../src/services/ports';
 import { systemUiStandIn } from '../../test/standIns/system';
 import { createRuntimeHandle } from '../runtimeHandle';
+import { createAiTransport } from './aiTransport';
 import { createBrowserDatabaseFile } from './databaseFile';
 import { createDeviceStore } from './deviceState';
 import { browserKeyValueStore } from './localStore';
@@ -20,14 +21,10 @@ export type PreviewDevice = ReturnType<typeof createPreviewDevice>;
 export function createPreviewDevice() {
   const store = createDeviceStore();
   const network = createBrowserNetwork(store);
-
-  const fetchFromDevice: typeof fetch = async (input, options) => {
-    if (!(await network.isOnline())) throw new TypeError('Failed to fetch: the device is offline');
-    return fetch(input, options);
-  };
+  const aiTransport = createAiTransport(store, network);
 
   const ports = {
-    aiConnector: createAiConnector({ fetch: fetchFromDevice, clock }),
+    aiConnector: createAiConnector({ fetch: aiTransport.fetch, clock }),
     clock,
     databaseFile: createBrowserDatabaseFile(store),
     filePicker: browserFilePicker,
@@ -43,5 +40,5 @@ export function createPreviewDevice() {
     systemUi: systemUiStandIn,
   } satisfies Ports;
 
-  return { store, ports, runtime: createRuntimeHandle() };
+  return { store, ports, aiTransport, runtime: createRuntimeHandle() };
 }

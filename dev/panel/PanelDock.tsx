@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePreview } from '../shell/usePreview';
+import { AiRequestSection, AiSection } from './aiSections';
 import { ActionButton } from './controls';
 import { DictationSection, FaultSection, PhoneSection } from './deviceSections';
 import { NotificationSection } from './NotificationSection';
@@ -43,6 +44,8 @@ export function PanelDock() {
           <ActionButton label="Wipe the phone" action={confirmWipe} />
         </div>
       </div>
+      <AiSection />
+      <AiRequestSection />
       <PhoneSection />
       <NotificationSection />
       <DictationSection />
