@@ -44,7 +44,7 @@ export function RecipeSection({ record: { memory } }: RecipeSectionProps) {
     const hasLines = memory[field].length > 0;
     return (
       <ListRow
-        icon={hasLines ? 'pencil-outline' : 'add'}
+        icon={hasLines ? 'create-outline' : 'add'}
         tone="muted"
         title={t(`recipes.${field}.${hasLines ? 'edit' : 'add'}`)}
         onPress={() => setEditedField(field)}

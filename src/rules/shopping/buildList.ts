@@ -66,14 +66,14 @@ function compareByProduct(first: AisleRow, second: AisleRow): number {
   return first.productKey < second.productKey ? -1 : 1;
 }
 
-/** Open rows are alphabetical within their aisle. The basket keeps the order of `items`. */
+/** Open rows are alphabetical within their aisle. The basket reverses the order of `items`. */
 export function buildList(items: ClassifiedItem[], preferences: AislePreferences): ShoppingList {
   const rows = mergeIntoRows(items, preferences.aisleOverrides);
   const groups = groupBy(rows, (row) => (row.done ? 'basket' : row.aisle));
   const aisles = resolveAisleOrder(preferences.aisleOrder)
     .map((aisle) => ({ aisle, rows: (groups.get(aisle) ?? []).sort(compareByProduct) }))
     .filter((section) => section.rows.length > 0);
-  return { aisles, basket: groups.get('basket') ?? [] };
+  return { aisles, basket: (groups.get('basket') ?? []).reverse() };
 }
 
 export function indexOpenRows(list: ShoppingList): Map<string, AisleRow> {

@@ -24,8 +24,8 @@ export function selectOpenShoppingItems(connection: Connection): Promise<Shoppin
 }
 
 /**
- * Selects the `buy` items completed since `start`, latest first. The result exceeds `itemLimit`
- * only to include every item that has the same `doneAt` as the last one.
+ * Selects the latest `buy` items completed since `start`, in order of completion. The result
+ * exceeds `itemLimit` only to include every item that has the same `doneAt` as the oldest one.
  */
 export async function selectBasketItems(
   connection: Connection,
@@ -37,8 +37,8 @@ export async function selectBasketItems(
       .where(and(IS_BOUGHT, gte(items.doneAt, earliest)))
       .orderBy(desc(items.doneAt));
   const rows = await buildQuery(start).limit(itemLimit);
-  const lastDoneAt = rows[itemLimit - 1]?.doneAt;
-  return lastDoneAt ? buildQuery(lastDoneAt) : rows;
+  const cutoff = rows[itemLimit - 1]?.doneAt;
+  return (cutoff ? await buildQuery(cutoff) : rows).reverse();
 }
 
 /** Selects the texts of the most recently completed `buy` items, latest first. */
