@@ -62,7 +62,7 @@ export function ShoppingComposer({ list, onAdded }: ShoppingComposerProps) {
 
   function addSuggestion({ itemText }: Suggestion) {
     dictation.abort();
-    const itemTexts = [...splitIntoItemTexts(earlierText), itemText];
+    const itemTexts = [...splitIntoItemTexts(earlierText, input.source), itemText];
     return addItems(itemTexts.join(', '), itemTexts);
   }
 
@@ -90,7 +90,7 @@ export function ShoppingComposer({ list, onAdded }: ShoppingComposerProps) {
         placeholder={t('shopping.composer.placeholder')}
         submitLabel={t('shopping.composer.add')}
         submitIcon="add"
-        onSubmit={() => addItems(input.text, splitIntoItemTexts(input.text))}
+        onSubmit={() => addItems(input.text, splitIntoItemTexts(input.text, input.source))}
       />
     </>
   );

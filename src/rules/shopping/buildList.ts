@@ -35,8 +35,7 @@ interface AislePreferences {
 /** The slow step of building a list. It depends only on `itemText`, so callers can cache it. */
 export function classifyProduct(itemText: string): ClassifiedProduct {
   const product = parseProduct(itemText);
-  // A name such as "iPad case" keeps its capitalisation.
-  const name = /^.\p{Lu}/u.test(product.name) ? product.name : capitaliseFirstLetter(product.name);
+  const name = capitaliseFirstLetter(product.name);
   return { ...product, name, defaultAisle: findProductAisle(name) ?? 'other' };
 }
 

@@ -1,4 +1,5 @@
-import { foldText, splitWords } from '../../utils/text';
+import type { Memory } from '../../types/memory';
+import { capitaliseFirstLetter, collapseWhitespace, foldText, splitWords } from '../../utils/text';
 import { splitShoppingText } from '../reading/splitShoppingText';
 
 const SEPARATOR = new RegExp(
@@ -10,7 +11,8 @@ const SEPARATOR = new RegExp(
     String.raw`(?<!\d|[Vv]itamina?) e `,
   ].join('|'),
 );
-const DECIMAL_COMMA = /\d,\d/;
+// Amounts that the reader would split.
+const COMPOUND_AMOUNT = /\d,\d| and a half /i;
 const DISPENSABLE_WORDS = new Set(
   splitWords(
     'a add also an and buy get grab i more need oh pick please plus some the then to um up we',
@@ -24,20 +26,45 @@ function isLossless(segment: string, entries: string[]): boolean {
   );
 }
 
-/** The English reader also trims qualifiers such as "from the market", which the list must keep. */
-function splitSegment(segment: string): string[] {
-  if (DECIMAL_COMMA.test(segment)) return [segment];
+/** Joins the entries that only a space separates in `segment`. */
+function joinAdjacentEntries(segment: string, entries: string[]): string[] {
+  const lowerCaseSegment = segment.toLowerCase();
+  const joinedEntries: string[] = [];
+  for (const entry of entries) {
+    const previous = joinedEntries[joinedEntries.length - 1];
+    const pair = `${previous} ${entry}`;
+    const index = previous ? lowerCaseSegment.indexOf(pair.toLowerCase()) : -1;
+    if (index >= 0) joinedEntries.splice(-1, 1, segment.slice(index, index + pair.length));
+    else joinedEntries.push(entry);
+  }
+  return joinedEntries;
+}
+
+/** Splits at spaces only if the reader finds at least `minSpaceSplitCount` such boundaries. */
+function splitSegment(segment: string, minSpaceSplitCount: number): string[] {
+  if (COMPOUND_AMOUNT.test(segment)) return [segment];
   const entries = splitShoppingText(segment);
-  return isLossless(segment, entries) ? entries : [segment];
+  // The reader also trims qualifiers such as "from the market", which the list must keep.
+  if (!isLossless(segment, entries)) return [segment];
+  const joinedEntries = joinAdjacentEntries(segment, entries);
+  return entries.length - joinedEntries.length >= minSpaceSplitCount ? entries : joinedEntries;
+}
+
+// Dictation has no commas. Typed, "milk chocolate" is one product and "milk eggs bread" is three,
+// and someone who types commas has already marked every boundary.
+function getMinSpaceSplitCount(source: Memory['source'], segmentCount: number): number {
+  if (source === 'voice') return 1;
+  return segmentCount === 1 ? 2 : Infinity;
 }
 
 /** Splits the composer's text into item texts. Punctuation and line breaks work in any language. */
-export function splitIntoItemTexts(text: string): string[] {
-  return text
-    .split(SEPARATOR)
-    .map((segment) => segment.trim())
+export function splitIntoItemTexts(text: string, source: Memory['source']): string[] {
+  const segments = text.split(SEPARATOR).map(collapseWhitespace);
+  const minSpaceSplitCount = getMinSpaceSplitCount(source, segments.length);
+  return segments
     .filter((segment) => segment !== '')
-    .flatMap(splitSegment);
+    .flatMap((segment) => splitSegment(segment, minSpaceSplitCount))
+    .map(capitaliseFirstLetter);
 }
 
 /** Separates the entry that the user is still typing from the text before it. */

@@ -11,7 +11,7 @@ beforeEach(async () => {
 afterEach(() => app.kill());
 
 function addText(rawText) {
-  const itemTexts = splitIntoItemTexts(rawText);
+  const itemTexts = splitIntoItemTexts(rawText, 'text');
   return app.services.shopping.addItems({ rawText, itemTexts, source: 'text' });
 }
 
