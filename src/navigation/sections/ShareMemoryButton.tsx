@@ -11,5 +11,5 @@ interface ShareMemoryButtonProps {
 export function ShareMemoryButton({ record }: ShareMemoryButtonProps) {
   const { t } = useTranslation();
   const { dates } = useLocale();
-  return <ShareTextButton getText={() => formatSharedMemory(record, t, dates)} />;
+  return <ShareTextButton getText={() => formatSharedMemory(record, { t, dates })} />;
 }

@@ -1,25 +1,33 @@
-import type { TFunction } from 'i18next';
-import type { ChecklistItem, Memory } from '../../types/memory';
+import type { ChecklistItem } from '../../types/memory';
 import type { MemoryRecord } from '../../types/record';
 import type { Reminder } from '../../types/reminder';
-import { joinDetails } from '../../utils/text';
-import type { DateFormatter } from '../time/dateFormatter';
+import { collapseWhitespace, foldText, joinDetails } from '../../utils/text';
+import { describeRepeat } from '../reminders/describeRepeat';
+import type { Wording } from '../reminders/describeRepeat';
 import { formatSharedText } from './formatSharedText';
 
-/** An unsorted memory's title is only the start of its text, so the whole text is shared. */
-function getHeader({ title, summary, rawText, organisedBy, editedFields }: Memory) {
-  if (organisedBy !== null) return { title, subtitle: summary, body: '' };
+/** Whether the title is the start of the text and no other field holds the remainder. */
+function isOnlyExcerpt({ memory, items, reminders }: MemoryRecord): boolean {
+  const contents = [memory.summary, memory.ingredients, memory.methodSteps, items, reminders];
+  return (
+    contents.every((content) => content.length === 0) &&
+    foldText(collapseWhitespace(memory.rawText)).startsWith(foldText(memory.title))
+  );
+}
+
+/** A title that is only the start of the text, as an unsorted memory's is, gives way to the text. */
+function getHeader(record: MemoryRecord) {
+  const { title, summary, rawText, organisedBy, editedFields } = record.memory;
+  const needsRawText = organisedBy === null || (organisedBy === 'device' && isOnlyExcerpt(record));
+  if (!needsRawText) return { title, subtitle: summary, body: '' };
   if (editedFields.includes('title')) return { title, subtitle: summary, body: rawText };
   return { title: rawText, subtitle: '', body: summary };
 }
 
-export function formatSharedMemory(
-  record: MemoryRecord,
-  t: TFunction,
-  dates: DateFormatter,
-): string {
+export function formatSharedMemory(record: MemoryRecord, wording: Wording): string {
+  const { t, dates } = wording;
   const { memory, items, reminders } = record;
-  const { title, subtitle, body } = getHeader(memory);
+  const { title, subtitle, body } = getHeader(record);
 
   function formatItem({ text, done, dueDate }: ChecklistItem) {
     return joinDetails([
@@ -28,8 +36,12 @@ export function formatSharedMemory(
     ]);
   }
 
-  function formatReminder({ label, fireAt }: Reminder) {
-    return joinDetails([dates.formatDateTime(fireAt), label]);
+  function formatReminder({ label, fireAt, repeat }: Reminder) {
+    return joinDetails([
+      dates.formatDateTime(fireAt),
+      label,
+      repeat && describeRepeat(repeat, wording),
+    ]);
   }
 
   return formatSharedText({

@@ -16,7 +16,8 @@ afterEach(() => app.kill());
 
 async function shareMemory(memoryId) {
   const { i18n, localisation } = app.services;
-  return formatSharedMemory(await app.getRecord(memoryId), i18n.t, localisation.getDateFormatter());
+  const wording = { t: i18n.t, dates: localisation.getDateFormatter() };
+  return formatSharedMemory(await app.getRecord(memoryId), wording);
 }
 
 test('the shared list is plain text of the open items, and nothing else', () => {
@@ -42,6 +43,14 @@ test('a sorted memory is shared without its original text', async () => {
   ]);
 });
 
+test('a shared reminder says how it repeats', async () => {
+  const repeat = { rule: 'FREQ=WEEKLY;BYDAY=TU', timesOfDay: [], fromCompletion: false };
+  const { memory } = await app.addOrganisedMemory({
+    reminders: [buildProposedReminder('Bins out', '2027-01-12T19:00', { repeat })],
+  });
+  expect(await shareMemory(memory.id)).toContain('• Tue 12 Jan, 19:00 · Bins out · Every Tuesday');
+});
+
 test('a recipe is shared with its ingredients and a numbered method', async () => {
   const { memory } = await app.addOrganisedMemory({
     title: 'Omelette',
@@ -56,6 +65,15 @@ test('a recipe is shared with its ingredients and a numbered method', async () =
 
 test('an unsorted memory is shared whole, not as its cut-off title', async () => {
   expect(await shareMemory(await app.saveThought(LONG_TEXT))).toBe(LONG_TEXT);
+});
+
+test('a memory in which the phone found nothing is shared whole', async () => {
+  const memoryId = await app.saveThought(LONG_TEXT);
+  await app.services.editor.editRecord(memoryId, (record) => ({
+    ...record,
+    memory: { ...record.memory, organisedBy: 'device' },
+  }));
+  expect(await shareMemory(memoryId)).toBe(LONG_TEXT);
 });
 
 test('an unsorted memory with an edited title is shared under that title', async () => {
