@@ -1,5 +1,5 @@
 import { ABBREVIATIONS } from '../vocabulary/grammar';
-import { findPattern, splitTokens, trimStart } from './tokens';
+import { findPattern, isCapitalised, splitTokens, trimStart } from './tokens';
 import type { Token } from './tokens';
 
 const LIST_MARKER = /^(?:(?:step )?\(? ?\d{1,2} [.):] |[a-z] \) |\[ (?:x )?\] )/;
@@ -24,6 +24,7 @@ export function splitSentences<T extends Token>(line: readonly T[]): T[][] {
     if (!SENTENCE_ENDS.has(text) || line[index + 1]?.hasSpaceBefore === false) return false;
     const previous = line[index - 1];
     const isInitial = previous?.text.length === 1 && line[index - 2]?.text === '.';
-    return text !== '.' || !(ABBREVIATIONS.has(previous) || isInitial);
+    const isMeridiem = /[ap]\.m$/i.test(previous?.text ?? '') && !isCapitalised(line[index + 1]);
+    return text !== '.' || !(ABBREVIATIONS.has(previous) || isInitial || isMeridiem);
   });
 }

@@ -1,10 +1,9 @@
 import { createTerm } from '../vocabulary/lexicon';
 import type { Lexicon, Term } from '../vocabulary/lexicon';
 
-/** A word, a number, a line break or a symbol. `start` is its offset in the source text. */
+/** A word, a number, a line break or a symbol. */
 export interface Token extends Term {
   text: string;
-  start: number;
   hasSpaceBefore: boolean;
 }
 
@@ -18,11 +17,11 @@ const TOKEN =
 const PUNCTUATION = new Set('\n.,;:!?-–—…•*·|>☐□▪◦');
 const MAX_FILLER_LENGTH = 3;
 
-export function tokeniseText(text: string): Token[] {
+export function tokeniseText(text: string, isAtTextStart = true): Token[] {
   return Array.from(text.matchAll(TOKEN), ({ 0: tokenText, index }) => {
     const { word, singular } = createTerm(tokenText);
-    const hasSpaceBefore = text.charAt(index - 1).trim() === '';
-    return { word, singular, text: tokenText, start: index, hasSpaceBefore };
+    const hasSpaceBefore = index === 0 ? isAtTextStart : text.charAt(index - 1).trim() === '';
+    return { word, singular, text: tokenText, hasSpaceBefore };
   });
 }
 

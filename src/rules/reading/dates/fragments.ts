@@ -1,0 +1,67 @@
+import { ParsingResult } from 'chrono-node/en';
+import type { Parser } from 'chrono-node/en';
+import { tokeniseText } from '../tokens';
+import type { Token } from '../tokens';
+import type { TimeFields } from './timeFields';
+
+export type ParsingContext = Parameters<Parser['pattern']>[0];
+
+export interface FragmentFields extends TimeFields {
+  /** Set where the words are a time only beside another fragment, as in "sat 10am". */
+  requiredNeighbour?: 'before' | 'either';
+}
+
+/** The smallest unit that a parser finds: one day, one clock time or one interval. */
+export class Fragment extends ParsingResult {
+  readonly fields: FragmentFields;
+
+  constructor(context: ParsingContext, index: number, text: string, fields: FragmentFields) {
+    super(context.reference, index, text);
+    this.fields = fields;
+  }
+}
+
+/** The text on each side of a match. Its length is bounded, so that reading time stays linear. */
+export interface Surroundings {
+  before: string;
+  after: string;
+}
+
+const SURROUNDING_LENGTH = 40;
+
+export function getSurroundings(text: string, start: number, end: number): Surroundings {
+  return {
+    before: text.slice(Math.max(0, start - SURROUNDING_LENGTH), start),
+    after: text.slice(end, end + SURROUNDING_LENGTH),
+  };
+}
+
+export function getNextTokens({ after }: Surroundings): Token[] {
+  return tokeniseText(after.split(' ', 3).join(' '));
+}
+
+export function getPreviousTokens({ before }: Surroundings): Token[] {
+  return tokeniseText(before.split(' ').slice(-4).join(' '));
+}
+
+/** Defines a chrono parser for whole words of normalised text. Absent groups are empty strings. */
+export function defineParser(
+  source: string,
+  readFields: (groups: string[], surroundings: Surroundings) => FragmentFields | null,
+): Parser {
+  let pattern: RegExp | undefined;
+  return {
+    pattern: () => (pattern ??= new RegExp(`\\b(?:${source})(?!\\w)`)),
+    extract(context, match) {
+      const start = match.index ?? 0;
+      // After a rejected match, chrono resumes one character later, which may be inside a word.
+      if (/[\w£$€#]$|\d[.:/]$/.test(context.text.slice(Math.max(0, start - 2), start))) return null;
+      const groups = match.slice(1).map((group) => group ?? '');
+      const fields = readFields(
+        groups,
+        getSurroundings(context.text, start, start + match[0].length),
+      );
+      return fields && new Fragment(context, start, match[0], fields);
+    },
+  };
+}

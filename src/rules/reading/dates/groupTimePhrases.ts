@@ -1,0 +1,32 @@
+import { canCombine, combineFields, hasDay } from './timeFields';
+import type { TimeFields, TimePhrase } from './timeFields';
+
+/** Whether two phrases that stand apart add up to one time, as "tonight" and "at eight" do. */
+export function describesSameTime(first: TimeFields, second: TimeFields): boolean {
+  if (!canCombine(first, second)) return false;
+  if (first.interval || second.interval) return true;
+  const isWeekdayOfPeriod = (first.period && second.weekdays) || (first.weekdays && second.period);
+  const fixesDay = (fields: TimeFields) => hasDay(fields) || fields.elapsedMinutes !== undefined;
+  return Boolean(isWeekdayOfPeriod) || !fixesDay(first) || !fixesDay(second);
+}
+
+/** Combines the phrases of one clause into one set of fields for each distinct time. */
+export function groupTimePhrases(phrases: readonly TimePhrase[]): TimeFields[] {
+  const groups: TimeFields[] = [];
+  for (const { fields, preposition } of phrases) {
+    const previous = groups.at(-1);
+    if (previous?.interval && /until|till/.test(preposition)) {
+      groups.splice(-1, 1, { ...previous, until: fields });
+    } else if (previous && describesSameTime(previous, fields)) {
+      groups.splice(-1, 1, combineFields(previous, fields));
+    } else if (previous && fields.clocks && !hasDay(fields)) {
+      groups.push({ ...previous, dayParts: undefined, elapsedMinutes: undefined, ...fields });
+    } else {
+      // In "every Tuesday at 5 and Thursday at 6", "every" covers both days.
+      groups.push(
+        previous?.weekdays && fields.weekdays ? { interval: previous.interval, ...fields } : fields,
+      );
+    }
+  }
+  return groups;
+}

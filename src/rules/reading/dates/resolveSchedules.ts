@@ -1,0 +1,160 @@
+import { DAY_PART_TIMES } from '../../../constants/defaults';
+import type { ReadingContext, ReadReminder } from '../../../types/reading';
+import type { LocalDate, LocalDateTime, LocalTime } from '../../../types/time';
+import {
+  formatLocalDate,
+  getDatePart,
+  getTimePart,
+  joinDateAndTime,
+  parseLocalDate,
+} from '../../time/calendar';
+import { buildRepeat } from './buildRepeat';
+import { resolveTimesOfDay } from './resolveClock';
+import { createDaySearch, resolveDays } from './resolveDays';
+import type { DayRange, DaySearch } from './resolveDays';
+import { hasDay } from './timeFields';
+import type { DayPart, TimeFields } from './timeFields';
+
+/** A reminder without its label. `date` is the day of its first occurrence. */
+export interface Schedule extends Omit<ReadReminder, 'label'> {
+  date: LocalDate;
+}
+
+/** Indexed by the number of times a day. */
+const DOSE_TIMES: Record<number, LocalTime[]> = {
+  2: ['08:00', '20:00'],
+  3: ['08:00', '14:00', '20:00'],
+  4: ['08:00', '12:00', '16:00', '20:00'],
+  5: ['07:00', '11:00', '15:00', '19:00', '23:00'],
+};
+/** When each part of the day is over. */
+const DAY_PART_ENDS: Record<DayPart, LocalTime> = {
+  morning: '12:00',
+  midday: '14:00',
+  afternoon: '18:00',
+  evening: '24:00',
+};
+
+export function addMinutes(time: LocalDateTime, minuteCount: number): LocalDateTime {
+  return parseLocalDate(time).add(minuteCount, 'minute').format('YYYY-MM-DDTHH:mm');
+}
+
+function resolveElapsed(
+  minuteCount: number,
+  fields: TimeFields,
+  context: ReadingContext,
+): Schedule {
+  return {
+    fireAt: `PT${minuteCount}M`,
+    date: getDatePart(addMinutes(context.now, minuteCount)),
+    isTimeAssumed: false,
+    isClear: !fields.isVague,
+    repeat: buildRepeat(fields, [], createDaySearch(context)),
+  };
+}
+
+/** A time with no day is on the first day searched. A longer repeat starts one interval from now. */
+function findDays(fields: TimeFields, search: DaySearch): DayRange | null {
+  if (hasDay(fields)) return resolveDays(fields, search);
+  const { interval, fromCompletion, clocks } = fields;
+  const startsLater =
+    interval &&
+    interval.unit !== 'minute' &&
+    (fromCompletion || (interval.unit !== 'day' && !clocks));
+  const day = startsLater ? search.today.add(interval.amount, interval.unit) : search.start;
+  return { first: day, last: day };
+}
+
+/** Lists the occurrences on the first matching day from `search.start` that are still to come. */
+function resolveFrom(
+  fields: TimeFields,
+  subjectDayPart: DayPart | null,
+  search: DaySearch,
+  now: LocalDateTime,
+): Schedule[] {
+  const days = findDays(fields, search);
+  if (!days?.last.isValid() || days.last.isBefore(search.today)) return [];
+  const hasBegun = !days.first.isAfter(search.today);
+  const day = hasBegun ? days.last : days.first;
+  const date = formatLocalDate(day);
+  const isToday = date === getDatePart(now);
+  const currentTime = getTimePart(now);
+
+  const isOneOffToday = !fields.interval && (isToday || !hasDay(fields)) && !fields.weekdays;
+  const statedTimes = resolveTimesOfDay(fields, {
+    subjectDayPart,
+    currentTime: isOneOffToday ? currentTime : null,
+  });
+  const doseTimes = DOSE_TIMES[fields.timesPerDay ?? 0] ?? [];
+  const times = doseTimes.length > statedTimes.length ? doseTimes : statedTimes;
+  const repeat = buildRepeat(fields, times, { ...search, start: day });
+  const isSingleDay = days.first.isSame(days.last) || fields.period?.unit === 'weekend';
+  const isClear = isSingleDay && !fields.isVague && times.length >= (fields.timesPerDay ?? 0);
+
+  if (times.length === 0) {
+    const isBareWeekday =
+      fields.weekdays && !fields.direction && !fields.dayOfMonth && !fields.fromToday;
+    const hasPassed = isToday && (repeat ? currentTime >= DAY_PART_TIMES.morning : isBareWeekday);
+    return hasPassed ? [] : [{ fireAt: date, date, isTimeAssumed: true, isClear, repeat }];
+  }
+
+  const isTimeAssumed = !fields.clocks || times === doseTimes;
+  const [dayPart] = fields.dayParts ?? [];
+  // "Tonight", said at 20:00, is still to come although its default time has passed.
+  const isUnderWay =
+    isTimeAssumed && fields.fromToday && !repeat && dayPart && currentTime < DAY_PART_ENDS[dayPart];
+  const shiftMinutes = fields.shift?.unit === 'minute' && fields.clocks ? fields.shift.amount : 0;
+  return times
+    .filter(
+      (time) => times !== doseTimes || dayPart !== 'evening' || time >= DAY_PART_TIMES.evening,
+    )
+    .map((time) => addMinutes(joinDateAndTime(date, time), shiftMinutes))
+    .filter((fireAt) => fireAt > now || isUnderWay)
+    .map((fireAt) => ({ fireAt, date: getDatePart(fireAt), isTimeAssumed, isClear, repeat }));
+}
+
+function resolveNext(
+  fields: TimeFields,
+  subjectDayPart: DayPart | null,
+  context: ReadingContext,
+): Schedule[] {
+  const search = createDaySearch(context);
+  const schedules = resolveFrom(fields, subjectDayPart, search, context.now);
+  if (schedules.length > 0) return schedules;
+  return resolveFrom(
+    fields,
+    subjectDayPart,
+    { ...search, start: search.today.add(1, 'day') },
+    context.now,
+  );
+}
+
+/** Returns one schedule for a repeat, one for each other future time, and none for the past. */
+export function resolveSchedules(
+  fields: TimeFields,
+  subjectDayPart: DayPart | null,
+  context: ReadingContext,
+): Schedule[] {
+  const { elapsedMinutes, interval, weekdays, clocks, dayParts } = fields;
+  if (elapsedMinutes) return [resolveElapsed(elapsedMinutes, fields, context)];
+  const hasStart = hasDay(fields) || Boolean(clocks ?? dayParts);
+  if (
+    interval?.unit === 'minute' &&
+    !clocks &&
+    !dayParts &&
+    !fields.fromToday?.amount &&
+    !weekdays
+  ) {
+    return [resolveElapsed(interval.amount, fields, context)];
+  }
+  if (fields.direction === 'last' || !(hasStart || interval)) return [];
+
+  const variants = weekdays?.map((weekday) => ({ ...fields, weekdays: [weekday] })) ?? [fields];
+  const schedules = variants
+    .flatMap((variant) => resolveNext(variant, subjectDayPart, context))
+    .sort((first, second) => (first.fireAt < second.fireAt ? -1 : 1));
+  const [first] = schedules;
+  if (!first?.repeat) return schedules;
+  const search = { ...createDaySearch(context), start: parseLocalDate(first.date) };
+  return [{ ...first, repeat: buildRepeat(fields, first.repeat.timesOfDay, search) }];
+}

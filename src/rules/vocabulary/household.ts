@@ -1,0 +1,58 @@
+import { defineNouns } from './lexicon';
+
+const UPKEEP_SOURCE = `
+boiler, furnace, hvac, ac, a/c, air con, aircon, air conditioner, air conditioning, heating, heater
+thermostat, radiator, stopcock, fuse, fuse box, breaker, meter, smoke alarm, smoke detector, gutter, roof
+carbon monoxide, chimney, drain, pipe, tap, faucet, sink, toilet, loo, bathtub, shower head, septic, sump
+leak, leaking, dripping, mould, mold, damp, limescale, grout, caulk, washing machine, washer, dryer, lint
+tumble dryer, dishwasher, extractor, garbage disposal, water softener, sprinkler, lawnmower, mower, lawn
+hedge, fence, decking, plumber, plumbing, electrician, roofer, builder, handyman, decorator, plasterer
+carpenter, joiner, locksmith, gardener, landscaper, landscaping, cleaner, housekeeper, exterminator
+pest control, contractor, laundry, washing, ironing, dishes, cleaning, housework, chore, hoovering, diy
+vacuuming, dusting, mopping, mowing, weeding, gardening, tidying, bin, trash, garbage, rubbish, compost
+recycling, garden waste, yard work, skirting board, baseboard, light bulb, lightbulb, filter, paint`;
+
+/** Fixtures, trades and chores. Any note that mentions one is about the home. */
+export const UPKEEP_TERMS = defineNouns(UPKEEP_SOURCE);
+
+/** Rooms and belongings as well. An instruction that mentions one is about the home. */
+export const HOME_TERMS = defineNouns(`${UPKEEP_SOURCE}
+house, kitchen, bathroom, bedroom, living room, lounge, dining room, spare room, guest room, playroom
+hallway, landing, stairs, upstairs, downstairs, attic, loft, basement, cellar, garage, shed, porch, patio
+deck, balcony, driveway, yard, backyard, garden, greenhouse, conservatory, pantry, closet, wardrobe
+cupboard, cabinet, drawer, shelf, shelves, shelving, counter, worktop, floor, carpet, rug, tile, wall
+ceiling, window, door, doorbell, gate, hinge, curtain, blinds, sofa, couch, furniture, mattress, sheets
+bedsheet, bedding, the bed, my bed, duvet, towel, linen, clothes, lamp, lights, socket, outlet, fridge
+refrigerator, freezer, oven, stove, hob, cooker, microwave, kettle, toaster, crockpot, crock pot, grill
+slow cooker, coffee pot, coffee maker, fireplace, hose, grass, plants, houseplant, weeds, leaves, bush
+tree, roses, flower bed, pool, hot tub, pond, the shower, litter, litter box, fish tank, hutch, cage, ants
+mice, wasp, bird feeder, the heat, fan, mirror, iron, humidifier`);
+
+/** Paperwork, money and the car. */
+export const ADMIN_TERMS = defineNouns(`
+due, deadline, expires, expire, expiry, expiration, renews, renewal, runs out, bill, payment, invoice, fee
+rent, mortgage, loan, tax, hmrc, irs, bank, credit card, direct debit, budget, pension, refund, paycheck
+insurance, policy, warranty, subscription, membership, registration, application, form, paperwork, permit
+licence, license, visa, dmv, dvla, mot, oil change, tire, tyre, car service, inspection, homework, essay
+assignment, report, timesheet, expenses, resume, cv, errand, dry cleaning, dry cleaner, library book`);
+
+/** Occasions that someone attends. */
+export const EVENT_TERMS = defineNouns(`
+appointment, appt, meeting, interview, conference, party, birthday, bday, anniversary, wedding, funeral
+christening, baptism, graduation, reunion, baby shower, dinner, lunch, brunch, breakfast, coffee with
+drinks with, bbq, barbecue, picnic, potluck, playdate, play date, sleepover, date night, concert, gig
+recital, rehearsal, performance, show, play, nativity, panto, assembly, disco, prom, fair, fete, festival
+parade, cinema, movie, film, theatre, theater, museum, zoo, trip, outing, holiday, vacation, flight, train
+game, match, tournament, race, gala, practice, training, lesson, class, club, book club, camp, swimming
+swim, football, soccer, rugby, cricket, tennis, netball, basketball, baseball, softball, hockey, golf
+volleyball, gymnastics, ballet, dance, karate, judo, yoga, pilates, gym, piano, violin, guitar, choir
+scouts, cubs, beavers, church, mass, parents evening, open house, open day, sports day, picture day, exam
+orientation, pta, tutor, tutoring, haircut, hairdresser, barber, nails, massage, visit, visiting, coming
+meet, attend, event, ceremony, presentation, workshop, quiz, viewing, bake sale, yard sale, school, shift`);
+
+export const ANNUAL_EVENTS = defineNouns('birthday, bday, b day, anniversary');
+
+/** Beside "birthday", these name one occasion and not the yearly date. */
+export const ONE_OFF_TERMS = defineNouns(
+  'party, dinner, lunch, meal, drinks, tea, cake, present, gift, card, celebration, trip, treat, bash',
+);

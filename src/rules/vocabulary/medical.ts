@@ -1,0 +1,48 @@
+import { defineNouns } from './lexicon';
+
+const CARE_SOURCE = `
+doctor, dr, doc, gp, nurse, midwife, health visitor, physician, surgeon, consultant, specialist, dentist
+dental, hygienist, orthodontist, ortho, optician, optometrist, eye test, eye exam, hearing test, physio
+pediatrician, paediatrician, chiropractor, chiro, osteopath, podiatrist, chiropodist, dietitian, obgyn
+dietician, nutritionist, psychiatrist, therapist, counsellor, counselling, counseling, ob gyn, gyno, ent
+acupuncture, hospital, clinic, surgery, urgent care, a&e, checkup, check up, physical, well visit, vet
+well child, blood test, bloodtest, blood work, bloodwork, blood draw, bloods, lab work, labs, x ray, xray
+mri, ct scan, week scan, ultrasound, sonogram, mammogram, smear, pap, biopsy, ecg, ekg, screening, chemo
+dialysis, infusion, jab, vaccine, vaccination, immunisation, immunization, flu shot, allergy shot, rehab
+root canal, operation, pre op, post op, antenatal, prenatal, postnatal, allergist, veterinarian, pt`;
+
+const MEDICINE_SOURCE = `
+medicine, medication, meds, pill, tablet, capsule, dose, dosage, mg, mcg, prescription, rx, antibiotic
+inhaler, puffer, puffs, nebulizer, epipen, epi pen, injection, eye drops, ear drops, ointment, steroid
+vitamin, multivitamin, supplement, probiotic, painkiller, antihistamine, laxative, insulin, statin, hrt
+birth control, contraceptive, paracetamol, ibuprofen, aspirin, calpol, nurofen, tylenol, advil, motrin
+acetaminophen, naproxen, codeine, metformin, methotrexate, levothyroxine, thyroxine, warfarin, apixaban
+sertraline, fluoxetine, citalopram, gabapentin, prednisone, prednisolone, salbutamol, ventolin, zyrtec
+albuterol, cetirizine, loratadine, piriton, benadryl, claritin, melatonin, folic acid, b12, ozempic
+adderall, ritalin, gaviscon, hydrocortisone, nasal spray, antidepressant, blood thinner, heartworm`;
+
+export const MEDICAL_APPOINTMENTS = defineNouns(CARE_SOURCE);
+export const MEDICINES = defineNouns(MEDICINE_SOURCE);
+
+export const MEDICAL_TERMS = defineNouns(`${CARE_SOURCE}, ${MEDICINE_SOURCE}
+medical, health, nhs, medicare, medicaid, pharmacy, pharmacist, chemist, patient, referral, diagnosis
+diagnosed, symptom, blood, bp, glucose, cholesterol, a1c, pulse, heart rate, fever, a temperature, cough
+coughing, a cold, flu, covid, virus, infection, rash, eczema, hives, asthma, allergy, allergic, diabetes
+diabetic, intolerant, coeliac, celiac, migraine, headache, earache, toothache, ache, pain, sore, hurts
+swollen, swelling, itchy, dizzy, nausea, vomiting, vomited, threw up, sick, diarrhoea, diarrhea, wheezy
+constipated, seizure, epilepsy, arthritis, dementia, cancer, thyroid, anxiety, depression, adhd, autism
+pregnant, pregnancy, period, cramps, chickenpox, chicken pox, measles, mmr, shingles, tetanus, strep, uti
+hay fever, hayfever, lice, nits, verruca, wart, mole, lump, wound, stitches, sprain, sprained, fracture
+concussion, injury, bruise, crutches, teeth, tooth, braces, retainer, denture, hearing aid, glasses
+contact lens, contact lenses, spectacles, cpap, pacemaker, catheter, urine, stool sample, knee, hip
+ankle, wrist, tummy, stomach, throat, tonsils, bowel, bladder, lung, prostate, eye, ear, first aid
+peak flow, nosebleed, teething, reflux, booster shot, test results, side effect, unwell, poorly`);
+
+/** Endings of specialisms, conditions, procedures and generic drug names. */
+export const MEDICAL_SUFFIX =
+  /(?:ologist|(?:cardi|dermat|neur|onc|radi|ur|audi|rheumat|gyna?ec)ology|therapy|therapist|iatric|itis|ectomy|oscopy|plasty|cillin|mycin|cycline|azole|statin|pril|sartan|olol|dipine)s?$/;
+
+/** Phrases that hold a medical word and are not about health. */
+export const MEDICAL_LOOKALIKES = defineNouns(`
+april, dr pepper, doctor who, dr who, dr seuss, dishwasher tablet, the tablet, tooth fairy, first tooth
+sweet tooth, wine glasses, an eye, google doc, sick of, a pain, trial period, notice period, physical copy`);
