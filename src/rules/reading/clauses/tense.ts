@@ -1,0 +1,49 @@
+import {
+  IRREGULAR_PAST_VERBS,
+  NON_PAST_WORDS,
+  PARTICIPLE_CUES,
+  PRESENT_VERBS,
+} from '../../vocabulary/grammar';
+import { defineWords } from '../../vocabulary/lexicon';
+import { PRODUCTS } from '../../vocabulary/products';
+import { PRODUCT_MODIFIERS } from '../../vocabulary/shopping';
+import { TASK_VERBS } from '../../vocabulary/verbs';
+import type { Token } from '../tokens';
+
+type Tense = 'past' | 'present';
+
+/** An infinitive after one of these is in the past too: "went to see". */
+const PAST_INFINITIVE_VERBS = defineWords('used, went, came, had, managed, tried');
+
+/** Returns the tense of the finite verb at `index`, or null if the word there is none. */
+function getTenseAt(tokens: readonly Token[], index: number): Tense | null {
+  const token = tokens[index];
+  if (!token) return null;
+  if (/^we['’]re$/i.test(token.text) || PRESENT_VERBS.has(token)) return 'present';
+  const isRegularPast = /[^e]ed$/.test(token.word) && !PRODUCT_MODIFIERS.has(token);
+  if (!isRegularPast && IRREGULAR_PAST_VERBS.matchAt(tokens, index) === 0) return null;
+  if (NON_PAST_WORDS.matchAt(tokens, index) > 0 || NON_PAST_WORDS.matchAt(tokens, index - 1) > 1)
+    return null;
+  return PARTICIPLE_CUES.has(tokens[index - 1]) || PRODUCTS.matchAt(tokens, index) > 0
+    ? null
+    : 'past';
+}
+
+export function hasFiniteVerb(tokens: readonly Token[]): boolean {
+  return tokens.some((_, index) => getTenseAt(tokens, index) !== null);
+}
+
+/** Returns for each token the tense of the nearest verb before it, or else of the first verb. */
+export function listGoverningTenses(tokens: readonly Token[]): (Tense | null)[] {
+  const ownTenses = tokens.map((token, index): Tense | null => {
+    const isInfinitive = tokens[index - 1]?.word === 'to' && TASK_VERBS.has(token);
+    return isInfinitive && !PAST_INFINITIVE_VERBS.has(tokens[index - 2])
+      ? 'present'
+      : getTenseAt(tokens, index);
+  });
+  let tense = ownTenses.find(Boolean) ?? null;
+  return ownTenses.map((ownTense) => {
+    tense = ownTense ?? tense;
+    return tense;
+  });
+}

@@ -1,0 +1,110 @@
+import {
+  DEFINITE_DETERMINERS,
+  OBJECT_PRONOUNS,
+  PARTICLES,
+  PEOPLE,
+  PREPOSITIONS,
+  SUBJECT_PRONOUNS,
+} from '../../vocabulary/grammar';
+import { ADMIN_TERMS, EVENT_TERMS } from '../../vocabulary/household';
+import { defineWords } from '../../vocabulary/lexicon';
+import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
+import { PRODUCTS } from '../../vocabulary/products';
+import { PURCHASE_CUES } from '../../vocabulary/requests';
+import { NON_PRODUCTS, SHOPS } from '../../vocabulary/shopping';
+import { hasFiniteVerb } from '../clauses/tense';
+import { findPattern, isCapitalised } from '../tokens';
+import type { Token } from '../tokens';
+import { findProducts, isProductPrefix } from './splitDictatedList';
+import { splitList } from './splitList';
+
+const RESTOCK_WORDS = defineWords('new, a new, some, more, replacement, a replacement');
+const CAUSATIVE_PARTICIPLES = defineWords(
+  'done, cut, ready, out, back, sent, made, taken, put, off',
+);
+const NON_PRODUCT_LEXICONS = [NON_PRODUCTS, MEDICAL_APPOINTMENTS, ADMIN_TERMS, PEOPLE];
+
+/** Returns the words of `entry` before its first preposition or bracket. */
+function getNounPhrase(entry: readonly Token[]): readonly Token[] {
+  const endIndex = entry.findIndex((token) => PREPOSITIONS.has(token) || token.text === '(');
+  return endIndex < 0 ? entry : entry.slice(0, endIndex);
+}
+
+/** Whether the head of `entry` is a known product: true for "oat milk x2", false for "water bill". */
+function isProduct(entry: readonly Token[]): boolean {
+  const nounPhrase = getNounPhrase(entry);
+  const head = findProducts(nounPhrase).at(-1);
+  return (
+    head !== undefined &&
+    nounPhrase
+      .slice(head.endIndex)
+      .every((token) => isProductPrefix(token) || /^x\d*$/.test(token.word))
+  );
+}
+
+/** Whether `object` is something that a shop could sell, unlike "a haircut" or "the car washed". */
+function isThing(object: readonly Token[], entry: readonly Token[]): boolean {
+  const [first] = object;
+  const nounPhrase = getNounPhrase(entry);
+  const last = nounPhrase.at(-1);
+  if (!last || PARTICLES.has(first) || OBJECT_PRONOUNS.has(first)) return false;
+  if (CAUSATIVE_PARTICIPLES.occursIn(nounPhrase)) return false;
+  if (isProduct(entry)) return true;
+  const hasServiceHead = NON_PRODUCT_LEXICONS.some(
+    (lexicon) => lexicon.has(last) || lexicon.matchAt(nounPhrase, nounPhrase.length - 2) === 2,
+  );
+  const isName = nounPhrase.length === 1 && isCapitalised(first) && PREPOSITIONS.has(object[1]);
+  return (
+    !hasServiceHead && !isName && !DEFINITE_DETERMINERS.has(first) && !/[^e]ed$/.test(last.word)
+  );
+}
+
+/** Returns the things that `body` says to buy, or null if it has no wording for a purchase. */
+export function findPurchases(body: readonly Token[], isDelimited = false): Token[][] | null {
+  for (const { pattern, evidence } of PURCHASE_CUES) {
+    const cue = findPattern(body, pattern);
+    if (!cue) continue;
+    const object = cue.startIndex === 0 ? body.slice(cue.endIndex) : body.slice(0, cue.startIndex);
+    const entries = splitList(object, isDelimited);
+    const things = entries.filter((entry) => isThing(object, entry));
+    const isKnown =
+      things.some(isProduct) ||
+      RESTOCK_WORDS.matchAt(object, 0) > 0 ||
+      (/^pick/.test(body[0]?.word ?? '') && SHOPS.occursIn(object));
+    const hasEvidence = {
+      none: entries.length > 0,
+      thing: things.length > 0,
+      product: things.length > 0 && isKnown,
+    };
+    if (hasEvidence[evidence]) return entries;
+  }
+  return null;
+}
+
+/** Returns the entries of a list of products that has no verb, such as "milk, eggs, kitchen roll". */
+export function findBareProducts(words: readonly Token[], isDelimited: boolean): Token[][] | null {
+  const isRestock = RESTOCK_WORDS.matchAt(words, 0) > 0;
+  if (
+    (!isRestock && !PRODUCTS.occursIn(words)) ||
+    hasFiniteVerb(words) ||
+    SUBJECT_PRONOUNS.has(words[0])
+  )
+    return null;
+  const colonIndex = words.findIndex(({ text }) => text === ':');
+  const entries = splitList(words.slice(colonIndex + 1), isDelimited);
+  const [firstEntry] = entries;
+  if (!firstEntry) return null;
+  if (entries.length > 1)
+    return entries.filter(isProduct).length * 2 >= entries.length ? entries : null;
+  // "Batteries in the top drawer" says where a thing is kept.
+  const isPlaced = words.some(
+    (token) => PREPOSITIONS.has(token) && !/^f(?:or|rom)$/.test(token.word),
+  );
+  if (colonIndex >= 0 || (isPlaced && !SHOPS.occursIn(words))) return null;
+  const isNewThing =
+    isRestock &&
+    isThing(words, firstEntry) &&
+    !EVENT_TERMS.has(firstEntry.at(-1)) &&
+    !/\d/.test(firstEntry.at(-1)?.word ?? '');
+  return isNewThing || isProduct(firstEntry) ? entries : null;
+}

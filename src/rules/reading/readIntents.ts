@@ -1,0 +1,60 @@
+import { MESSAGE_CUES } from '../vocabulary/requests';
+import { DISTRIBUTIVE_VERBS } from '../vocabulary/verbs';
+import { isMoment } from './clauses/noteTokens';
+import { readIntent } from './clauses/readIntent';
+import type { Intent } from './clauses/readIntent';
+import type { Clause } from './clauses/splitClauses';
+import { hasFiniteVerb } from './clauses/tense';
+
+export type ReadClause = Clause & Intent;
+
+const MIN_MESSAGE_TOKEN_COUNT = 30;
+const MAX_ENTRY_LENGTH = 5;
+
+function isPastedMessage(clauses: ReadClause[]): boolean {
+  const tokens = clauses.flatMap((clause) => clause.tokens);
+  return tokens.length >= MIN_MESSAGE_TOKEN_COUNT && MESSAGE_CUES.countMatches(tokens) > 1;
+}
+
+/** A letter's "reply STOP" and "call us with questions" are no tasks for its reader. */
+function dropCourtesyInstruction(clause: ReadClause): ReadClause {
+  const isAction =
+    clause.kind === 'task' &&
+    (clause.tokens.some(isMoment) || DISTRIBUTIVE_VERBS.has(clause.subject[0]));
+  // "A reminder that…" in a letter is the sender's wording and not a request.
+  return isAction
+    ? clause
+    : { ...clause, kind: null, entries: [], isHeading: false, isRequested: false };
+}
+
+function isUnknownEntry({ kind, isHeading, isDelimited, tokens, subject }: ReadClause): boolean {
+  const isBare = kind === null || (kind === 'task' && subject.length === 1);
+  return (
+    isBare &&
+    isDelimited &&
+    !isHeading &&
+    tokens.length <= MAX_ENTRY_LENGTH &&
+    tokens.at(-1)?.text !== ':' &&
+    !tokens.some(isMoment) &&
+    !hasFiniteVerb(subject.slice(1)) &&
+    !/^(?:list|stuff|things)$/.test(subject.at(-1)?.word ?? '') &&
+    subject[0]?.word !== 'for'
+  );
+}
+
+/** In a list of lines that are mostly products, a line with an unknown noun is one more. */
+function completeShoppingList(clauses: ReadClause[]): ReadClause[] {
+  const purchaseCount = clauses.filter(({ kind }) => kind === 'buy').length;
+  if (purchaseCount < 2 || purchaseCount * 2 < clauses.length) return clauses;
+  return clauses.map((clause) =>
+    isUnknownEntry(clause) ? { ...clause, kind: 'buy', entries: [clause.subject] } : clause,
+  );
+}
+
+/** Reads each clause alone, and then in the light of the whole note. */
+export function readIntents(clauses: Clause[]): ReadClause[] {
+  const readClauses = clauses.map((clause) => ({ ...clause, ...readIntent(clause) }));
+  return isPastedMessage(readClauses)
+    ? readClauses.map(dropCourtesyInstruction)
+    : completeShoppingList(readClauses);
+}

@@ -1,0 +1,113 @@
+import { capitaliseFirstLetter } from '../../../utils/text';
+import {
+  INGREDIENT_HEADINGS,
+  METHOD_HEADINGS,
+  METHOD_VERBS,
+  PREPARATIONS,
+} from '../../vocabulary/cooking';
+import { CONJUNCTIONS, DANGLING_WORDS, PREPOSITIONS } from '../../vocabulary/grammar';
+import { FOODS } from '../../vocabulary/products';
+import type { NoteToken } from '../clauses/noteTokens';
+import { splitLines, splitSentences } from '../lines';
+import { isQuantity } from '../lists/splitDictatedList';
+import { isNumeric, joinTokens, tokeniseText, trimEnd, trimStart } from '../tokens';
+import type { Token } from '../tokens';
+import { isErrand, isRecipe, measureTitle } from './detectRecipe';
+
+export interface Recipe {
+  /** Empty if the note names no dish. */
+  name: string;
+  ingredients: string[];
+  methodSteps: string[];
+  /** The sentences that are not about cooking, such as "buy eggs", one a line. */
+  errandTokens: NoteToken[];
+}
+
+const LOOKAHEAD_LENGTH = 3;
+
+function findMethodStart(sentence: Token[]): number {
+  return sentence.findIndex(
+    (_, index) =>
+      METHOD_VERBS.matchAt(sentence, index) > 0 &&
+      FOODS.matchAt(sentence, index) === 0 &&
+      FOODS.matchAt(sentence, index - 1) < 2 &&
+      !isQuantity(sentence[index - 1]) &&
+      sentence[index - 1]?.word !== 'to' &&
+      (index === 0 || !PREPARATIONS.has(sentence[index])),
+  );
+}
+
+function startsIngredient(tokens: Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (token?.text === ',' || token?.text === ';' || CONJUNCTIONS.has(token)) {
+    const following = tokens.slice(index + 1, index + 1 + LOOKAHEAD_LENGTH);
+    const isPreparation =
+      PREPARATIONS.matchAt(following, 0) > 0 && FOODS.matchAt(following, 1) === 0;
+    return !isPreparation && !isQuantity(previous) && FOODS.matchAt(tokens, index - 1) < 3;
+  }
+  // Dictation has no commas, so a quantity after a food starts the next ingredient.
+  return isQuantity(token) && FOODS.has(previous) && /^[a-z]/.test(tokens[index + 1]?.word ?? '');
+}
+
+function splitIngredients(tokens: Token[]): Token[][] {
+  const ingredients: Token[][] = [[]];
+  let isInBrackets = false;
+  tokens.forEach((token, index) => {
+    if (token.text === '(' || token.text === ')') isInBrackets = token.text === '(';
+    if (!isInBrackets && startsIngredient(tokens, index)) ingredients.push([]);
+    ingredients.at(-1)?.push(token);
+  });
+  return ingredients;
+}
+
+function formatEntries(entries: Token[][]): string[] {
+  return entries
+    .map((entry) => joinTokens(trimEnd(trimStart(entry, CONJUNCTIONS), CONJUNCTIONS)))
+    .filter(Boolean)
+    .map(capitaliseFirstLetter);
+}
+
+/** Returns null if the note is no recipe. */
+export function readRecipe(tokens: NoteToken[]): Recipe | null {
+  const lines = splitLines(tokens);
+  if (!isRecipe(lines)) return null;
+  const [firstLine = [], ...otherLines] = lines;
+  const titleLength = measureTitle(firstLine);
+  const ingredientRuns: Token[][] = [];
+  const steps: Token[][] = [];
+  const errandTokens: NoteToken[] = [];
+  let isInMethod = false;
+
+  for (const fullSentence of [firstLine.slice(titleLength), ...otherLines].flatMap(
+    splitSentences,
+  )) {
+    const headedSentence = trimStart(fullSentence);
+    if (METHOD_HEADINGS.has(headedSentence[0])) isInMethod = true;
+    if (INGREDIENT_HEADINGS.matchAt(headedSentence, 0) > 0) isInMethod = false;
+    const sentence = trimStart(headedSentence, METHOD_HEADINGS, INGREDIENT_HEADINGS);
+    if (/^(?:serves|makes)$/.test(sentence[0]?.word ?? '')) continue;
+    if (isErrand(sentence)) {
+      errandTokens.push(...sentence, ...tokeniseText('\n'));
+      continue;
+    }
+    const verbIndex = findMethodStart(sentence);
+    const opening = verbIndex < 0 ? sentence : sentence.slice(0, verbIndex);
+    const listsIngredients: boolean =
+      (!isInMethod || isNumeric(sentence[0])) &&
+      (verbIndex < 0 || (FOODS.occursIn(opening) && !PREPOSITIONS.has(opening[0])));
+    if (listsIngredients) ingredientRuns.push(opening);
+    steps.push(listsIngredients ? sentence.slice(opening.length) : sentence);
+    isInMethod ||= verbIndex >= 0 && !listsIngredients;
+  }
+
+  const isOnePerLine =
+    otherLines.length > 2 && ingredientRuns.filter((run) => run.length > 0).length > 2;
+  return {
+    name: joinTokens(trimEnd(firstLine.slice(0, titleLength), DANGLING_WORDS)),
+    ingredients: formatEntries(
+      isOnePerLine ? ingredientRuns : ingredientRuns.flatMap(splitIngredients),
+    ),
+    methodSteps: formatEntries(steps),
+    errandTokens,
+  };
+}
