@@ -113,3 +113,10 @@ export interface OccurrenceReference {
 export interface ListedOccurrence extends ListedReminder {
   occurrence: Occurrence;
 }
+
+/** A reminder with what reconciliation needs of its memory and its item. */
+export interface SchedulableReminder extends ListedReminder {
+  /** The memory's text while it is unsorted, when its category says nothing about it. */
+  unsortedText: string | null;
+  itemDoneAt: Instant | null;
+}

@@ -67,7 +67,10 @@ export function createNotificationDriverStandIn(clock: Clock, state: Notificatio
     removeScheduled(request.id);
     if (fireAt <= currentTime.now) return;
     const entries = [...state.scheduled, { request, fireAt, isArmed: true }];
-    updateState({ scheduled: entries.slice(-IOS_PENDING_LIMIT) });
+    // Only Android lists a request after its time, and its limit is far higher.
+    const lateEntries = entries.filter((entry) => entry.fireAt <= currentTime.now);
+    const futureEntries = entries.filter((entry) => entry.fireAt > currentTime.now);
+    updateState({ scheduled: [...lateEntries, ...futureEntries.slice(-IOS_PENDING_LIMIT)] });
   }
 
   /** Moves a request to the tray, whether or not it is due. */

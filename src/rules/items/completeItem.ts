@@ -3,7 +3,7 @@ import type { EditContext, MemoryRecord } from '../../types/record';
 import type { Occurrence, OccurrenceReference, Reminder } from '../../types/reminder';
 import type { CurrentTime } from '../../types/time';
 import { removeDuplicates } from '../../utils/collections';
-import { getCachedDayRange, toCachedLocalDate } from '../reminders/cachedZones';
+import { getTodayRange } from '../reminders/cachedZones';
 import {
   completeOccurrence,
   restoreOccurrence,
@@ -34,7 +34,7 @@ function findCurrentOccurrence(
   const [next] = listCandidates(findNextOccurrence);
   if (!missed || !next) return missed ?? next;
 
-  const today = getCachedDayRange(toCachedLocalDate(time.now, time.timeZone), time.timeZone);
+  const today = getTodayRange(time);
   const nowMs = Date.parse(time.now);
   const isNextCloser = Date.parse(next.fireAt) - nowMs < nowMs - Date.parse(missed.fireAt);
   return missed.fireAt < today.start && next.fireAt < today.end && isNextCloser ? next : missed;

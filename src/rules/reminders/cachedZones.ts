@@ -1,5 +1,5 @@
 // Every reconciliation converts the same times again, and zone conversion is slow on Hermes.
-import type { Instant, InstantRange, LocalDate } from '../../types/time';
+import type { CurrentTime, Instant, InstantRange, LocalDate } from '../../types/time';
 import { getDateRange, toInstant, toLocalDate } from '../time/zones';
 import { memoise } from './memoise';
 
@@ -15,3 +15,7 @@ export function toCachedLocalDate(instant: Instant, timeZone: string): LocalDate
 export const getCachedDayRange = memoise((date: LocalDate, timeZone: string): InstantRange =>
   getDateRange(date, date, timeZone),
 );
+
+export function getTodayRange({ now, timeZone }: CurrentTime): InstantRange {
+  return getCachedDayRange(toCachedLocalDate(now, timeZone), timeZone);
+}

@@ -18,9 +18,9 @@ const REFERENCE_DATE = '2024-01-01';
 const SUNDAY = 6;
 const POSITION_NAMES = ['first', 'second', 'third', 'fourth'] as const;
 
-/** Returns some date that falls on `weekday`, for formatting its name. */
-export function getDateOnWeekday(weekday: number): LocalDate {
-  return addDays(REFERENCE_DATE, weekday);
+/** Lists some week's dates, for naming its days. `firstWeekday` is as in `DeviceLocale`. */
+export function listDatesOfWeek(firstWeekday: number): LocalDate[] {
+  return Array.from({ length: 7 }, (_, index) => addDays(REFERENCE_DATE, firstWeekday - 1 + index));
 }
 
 export function joinList(parts: string[], t: TFunction): string {
@@ -31,7 +31,7 @@ export function joinList(parts: string[], t: TFunction): string {
 function nameWeekdays(weekdays: number[], { t, dates }: Wording): string {
   if (isDeepEqual(weekdays, WORKING_WEEKDAYS)) return t('reminders.repeat.workingDay');
   return joinList(
-    weekdays.map((weekday) => dates.formatWeekday(getDateOnWeekday(weekday))),
+    weekdays.map((weekday) => dates.formatWeekday(addDays(REFERENCE_DATE, weekday))),
     t,
   );
 }

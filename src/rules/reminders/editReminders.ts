@@ -115,6 +115,10 @@ export function editReminder(
   context: EditContext,
 ): MemoryRecord {
   const created = createReminder(record.memory, fields, 'user', context);
+  // An AI result can remove the reminder while its editor is open.
+  if (!record.reminders.some(({ id }) => id === reminderId)) {
+    return { ...record, reminders: [...record.reminders, created] };
+  }
   return changeReminder(record, reminderId, (reminder) => {
     const { id, proposedAt, notificationId } = reminder;
     const { label, itemId, advanceNotices } = created;

@@ -8,6 +8,7 @@ import type { CurrentTime, Instant, InstantRange } from '../../types/time';
 import { addMilliseconds } from '../time/calendar';
 import { compareFireTimes, createSeries } from './series';
 import type { Series, Slot } from './series';
+import { takeFirst } from './takeFirst';
 
 function applyOverride(
   slot: Slot,
@@ -43,7 +44,7 @@ function resolveSlot(reminder: Reminder, series: Series, slot: Slot, now: Instan
 }
 
 /** Yields the occurrences at or after `start` in any status, soonest first. It may never end. */
-export function* iterateOccurrences(
+function* iterateOccurrences(
   reminder: Reminder,
   start: Instant,
   { now, timeZone }: CurrentTime,
@@ -87,12 +88,7 @@ export function listNextOccurrences(
   maxCount: number,
   time: CurrentTime,
 ): Occurrence[] {
-  const occurrences: Occurrence[] = [];
-  for (const occurrence of iterateUpcomingOccurrences(reminder, time)) {
-    occurrences.push(occurrence);
-    if (occurrences.length === maxCount) break;
-  }
-  return occurrences;
+  return takeFirst(iterateUpcomingOccurrences(reminder, time), maxCount);
 }
 
 export function findNextOccurrence(reminder: Reminder, time: CurrentTime): Occurrence | null {
@@ -135,6 +131,12 @@ export function findOccurrence(
   }
   const slot = reminder.state === 'cancelled' ? null : series.findByKey(key);
   return slot && resolveSlot(reminder, series, slot, now);
+}
+
+/** The occurrence that a memory displays: a one-off's only one, or the missed or the next one. */
+export function findDisplayedOccurrence(reminder: Reminder, time: CurrentTime): Occurrence | null {
+  if (!reminder.repeat) return getOnlyOccurrence(reminder, time.now);
+  return findMissedOccurrence(reminder, time) ?? findNextOccurrence(reminder, time);
 }
 
 export function isAnswered({ status }: Occurrence): boolean {

@@ -8,6 +8,7 @@ import { addMilliseconds } from '../time/calendar';
 import { anchorRepeat } from './editReminders';
 import { parseRepeat } from './parseRepeat';
 import { createSeries } from './series';
+import { takeFirst } from './takeFirst';
 
 // What distinguishes the parts of one course: "Amoxicillin, morning dose", "Dose 2 of 21".
 const PART_WORDS =
@@ -34,12 +35,8 @@ function hasSameSubject(firstLabel: string, secondLabel: string): boolean {
 function listFirstFireTimes({ fireAt, repeat }: ReminderFields, timeZone: string): Instant[] {
   const series = createSeries(repeat && anchorRepeat(repeat, fireAt, timeZone), timeZone);
   if (!series) return [fireAt];
-  const fireTimes: Instant[] = [];
-  for (const slot of series.iterateFrom(addMilliseconds(fireAt, -DAY_MS))) {
-    fireTimes.push(slot.fireAt);
-    if (fireTimes.length === COMPARED_OCCURRENCE_COUNT) break;
-  }
-  return fireTimes;
+  const slots = series.iterateFrom(addMilliseconds(fireAt, -DAY_MS));
+  return takeFirst(slots, COMPARED_OCCURRENCE_COUNT).map((slot) => slot.fireAt);
 }
 
 /**

@@ -1,4 +1,6 @@
 import type { BaseDependencies } from '../baseServices';
+import { createEventSharing } from './eventSharing';
+import { createNotificationResponses } from './notificationResponses';
 import { createNotificationService } from './notificationService';
 import { createReminderEdits } from './reminderEdits';
 import { createReminderQueries } from './reminderQueries';
@@ -8,6 +10,11 @@ export type ReminderService = ReturnType<typeof createReminderServices>['reminde
 export function createReminderServices(dependencies: BaseDependencies) {
   return {
     notifications: createNotificationService(dependencies),
-    reminders: { ...createReminderQueries(dependencies), ...createReminderEdits(dependencies) },
+    notificationResponses: createNotificationResponses(dependencies),
+    reminders: {
+      ...createReminderQueries(dependencies),
+      ...createReminderEdits(dependencies),
+      ...createEventSharing(dependencies),
+    },
   };
 }

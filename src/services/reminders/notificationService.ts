@@ -1,85 +1,138 @@
-import isDeepEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
-import type { NotificationRequest } from '../../types/notification';
-import type { ListedReminder } from '../../types/reminder';
+import { getTodayRange } from '../../rules/reminders/cachedZones';
+import {
+  buildNoticeRequest,
+  getRequestMemoryId,
+  TEST_REQUEST_ID,
+} from '../../rules/reminders/notificationRequests';
+import { addMilliseconds } from '../../rules/time/calendar';
+import type { NotificationPermission, NotificationRequest } from '../../types/notification';
+import type { CurrentTime, Instant } from '../../types/time';
 import { coalesceCalls, ignoreRejection } from '../../utils/async';
-import { combineSubscriptions } from '../../utils/emitter';
-import type { ServiceContext } from '../context';
-import { selectUpcomingReminders } from '../storage/reminders';
+import { combineSubscriptions, createEmitter } from '../../utils/emitter';
+import type { Unsubscribe } from '../../utils/emitter';
+import type { BaseDependencies } from '../baseServices';
+import { listExpectedRequests } from './expectedRequests';
+import {
+  readSchedulableReminders,
+  refreshOutdatedRecords,
+  storeNotificationIds,
+} from './reminderBookkeeping';
+import { createSystemSchedule } from './systemSchedule';
 
-const SCHEDULE_WINDOW_SIZE = 60;
+const TEST_REMINDER_DELAY_MS = 5000;
 
-function buildRequest({ reminder, memory }: ListedReminder): NotificationRequest {
-  const { id: reminderId, fireAt } = reminder;
-  return {
-    id: `${reminderId}/${fireAt}`,
-    title: reminder.label,
-    body: memory.title,
-    trigger: { type: 'date', fireAt },
-    payload: { type: 'reminder', memoryId: memory.id, reminderId, occurrenceKey: fireAt },
-  };
+/** The next moment at which the clock changes a record: an alert, or midnight for a chore. */
+function getNextDueTime([soonest]: NotificationRequest[], time: CurrentTime): Instant {
+  const midnight = getTodayRange(time).end;
+  const trigger = soonest?.trigger;
+  return trigger?.type === 'date' && trigger.fireAt < midnight ? trigger.fireAt : midnight;
 }
 
 export type NotificationService = ReturnType<typeof createNotificationService>;
 
-export function createNotificationService(context: ServiceContext) {
-  const { clock, database, lifecycle, notificationDriver } = context;
+export function createNotificationService(dependencies: BaseDependencies) {
+  const { clock, database, i18n, lifecycle, notificationDriver } = dependencies;
+  const systemSchedule = createSystemSchedule(dependencies);
   const runExclusively = pLimit(1);
+  const dueTimes = createEmitter<Instant>();
+  let previousTime: CurrentTime | null = null;
+  let needsRearming = false;
 
   async function synchroniseSchedule() {
-    const { now } = clock.getCurrentTime();
-    const upcomingReminders = await database.read((connection) =>
-      selectUpcomingReminders(connection, now, SCHEDULE_WINDOW_SIZE),
-    );
-    const expectedRequests = upcomingReminders.map(buildRequest);
-    const scheduledRequests = await notificationDriver.listScheduled();
-    for (const { id } of scheduledRequests) {
-      if (!expectedRequests.some((request) => request.id === id)) {
-        await notificationDriver.cancel(id);
-      }
+    const time = clock.getCurrentTime();
+    const hasClockChanged = previousTime?.timeZone !== time.timeZone || previousTime.now > time.now;
+    if (needsRearming || hasClockChanged) systemSchedule.forgetArmedRequests();
+    needsRearming = false;
+
+    const rows = await readSchedulableReminders(database, time, hasClockChanged);
+    const expectedRequests = await listExpectedRequests(dependencies, rows, time);
+    dueTimes.emit(getNextDueTime(expectedRequests, time));
+    // Scheduling precedes the writes, so that reminders still fire when the disk is full.
+    try {
+      const armedRequests = await systemSchedule.applyRequests(expectedRequests, time);
+      await storeNotificationIds(database, rows, armedRequests);
+    } finally {
+      await refreshOutdatedRecords(dependencies, rows);
     }
-    for (const request of expectedRequests) {
-      if (!scheduledRequests.some((scheduled) => isDeepEqual(scheduled, request))) {
-        await notificationDriver.schedule(request);
-      }
-    }
+    previousTime = time;
   }
 
-  /** Brings the system's schedule in line with the database. */
+  /** Brings the system's schedule in line with the database, and the database with the clock. */
   const reconcileSchedule = coalesceCalls(() => runExclusively(synchroniseSchedule));
 
-  function cancelBeforeCommit<Result>(
+  function requestReconciliation() {
+    ignoreRejection(reconcileSchedule());
+  }
+
+  /** A permission or exact alarms granted later apply only to requests that are scheduled anew. */
+  function requestRearming() {
+    needsRearming = true;
+    requestReconciliation();
+  }
+
+  async function cancelBeforeCommit<Result>(
     isAffected: (request: NotificationRequest) => boolean,
     commit: () => Promise<Result>,
   ): Promise<Result> {
-    return runExclusively(async () => {
-      const scheduledRequests = await notificationDriver.listScheduled();
-      for (const { id } of scheduledRequests.filter(isAffected))
-        await notificationDriver.cancel(id);
-      return commit();
-    });
+    try {
+      return await runExclusively(async () => {
+        await systemSchedule.removeRequests(isAffected);
+        return commit();
+      });
+    } catch (error) {
+      requestReconciliation();
+      throw error;
+    }
+  }
+
+  async function requestPermission(): Promise<NotificationPermission> {
+    await runExclusively(systemSchedule.configureDriver);
+    const permission = await notificationDriver.requestPermission();
+    requestRearming();
+    return permission;
+  }
+
+  /** Resolves to false, and schedules nothing, if notifications are not permitted. */
+  async function sendTestReminder(): Promise<boolean> {
+    if ((await requestPermission()) !== 'granted') return false;
+    const fireAt = addMilliseconds(clock.getCurrentTime().now, TEST_REMINDER_DELAY_MS);
+    await notificationDriver.schedule(buildNoticeRequest(TEST_REQUEST_ID, fireAt, i18n.t));
+    return true;
+  }
+
+  function startBackgroundWork(): Unsubscribe {
+    let cancelTimer: Unsubscribe | undefined;
+    function restartTimer(dueAt: Instant) {
+      cancelTimer?.();
+      const delayMs = Date.parse(dueAt) - Date.parse(clock.getCurrentTime().now);
+      cancelTimer = clock.startTimer(requestReconciliation, Math.max(0, delayMs));
+    }
+
+    i18n.on('languageChanged', requestReconciliation);
+    requestRearming();
+    return combineSubscriptions([
+      dueTimes.subscribe(restartTimer),
+      database.subscribeToCommits(requestReconciliation),
+      lifecycle.subscribeToForeground(requestRearming),
+      // The time zone can change while the app is open, and no event reports it.
+      lifecycle.subscribeToBackground(requestReconciliation),
+      () => i18n.off('languageChanged', requestReconciliation),
+      () => cancelTimer?.(),
+    ]);
   }
 
   return {
     reconcileSchedule,
-    getPermission: notificationDriver.getPermission,
-    requestPermission: notificationDriver.requestPermission,
+    getPermission: () => notificationDriver.getPermission(),
+    requestPermission,
+    sendTestReminder,
+    startBackgroundWork,
     /** Cancels a memory's notifications and then runs `commit`, with no reconciliation between. */
     cancelBeforeDeletion: <Result>(memoryId: string, commit: () => Promise<Result>) =>
-      cancelBeforeCommit(
-        ({ payload }) => 'memoryId' in payload && payload.memoryId === memoryId,
-        commit,
-      ),
+      cancelBeforeCommit((request) => getRequestMemoryId(request) === memoryId, commit),
     /** Cancels every notification and then runs `commit`, with no reconciliation between. */
     cancelAllBeforeDeletion: <Result>(commit: () => Promise<Result>) =>
       cancelBeforeCommit(() => true, commit),
-    startBackgroundWork() {
-      const requestReconciliation = () => ignoreRejection(reconcileSchedule());
-      requestReconciliation();
-      return combineSubscriptions([
-        database.subscribeToCommits(requestReconciliation),
-        lifecycle.subscribeToForeground(requestReconciliation),
-      ]);
-    },
   };
 }

@@ -57,12 +57,14 @@ export function createReminderQueries({ clock, database }: ServiceContext) {
     return sortByFireTime(occurrences).reverse().slice(0, maxCount);
   }
 
-  async function getAgenda(date: LocalDate) {
+  /** Returns the first `maxCount` occurrences and due items of `date`, answered ones included. */
+  async function getAgenda(date: LocalDate, maxCount: number) {
     const range = getCachedDayRange(date, clock.getCurrentTime().timeZone);
-    return {
-      occurrences: await listOccurrencesInRange(range, { includesSkipped: true }),
-      dueItems: await database.read((connection) => selectItemsDueOn(connection, date)),
-    };
+    const occurrences = await listOccurrencesInRange(range, { includesSkipped: true });
+    const dueItems = await database.read((connection) =>
+      selectItemsDueOn(connection, date, maxCount),
+    );
+    return { occurrences: occurrences.slice(0, maxCount), dueItems };
   }
 
   /** Lists the dates from `firstDate` to `lastDate` that have an occurrence or an open due item. */

@@ -9,10 +9,20 @@ import { items, memories, reminders } from './schema';
 
 const IS_SCHEDULED = eq(reminders.state, 'scheduled');
 
+export const LISTED_REMINDER_COLUMNS = {
+  reminder: reminders,
+  memory: {
+    id: memories.id,
+    title: memories.title,
+    category: memories.category,
+    priority: memories.priority,
+    isEvent: memories.isEvent,
+  },
+};
+
 function buildListedReminderQuery(connection: Connection) {
-  const { id, title, category, priority, isEvent } = memories;
   return connection
-    .select({ reminder: reminders, memory: { id, title, category, priority, isEvent } })
+    .select(LISTED_REMINDER_COLUMNS)
     .from(reminders)
     .innerJoin(memories, eq(memories.id, reminders.memoryId));
 }
@@ -73,10 +83,15 @@ export async function hasScheduledReminder(connection: Connection): Promise<bool
   return rows.length > 0;
 }
 
-export function selectItemsDueOn(connection: Connection, date: LocalDate): Promise<ListedItem[]> {
+export function selectItemsDueOn(
+  connection: Connection,
+  date: LocalDate,
+  rowLimit: number,
+): Promise<ListedItem[]> {
   return buildListedItemQuery(connection)
     .where(and(inArray(items.done, [false, true]), eq(items.dueDate, date)))
-    .orderBy(items.priority, items.createdAt, items.position);
+    .orderBy(items.priority, items.createdAt, items.position)
+    .limit(rowLimit);
 }
 
 /** Selects the dates from `firstDate` to `lastDate` on which an open item is due. */

@@ -1,0 +1,105 @@
+import type { TFunction } from 'i18next';
+import type { NotificationRequest } from '../../types/notification';
+import type { AdvanceNotice, Occurrence, Reminder } from '../../types/reminder';
+import type { CurrentTime, Instant, LocalTime } from '../../types/time';
+import { joinDetails } from '../../utils/text';
+import type { Alert } from './alertWindow';
+import { describeDose } from './describeOccurrence';
+import type { Wording } from './describeRepeat';
+import { findOccurrence } from './occurrences';
+
+export const REFILL_REQUEST_ID = 'refill';
+export const TEST_REQUEST_ID = 'test';
+const ID_SEPARATOR = '/';
+
+/** A snooze or a move changes the id, which makes a response to the earlier request stale. */
+export function getRequestId(
+  reminderId: string,
+  { key, fireAt, rescheduledBy }: Occurrence,
+  advanceNotice: AdvanceNotice | null = null,
+): string {
+  return [reminderId, key, rescheduledBy && fireAt, advanceNotice]
+    .filter(Boolean)
+    .join(ID_SEPARATOR);
+}
+
+export function getRequestMemoryId({ payload }: NotificationRequest): string | null {
+  return 'memoryId' in payload ? payload.memoryId : null;
+}
+
+/** Whether `request` stands for an occurrence of `reminders` that still awaits an answer. */
+export function isAwaitingAnswer(
+  request: NotificationRequest,
+  reminders: Reminder[],
+  time: CurrentTime,
+): boolean {
+  const [reminderId, key = ''] = request.id.split(ID_SEPARATOR);
+  const reminder = reminders.find(({ id }) => id === reminderId);
+  const occurrence = reminder && findOccurrence(reminder, key, time);
+  if (!occurrence) return false;
+  if (occurrence.status === 'missed') return request.id === getRequestId(reminder.id, occurrence);
+  return (
+    occurrence.status === 'upcoming' &&
+    [null, ...reminder.advanceNotices].some(
+      (advanceNotice) => request.id === getRequestId(reminder.id, occurrence, advanceNotice),
+    )
+  );
+}
+
+function describeAlert(alert: Alert, isPrivate: boolean, wording: Wording): string {
+  const { t, dates } = wording;
+  const { reminder, memory, occurrence, advanceNotice } = alert;
+  if (advanceNotice) {
+    return t(`reminders.notification.${advanceNotice}`, {
+      time: dates.formatTime(occurrence.fireAt),
+    });
+  }
+  if (isPrivate) return t('reminders.notification.privateBody');
+  return joinDetails([
+    memory.title !== reminder.label && memory.title,
+    describeDose(alert, wording),
+  ]);
+}
+
+/** With `isPrivate`, the request holds none of the user's text. */
+export function buildAlertRequest(
+  alert: Alert,
+  isPrivate: boolean,
+  wording: Wording,
+): NotificationRequest {
+  const { occurrence, advanceNotice, fireAt } = alert;
+  const { id: reminderId, memoryId, label } = alert.reminder;
+  return {
+    id: getRequestId(reminderId, occurrence, advanceNotice),
+    title: isPrivate ? wording.t('reminders.notification.privateTitle') : label,
+    body: describeAlert(alert, isPrivate, wording),
+    trigger: { type: 'date', fireAt },
+    payload: advanceNotice
+      ? { type: 'advanceNotice', memoryId }
+      : { type: 'reminder', memoryId, reminderId, occurrenceKey: occurrence.key },
+  };
+}
+
+export function buildBriefingRequest(time: LocalTime, t: TFunction): NotificationRequest {
+  return {
+    id: 'briefing',
+    title: t('reminders.notification.briefingTitle'),
+    body: t('reminders.notification.briefingBody'),
+    trigger: { type: 'daily', time },
+    payload: { type: 'briefing' },
+  };
+}
+
+export function buildNoticeRequest(
+  id: typeof REFILL_REQUEST_ID | typeof TEST_REQUEST_ID,
+  fireAt: Instant,
+  t: TFunction,
+): NotificationRequest {
+  return {
+    id,
+    title: t(`reminders.notification.${id}Title`),
+    body: t(`reminders.notification.${id}Body`),
+    trigger: { type: 'date', fireAt },
+    payload: { type: 'notice' },
+  };
+}
