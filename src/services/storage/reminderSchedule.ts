@@ -26,10 +26,12 @@ function buildIdQuery({ now, upcomingCount, includesAllRepeats }: ScheduleScope)
     ORDER BY fireAt LIMIT 1 OFFSET ${upcomingCount - 1}`;
   const allRepeats = sql`
     UNION ALL SELECT id FROM reminders WHERE state = 'scheduled' AND repeat IS NOT NULL`;
-  // A fired reminder is in the future again after the clock is set back.
+  // A reminder that has ended is in the future again after the clock is set back.
   return sql`(
     SELECT id FROM reminders WHERE state = 'scheduled' AND fireAt < coalesce((${horizon}), '9999')
     UNION ALL SELECT id FROM reminders WHERE state = 'fired' AND fireAt > ${now}
+    UNION ALL SELECT id FROM reminders
+      WHERE state = 'dismissed' AND fireAt > ${now} AND repeat IS NOT NULL
     UNION ALL SELECT id FROM reminders WHERE notificationId IS NOT NULL
     ${includesAllRepeats ? allRepeats : sql.empty()})`;
 }
