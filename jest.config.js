@@ -10,6 +10,8 @@ const TRANSFORMED_PACKAGES = [
   'stemmer',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+// Jest 29 cannot resolve the subpath patterns in chrono-node's `exports`; Node can.
+const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
 
 function createPlatformProject(platform) {
   return {
@@ -18,6 +20,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     transformIgnorePatterns,
+    moduleNameMapper,
   };
 }
 
@@ -30,6 +33,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/native/'],
       transformIgnorePatterns,
+      moduleNameMapper,
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),
