@@ -1,0 +1,64 @@
+import type { FactType, ListRequest } from '../../types/answer';
+import { collapseWhitespace, foldText } from '../../utils/text';
+import { findDateSpan } from '../reading/findDateSpan';
+import type { ReadingContext } from '../../types/reading';
+import { addDays, getDatePart } from '../time/calendar';
+import * as patterns from './questionPatterns';
+
+export const QUESTION_CONSTRAINTS = { maxLength: 500 };
+
+export const UPCOMING_DAY_COUNT = 30;
+const LIST_PATTERNS = [
+  patterns.TO_BUY,
+  patterns.OVERDUE,
+  patterns.CHORES,
+  patterns.OUTSTANDING,
+  patterns.UPCOMING,
+  patterns.LIST_FILLER,
+];
+
+export interface ListQuestion {
+  request: ListRequest;
+  /** The remaining words, which may narrow the list: "for the party". */
+  subject: string;
+}
+
+function normaliseQuestion(question: string): string {
+  return collapseWhitespace(foldText(question).replace(/[?!,]|\.\s*$/g, ' '));
+}
+
+function chooseListRequest(text: string, context: ReadingContext): ListRequest | null {
+  if (text.match(patterns.OVERDUE)) return { type: 'overdue' };
+  if (text.match(patterns.TO_BUY) && !text.includes('get done')) return { type: 'toBuy' };
+  if (text.match(patterns.CHORES)) return { type: 'chores' };
+
+  const span = findDateSpan(text, context);
+  if (span) return { type: 'agenda', firstDate: span.firstDate, lastDate: span.lastDate };
+  if (text.match(patterns.OUTSTANDING)) return { type: 'outstanding' };
+  if (!text.match(patterns.UPCOMING)) return null;
+  const today = getDatePart(context.now);
+  return { type: 'agenda', firstDate: today, lastDate: addDays(today, UPCOMING_DAY_COUNT) };
+}
+
+/** Recognises a question that may ask for a list of items or occurrences. */
+export function parseListQuestion(question: string, context: ReadingContext): ListQuestion | null {
+  const text = patterns.ITALIAN_DATES.reduce(
+    (translated, [italian, english]) => translated.replace(italian, english),
+    normaliseQuestion(question),
+  );
+  const request = patterns.SINGLE_FACT.test(text) ? null : chooseListRequest(text, context);
+  if (!request) return null;
+
+  const subject = LIST_PATTERNS.reduce(
+    (remainder, pattern) => remainder.replace(pattern, ' '),
+    findDateSpan(text, context)?.remainingText ?? text,
+  );
+  return { request, subject };
+}
+
+export function findFactType(question: string): FactType | null {
+  const text = normaliseQuestion(question);
+  if (patterns.LOCATION.test(text)) return 'location';
+  if (patterns.LAST_DONE.test(text)) return 'lastDone';
+  return patterns.NEXT_DUE.test(text) ? 'nextDue' : null;
+}

@@ -1,0 +1,99 @@
+import { MAX_SENT_MEMORIES } from '../../rules/answers/buildAskRequest';
+import { getOpenItemFilter, hasListEntry } from '../../rules/answers/listEntries';
+import type { ListQuestion } from '../../rules/answers/parseQuestion';
+import { mergeOrganisedNote } from '../../rules/merging/mergeOrganisedNote';
+import { readNote } from '../../rules/reading/readNote';
+import { getDateRange, getToday } from '../../rules/time/zones';
+import type { AnswerPlan, ListRequest } from '../../types/answer';
+import type { ListedOccurrence } from '../../types/reminder';
+import { yieldToEventLoop } from '../../utils/async';
+import { splitIntoBatches } from '../../utils/collections';
+import { selectCompleteRecords } from '../storage/records';
+import { selectNewestMemoryIds, selectOpenItemReferences } from '../storage/search';
+import type { AskDependencies } from './dependencies';
+
+const MAX_ITEM_COUNT = 300;
+const UNSORTED_READ_LIMIT = { newest: 25, matching: 10 };
+const NOTES_PER_SLICE = 5;
+
+async function listAgenda(
+  request: ListRequest,
+  { clock, reminders }: AskDependencies,
+): Promise<ListedOccurrence[]> {
+  if (request.type !== 'agenda') return [];
+  const { timeZone } = clock.getCurrentTime();
+  return reminders.listOccurrences(getDateRange(request.firstDate, request.lastDate, timeZone));
+}
+
+/** An unsorted note has no items or reminders yet, so it is read here, without being changed. */
+async function findUnsortedSourceIds(
+  question: string,
+  request: ListRequest,
+  dependencies: AskDependencies,
+): Promise<string[]> {
+  const { database, getEditContext, search, systemSettings } = dependencies;
+  const { hits } = await search.rankMemories(question, { filter: ({ isUnsorted }) => isUnsorted });
+  const matchingIds = hits.slice(0, UNSORTED_READ_LIMIT.matching).map((hit) => hit.id);
+  const records = await database.read(async (connection) => {
+    const newestIds = await selectNewestMemoryIds(
+      connection,
+      'unsorted',
+      UNSORTED_READ_LIMIT.newest,
+    );
+    return selectCompleteRecords(connection, [...new Set([...newestIds, ...matchingIds])]);
+  });
+
+  const context = getEditContext();
+  const { languageTag } = systemSettings.getLocale();
+  const sourceIds: string[] = [];
+  for (const slice of splitIntoBatches(records, NOTES_PER_SLICE)) {
+    for (const record of slice) {
+      const { id, rawText, capturedLocalTime } = record.memory;
+      const reading = readNote(rawText, { now: capturedLocalTime, languageTag });
+      const sortedRecord = reading && mergeOrganisedNote(record, reading, 'device', context);
+      if (sortedRecord && hasListEntry(sortedRecord, request, context)) sourceIds.push(id);
+    }
+    await yieldToEventLoop();
+  }
+  return sourceIds;
+}
+
+/** Returns null when the question's subject is in no entry of the list, so a search should answer. */
+export async function planList(
+  question: string,
+  { request, subject }: ListQuestion,
+  dependencies: AskDependencies,
+): Promise<AnswerPlan | null> {
+  const { clock, database, search } = dependencies;
+  const itemFilter = getOpenItemFilter(request, getToday(clock.getCurrentTime()));
+  const items = await database.read((connection) =>
+    selectOpenItemReferences(connection, itemFilter, MAX_ITEM_COUNT),
+  );
+  const occurrences = await listAgenda(request, dependencies);
+  const listedIds = new Set([
+    ...occurrences.filter(({ reminder }) => !reminder.repeat).map(({ memory }) => memory.id),
+    ...items.map((item) => item.memoryId),
+    ...(await findUnsortedSourceIds(question, request, dependencies)),
+    ...occurrences.map(({ memory }) => memory.id),
+  ]);
+
+  const { concepts, hits } = await search.rankMemories(subject, {
+    filter: ({ id }) => listedIds.has(id),
+  });
+  const kinds = new Set(concepts.map((concept) => concept.kind));
+  const hasSubject = kinds.has('topic') || kinds.has('attribute');
+  if (hasSubject && hits.length === 0) return null;
+  // Notes often omit whom an entry is for, so a person who is in none leaves the list whole.
+  const isNarrowed = hasSubject || (kinds.has('person') && hits.length > 0);
+
+  const candidateIds = isNarrowed ? hits.map((hit) => hit.id) : [...listedIds];
+  const sourceIds = candidateIds.slice(0, MAX_SENT_MEMORIES);
+  const itemIds = items.filter((item) => sourceIds.includes(item.memoryId)).map((item) => item.id);
+  const isTruncated = items.length === MAX_ITEM_COUNT || candidateIds.length > sourceIds.length;
+  return {
+    sourceIds,
+    concepts: isNarrowed ? concepts : [],
+    list: { request, itemIds, isTruncated },
+    fact: null,
+  };
+}

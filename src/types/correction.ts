@@ -1,0 +1,48 @@
+import type { ListedItem } from './memory';
+import type { ListedOccurrence } from './reminder';
+import type { Instant, LocalDate, LocalTime } from './time';
+
+/** What a captured sentence says, before it is matched to stored entries. */
+export type CorrectionStatement = {
+  sentence: string;
+  /** Whether the sentence says more than the correction. */
+  hasOtherText: boolean;
+} & (MoveStatement | CancelStatement | TickStatement);
+
+export interface ScheduleSubject {
+  subject: string;
+  /** The days on which the entry is now, if the sentence names them. */
+  span: { firstDate: LocalDate; lastDate: LocalDate } | null;
+}
+
+export interface MoveStatement extends ScheduleSubject {
+  action: 'move';
+  date: LocalDate | null;
+  time: LocalTime | null;
+}
+
+export interface CancelStatement extends ScheduleSubject {
+  action: 'cancel';
+  isPermanent: boolean;
+}
+
+export interface TickStatement {
+  action: 'tick';
+  subjects: string[];
+  /** The verb that an entry must have. It is "buy" for any purchase, and null for "done". */
+  verb: string | null;
+}
+
+export type EntryChange =
+  | { type: 'tickItem'; item: ListedItem }
+  | { type: 'moveItem'; item: ListedItem; dueDate: LocalDate }
+  | { type: 'tickOccurrence' | 'cancelOccurrence' | 'cancelRepeat'; listed: ListedOccurrence }
+  | { type: 'moveOccurrence'; listed: ListedOccurrence; fireAt: Instant };
+
+export interface CorrectionProposal {
+  sentence: string;
+  /** Whether the captured text says more than the correction. */
+  hasOtherText: boolean;
+  /** The alternatives. One tap applies all changes of one option. */
+  options: EntryChange[][];
+}
