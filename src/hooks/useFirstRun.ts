@@ -33,6 +33,7 @@ export function useFirstRun() {
     slide,
     slideIndex,
     showNextSlide,
+    showPreviousSlide: () => setSlideIndex(Math.max(slideIndex - 1, 0)),
     completeFirstRun: () => updateSettings({ isFirstRunComplete: true }),
   };
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import manifest from '../../../package.json';
+import appConfig from '../../../app.json';
 import { WrenMark } from '../../components/Brand/WrenMark';
 import { PrivacyFact } from '../../components/Settings/PrivacyFact';
 import { ScreenFrame } from '../../components/UI/ScreenFrame';
@@ -28,7 +28,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
         <WrenMark size={112} />
         <Typography variant="dialogTitle">{t('common.appName')}</Typography>
         <Typography variant="bodySmall" tone="muted">
-          {t('about.version', { version: manifest.version })}
+          {t('about.version', { version: appConfig.expo.version })}
         </Typography>
       </View>
 

@@ -7,6 +7,7 @@ import {
   HOUSE_DRAWING,
   WASHING_LINE_DRAWING,
 } from '../../components/FirstRun/slideDrawings';
+import { SwipeArea } from '../../components/FirstRun/SwipeArea';
 import { PillButton } from '../../components/UI/PillButton';
 import { ScreenFrame } from '../../components/UI/ScreenFrame';
 import { SectionHeading } from '../../components/UI/SectionHeading';
@@ -20,7 +21,7 @@ const DRAWINGS = { intro: HOUSE_DRAWING, notifications: ALARM_DRAWING, ai: WASHI
 
 export function FirstRunScreen() {
   const { t } = useTranslation();
-  const { slide, slideIndex, showNextSlide, completeFirstRun } = useFirstRun();
+  const { slide, slideIndex, showNextSlide, showPreviousSlide, completeFirstRun } = useFirstRun();
   const isLastSlide = slideIndex === SLIDES.length - 1;
 
   const footer = (
@@ -38,21 +39,28 @@ export function FirstRunScreen() {
       <View style={styles.topBar}>
         <PillButton label={t('common.skip')} variant="text" onPress={completeFirstRun} />
       </View>
-      <Slide
-        key={slide}
-        drawing={DRAWINGS[slide]}
-        headline={t(`firstRun.slides.${slide}.headline`)}
-        text={t(`firstRun.slides.${slide}.text`)}
+      {/* A stray swipe on the last slide would discard what was typed into its form. */}
+      <SwipeArea
+        isEnabled={!isLastSlide}
+        onSwipeLeft={showNextSlide}
+        onSwipeRight={showPreviousSlide}
       >
-        {slide === 'intro' && <RestoreButton />}
-        {slide === 'ai' && (
-          <>
-            <DeviceSortingSwitch />
-            <SectionHeading title={t('firstRun.keyHeading')} detail={t('firstRun.optional')} />
-            <ProviderForm onSaved={completeFirstRun} />
-          </>
-        )}
-      </Slide>
+        <Slide
+          key={slide}
+          drawing={DRAWINGS[slide]}
+          headline={t(`firstRun.slides.${slide}.headline`)}
+          text={t(`firstRun.slides.${slide}.text`)}
+        >
+          {slide === 'intro' && <RestoreButton />}
+          {slide === 'ai' && (
+            <>
+              <DeviceSortingSwitch />
+              <SectionHeading title={t('firstRun.keyHeading')} detail={t('firstRun.optional')} />
+              <ProviderForm onSaved={completeFirstRun} />
+            </>
+          )}
+        </Slide>
+      </SwipeArea>
     </ScreenFrame>
   );
 }
