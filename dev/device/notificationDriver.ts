@@ -42,7 +42,6 @@ export function createBrowserNotificationDriver(clock: Clock, store: DeviceStore
 
   deliverDueRequests();
   sendLaunchResponse();
-  setInterval(deliverDueRequests, POLL_INTERVAL_MS);
 
   return {
     ...driver,
@@ -51,6 +50,10 @@ export function createBrowserNotificationDriver(clock: Clock, store: DeviceStore
     schedule: deliverBeforeCall(driver.schedule),
     cancel: deliverBeforeCall(driver.cancel),
     deliverDueRequests,
+    startPolling() {
+      const timer = setInterval(deliverDueRequests, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
     deliverRequest(request: NotificationRequest) {
       driver.deliverRequest(request);
       deliveries.emit(request);

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { App } from '../../src/App';
 import { PanelDock } from '../panel/PanelDock';
 import { NotificationBanner } from './NotificationBanner';
@@ -14,6 +15,10 @@ interface PreviewShellProps {
 export function PreviewShell({ preview }: PreviewShellProps) {
   const { ports, runtime } = preview.device;
   const lockStatus = useDatabaseLock();
+  useEffect(() => {
+    if (lockStatus === 'acquired') return ports.notificationDriver.startPolling();
+  }, [lockStatus, ports]);
+
   if (lockStatus === 'requesting') return null;
   if (lockStatus === 'waiting') {
     return (

@@ -17,7 +17,12 @@ export function useDatabaseLock() {
     void navigator.locks.request(LOCK_NAME, { ifAvailable: true }, async (lock) => {
       if (lock) return holdLock();
       setStatus('waiting');
-      return navigator.locks.request(LOCK_NAME, holdLock);
+      // This tab read the device's state at load, so it restarts if the other tab changed it.
+      let isStateStale = false;
+      window.addEventListener('storage', () => (isStateStale = true), { once: true });
+      return navigator.locks.request(LOCK_NAME, () =>
+        isStateStale ? location.reload() : holdLock(),
+      );
     });
     return () => release.resolve();
   }, []);
