@@ -9,3 +9,6 @@ export const MAX_LENGTH = {
 } as const;
 
 export const PAGE_SIZE = 30;
+
+/** The longest text, in code points, that Capture offers to split into several memories. */
+export const MAX_SPLITTABLE_LENGTH = 100_000;

@@ -4,13 +4,22 @@ import type { Memory } from '../../types/memory';
 import type { MemoryRecord } from '../../types/record';
 import type { CurrentTime } from '../../types/time';
 import { collapseWhitespace, truncateText } from '../../utils/text';
+import type { CaptureTime } from '../time/proposedTime';
 import { toLocalDateTime } from '../time/zones';
 import { validateText } from './validation';
 
 type NewMemory = Pick<Memory, 'id' | 'rawText' | 'source' | 'keptFromAi' | 'hasAiConsent'>;
 
+export function getCaptureTime({ now, timeZone }: CurrentTime): CaptureTime {
+  return {
+    createdAt: now,
+    capturedLocalTime: toLocalDateTime(now, timeZone),
+    capturedTimeZone: timeZone,
+  };
+}
+
 /** Creates an unsorted memory. Its status is `pending` only if it may be sent to the AI. */
-export function createRecord(fields: NewMemory, { now, timeZone }: CurrentTime): MemoryRecord {
+export function createRecord(fields: NewMemory, time: CurrentTime): MemoryRecord {
   const rawText = validateText(fields.rawText, { maxLength: MAX_LENGTH.rawText });
   const memory: Memory = {
     ...fields,
@@ -23,10 +32,8 @@ export function createRecord(fields: NewMemory, { now, timeZone }: CurrentTime):
     aiError: null,
     userEdited: false,
     isEvent: false,
-    createdAt: now,
-    updatedAt: now,
-    capturedLocalTime: toLocalDateTime(now, timeZone),
-    capturedTimeZone: timeZone,
+    ...getCaptureTime(time),
+    updatedAt: time.now,
     editedFields: [],
     ingredients: [],
     methodSteps: [],

@@ -19,3 +19,10 @@ export function getSortingStatus(
   if (aiStatus === 'pending') return 'unavailable';
   return organisedBy === 'ai' ? null : 'off';
 }
+
+/** An unsorted memory offers the device's suggestion unless the AI's result is about to arrive. */
+export function isSuggestionOffered(memory: Memory, availability: AiAvailability): boolean {
+  const status = getSortingStatus(memory, availability);
+  const isReplyImminent = (status === 'pending' || status === 'processing') && !memory.aiError;
+  return memory.organisedBy === null && !isReplyImminent;
+}

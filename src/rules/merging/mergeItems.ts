@@ -30,7 +30,9 @@ export function mergeItems(
     if (item.origin === 'user') return [item];
     const proposal = pairs.get(item);
     if (!proposal) return item.done ? [item] : [];
-    const { text, dueDate, priority, kind } = proposal;
+    const { text, dueDate, priority } = proposal;
+    // A reply without kinds defaults to `task`, which must not take an item off the shopping list.
+    const kind = item.kind === 'buy' ? 'buy' : proposal.kind;
     return [{ ...item, text, dueDate, priority, kind, origin: organiser }];
   });
   return appendItems({ ...record, items: keptItems }, unpairedProposals, organiser, context);

@@ -20,21 +20,30 @@ function unlinkRemovedItems(record: MemoryRecord): MemoryRecord {
   return { ...record, reminders };
 }
 
-/** Loads a record, transforms it and writes the difference. Any change moves `updatedAt`. */
-export async function transformRecord(
+/** Transforms a loaded record and writes the difference. Any change moves `updatedAt`. */
+export async function writeTransformedRecord(
   transaction: Connection,
-  { memoryId, transform }: RecordEdit,
+  before: MemoryRecord,
+  transform: RecordTransform,
   context: EditContext,
 ): Promise<RecordChange> {
-  const before = await selectRecord(transaction, memoryId);
-  if (!before) throw new ValidationError('memoryNotFound');
-
   const transformed = unlinkRemovedItems(transform(before, context));
   if (isDeepEqual(before, transformed)) return { before, after: before };
 
   const after = { ...transformed, memory: { ...transformed.memory, updatedAt: context.now } };
   await writeRecordChanges(transaction, before, after);
   return { before, after };
+}
+
+/** Loads a record and applies `writeTransformedRecord` to it. */
+export async function transformRecord(
+  transaction: Connection,
+  { memoryId, transform }: RecordEdit,
+  context: EditContext,
+): Promise<RecordChange> {
+  const record = await selectRecord(transaction, memoryId);
+  if (!record) throw new ValidationError('memoryNotFound');
+  return writeTransformedRecord(transaction, record, transform, context);
 }
 
 function markAsUserEdit({ memoryId, transform }: RecordEdit): RecordEdit {

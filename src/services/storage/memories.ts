@@ -1,5 +1,5 @@
 import { count, desc, eq, isNull, sql } from 'drizzle-orm';
-import type { Category, MemoryOverview } from '../../types/memory';
+import type { Category, Memory, MemoryOverview } from '../../types/memory';
 import type { Page } from '../../types/page';
 import type { Connection } from './database';
 import { selectPage } from './paging';
@@ -54,4 +54,14 @@ export async function selectUnsortedMemoryIds(connection: Connection): Promise<s
     .where(isNull(memories.organisedBy))
     .orderBy(desc(memories.createdAt));
   return rows.map((row) => row.id);
+}
+
+export async function selectNewestUnsortedMemory(connection: Connection): Promise<Memory | null> {
+  const [memory] = await connection
+    .select()
+    .from(memories)
+    .where(isNull(memories.organisedBy))
+    .orderBy(desc(memories.createdAt))
+    .limit(1);
+  return memory ?? null;
 }
