@@ -6,6 +6,8 @@ import { useFeedback } from './useFeedback';
 import { useGoBack } from './useGoBack';
 import { useServices } from './useServices';
 
+export type SaveMode = 'whole' | 'inParts';
+
 /** Holds the draft being edited and stores every change, so that it survives a kill. */
 export function useCaptureDraft(initialDraft: Draft) {
   const { capture, drafts, systemUi } = useServices();
@@ -26,8 +28,9 @@ export function useCaptureDraft(initialDraft: Draft) {
     goBack();
   }
 
-  const saving = useAsyncAction(async () => {
-    await capture.saveDraft(draftRef.current);
+  const saving = useAsyncAction(async (mode: SaveMode) => {
+    const saveDraft = mode === 'inParts' ? capture.saveDraftInParts : capture.saveDraft;
+    await saveDraft(draftRef.current);
     systemUi.playHaptic();
     closeCapture();
   });

@@ -4,8 +4,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type RouteParameters = {
   FirstRun: undefined;
   Home: undefined;
-  /** `text` comes from a link or another app. Only the boolean `true` starts the microphone. */
-  Capture: { text?: string; startsListening?: boolean } | undefined;
+  /**
+   * `text` comes from another app or from a link, where a repeated parameter gives an array.
+   * A link's parameters are strings, so it cannot pass the `true` that starts the microphone.
+   */
+  Capture: { text?: string | string[]; startsListening?: boolean } | undefined;
   MemoryDetail: { id: string };
   Tasks: undefined;
   Ask: undefined;

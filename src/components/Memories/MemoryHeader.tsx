@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CATEGORY_ICONS } from '../../constants/icons';
 import { SPACE } from '../../constants/theme';
 import type { MemoryChanges } from '../../rules/memories/editFields';
+import type { SortingStatus } from '../../rules/memories/sortingStatus';
 import { CATEGORIES, PRIORITIES } from '../../types/memory';
 import type { Memory } from '../../types/memory';
 import { ChoiceChip } from '../UI/ChoiceChip';
@@ -13,14 +14,16 @@ import { PressableArea } from '../UI/PressableArea';
 import { Typography } from '../UI/Typography';
 import { WrappingRow } from '../UI/WrappingRow';
 import type { MemoryTextField } from './MemoryTextDialog';
+import { SortingStatusTag } from './SortingStatusTag';
 
 interface MemoryHeaderProps {
   memory: Memory;
+  status: SortingStatus | null;
   onEditText: (field: MemoryTextField) => void;
   onChange: (changes: MemoryChanges) => void;
 }
 
-export function MemoryHeader({ memory, onEditText, onChange }: MemoryHeaderProps) {
+export function MemoryHeader({ memory, status, onEditText, onChange }: MemoryHeaderProps) {
   const { t } = useTranslation();
   const [openDialog, setOpenDialog] = useState<'category' | 'priority' | null>(null);
   const categoryLabel = t(`common.categories.${memory.category}`);
@@ -32,7 +35,7 @@ export function MemoryHeader({ memory, onEditText, onChange }: MemoryHeaderProps
   }
 
   return (
-    <>
+    <View style={styles.header}>
       <PressableArea
         aria-label={describeControl(t('memory.edit.title'), memory.title)}
         onPress={() => onEditText('title')}
@@ -69,6 +72,7 @@ export function MemoryHeader({ memory, onEditText, onChange }: MemoryHeaderProps
           isSelected={memory.isEvent}
           onPress={() => onChange({ isEvent: !memory.isEvent })}
         />
+        {status && <SortingStatusTag status={status} />}
       </WrappingRow>
       {openDialog === 'category' && (
         <OptionDialog
@@ -91,11 +95,12 @@ export function MemoryHeader({ memory, onEditText, onChange }: MemoryHeaderProps
           onClose={() => setOpenDialog(null)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.s },
   titleButton: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   title: { flex: 1 },
   summaryButton: { paddingBottom: SPACE.s },

@@ -5,7 +5,7 @@ import { useStoredData } from '../../hooks/useStoredData';
 import type { ScreenProps } from '../routes';
 import { CaptureForm } from '../sections/CaptureForm';
 
-export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
+export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   const goBack = useGoBack();
   const storedDraft = useStoredData(['draft', route.key], ({ drafts }) => drafts.loadDraft());
   if (!storedDraft.data) {
@@ -18,6 +18,8 @@ export function CaptureScreen({ route }: ScreenProps<'Capture'>) {
   return (
     <CaptureForm
       initialDraft={storedDraft.data}
+      incomingText={[route.params?.text ?? []].flat().join('\n')}
+      onIncomingTextAdded={() => navigation.setParams({ text: undefined })}
       startsListening={route.params?.startsListening === true}
     />
   );

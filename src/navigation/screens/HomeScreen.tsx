@@ -4,30 +4,46 @@ import { FlatList } from 'react-native';
 import { CaptureComposer } from '../../components/Home/CaptureComposer';
 import { CategoryFilter } from '../../components/Home/CategoryFilter';
 import { HomeHeader } from '../../components/Home/HomeHeader';
-import { MemoryCard } from '../../components/Memories/MemoryCard';
 import { EmptyMessage } from '../../components/UI/EmptyMessage';
 import { QueryFallback } from '../../components/UI/QueryFallback';
 import { ScreenFrame, screenPadding } from '../../components/UI/ScreenFrame';
 import { CATEGORY_ICONS } from '../../constants/icons';
 import { useAiAvailability } from '../../hooks/useAiAvailability';
-import { useOpenMemory } from '../../hooks/useOpenMemory';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useJustSavedMemoryId } from '../../hooks/useJustSavedMemoryId';
+import { useServices } from '../../hooks/useServices';
 import { useStoredPages } from '../../hooks/useStoredData';
-import { getSortingStatus } from '../../rules/memories/sortingStatus';
 import type { Category } from '../../types/memory';
 import type { ScreenProps } from '../routes';
 import { AiQueueBanner } from '../sections/AiQueueBanner';
+import { BacklogBanner } from '../sections/BacklogBanner';
+import { DeviceSortingOffer } from '../sections/DeviceSortingOffer';
 import { ExportPromptBanner } from '../sections/ExportPromptBanner';
+import { MemoryListCard } from '../sections/MemoryListCard';
 import { MissedRemindersSection } from '../sections/MissedRemindersSection';
 import { ReminderAccessBanner } from '../sections/ReminderAccessBanner';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
-  const openMemory = useOpenMemory();
+  const { aiQueue } = useServices();
+  const { runAction } = useFeedback();
   const availability = useAiAvailability();
   const [category, setCategory] = useState<Category | null>(null);
   const overviews = useStoredPages(['overviews', category], ({ memories }, offset) =>
     memories.listOverviews(category, offset),
   );
+  const justSavedId = useJustSavedMemoryId(category ? undefined : overviews.rows?.[0]?.memory);
+  const refresh = useAsyncAction(() => runAction(aiQueue.runPendingJobsNow));
+  const hasDeviceSortedMemory = overviews.rows?.some(
+    ({ memory }) => memory.organisedBy === 'device',
+  );
+
+  function openCapture(startsListening: boolean) {
+    // A filter would hide the card of the memory that is about to be saved.
+    setCategory(null);
+    navigation.navigate('Capture', startsListening ? { startsListening } : undefined);
+  }
 
   const header = (
     <>
@@ -36,6 +52,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       <MissedRemindersSection />
       <ReminderAccessBanner />
       <AiQueueBanner />
+      {hasDeviceSortedMemory && <DeviceSortingOffer />}
+      <BacklogBanner />
       <ExportPromptBanner />
     </>
   );
@@ -49,10 +67,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <EmptyMessage icon="mic-outline" message={t('home.empty')} />
   );
   const composer = (
-    <CaptureComposer
-      onType={() => navigation.navigate('Capture')}
-      onSpeak={() => navigation.navigate('Capture', { startsListening: true })}
-    />
+    <CaptureComposer onType={() => openCapture(false)} onSpeak={() => openCapture(true)} />
   );
 
   return (
@@ -61,15 +76,20 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         data={overviews.rows}
         keyExtractor={({ memory }) => memory.id}
         renderItem={({ item }) => (
-          <MemoryCard
+          <MemoryListCard
             overview={item}
-            status={getSortingStatus(item.memory, availability)}
-            onPress={() => openMemory(item.memory.id)}
+            availability={availability}
+            isJustSaved={item.memory.id === justSavedId}
           />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={<QueryFallback query={overviews}>{emptyMessage}</QueryFallback>}
         onEndReached={overviews.loadMore}
+        refreshing={refresh.isRunning}
+        onRefresh={() => refresh.run()}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={7}
         contentContainerStyle={screenPadding}
       />
     </ScreenFrame>

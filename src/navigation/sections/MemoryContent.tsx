@@ -7,13 +7,17 @@ import { OriginalTextCard } from '../../components/Memories/OriginalTextCard';
 import { FormDialog } from '../../components/UI/FormDialog';
 import { ListRow } from '../../components/UI/ListRow';
 import { Typography } from '../../components/UI/Typography';
+import { useAiAvailability } from '../../hooks/useAiAvailability';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
+import { getSortingStatus, isSuggestionOffered } from '../../rules/memories/sortingStatus';
 import type { MemoryRecord } from '../../types/record';
 import { ChecklistSection } from './ChecklistSection';
+import { DeviceSortingOffer } from './DeviceSortingOffer';
 import { MemoryAiSection } from './MemoryAiSection';
 import { MemoryRemindersSection } from './MemoryRemindersSection';
 import { RecipeSection } from './RecipeSection';
+import { SuggestionOffer } from './SuggestionOffer';
 
 interface MemoryContentProps {
   record: MemoryRecord;
@@ -25,6 +29,7 @@ export function MemoryContent({ record, onDeleted }: MemoryContentProps) {
   const { t } = useTranslation();
   const { memories } = useServices();
   const { runAction, offerUndo } = useFeedback();
+  const availability = useAiAvailability();
   const [editedField, setEditedField] = useState<MemoryTextField | null>(null);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
@@ -38,9 +43,12 @@ export function MemoryContent({ record, onDeleted }: MemoryContentProps) {
     <>
       <MemoryHeader
         memory={memory}
+        status={getSortingStatus(memory, availability)}
         onEditText={setEditedField}
         onChange={(changes) => runAction(() => memories.updateMemory(memory.id, changes))}
       />
+      {isSuggestionOffered(memory, availability) && <SuggestionOffer memory={memory} />}
+      {memory.organisedBy === 'device' && <DeviceSortingOffer />}
       <RecipeSection record={record} />
       <ChecklistSection record={record} />
       <MemoryRemindersSection record={record} />
