@@ -1,6 +1,6 @@
 import { collapseWhitespace } from '../../utils/text';
 
-export interface SharedSection {
+interface SharedSection {
   heading?: string;
   lines: string[];
   /** Defaults to `bullet`. `paragraph` has no marker and keeps the line breaks within a line. */

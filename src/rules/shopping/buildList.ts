@@ -4,6 +4,7 @@ import { capitaliseFirstLetter } from '../../utils/text';
 import { findProductAisle } from '../vocabulary/products';
 import type { Aisle } from '../vocabulary/products';
 import { isAisle, resolveAisleOrder } from './aisles';
+import { findItalianProductAisle } from './italianProducts';
 import { parseProduct } from './parseProduct';
 import { mergeQuantities } from './quantities';
 
@@ -36,7 +37,8 @@ interface AislePreferences {
 export function classifyProduct(itemText: string): ClassifiedProduct {
   const product = parseProduct(itemText);
   const name = capitaliseFirstLetter(product.name);
-  return { ...product, name, defaultAisle: findProductAisle(name) ?? 'other' };
+  const aisle = findProductAisle(name) ?? findItalianProductAisle(product.productKey);
+  return { ...product, name, defaultAisle: aisle ?? 'other' };
 }
 
 /** Items completed by one tick have the same `doneAt`, so each tick is one row of the basket. */
@@ -54,7 +56,7 @@ function mergeIntoRows(items: ClassifiedItem[], aisleOverrides: Map<string, stri
       rowsByKey.set(key, row);
     }
     row.items.push(item);
-    // The longer spelling is the plural, which suits a total.
+    // In English the longer spelling is the plural, which suits a total.
     if (name.length > row.name.length) row.name = name;
     if (quantity) row.quantities = mergeQuantities([...row.quantities, quantity]);
   }

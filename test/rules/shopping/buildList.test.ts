@@ -49,6 +49,15 @@ test('rows are grouped by aisle, with unknown products last', () => {
   ]);
 });
 
+test.each([
+  ['1,5 l latte intero', 'dairy'],
+  ['latte in polvere', 'baby'],
+  ['un limone', 'produce'],
+  ['succo di limone', 'drinks'],
+])('the Italian "%s" is in the %s aisle', (text, expected) => {
+  expect(buildShoppingList([text]).aisles[0].aisle).toBe(expected);
+});
+
 test('a stored order with unknown and repeated ids still holds each aisle once', () => {
   const order = resolveAisleOrder(['pets', 'garden', 'pets']);
   expect(order).toEqual(['pets', ...AISLES.filter((aisle) => aisle !== 'pets')]);
