@@ -6,6 +6,7 @@ export const COMPLETIONS_PATH = '/chat/completions';
 const DEFAULT_BASE_PATH = '/v1';
 const MAX_ADDRESS_LENGTH = 500;
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
+const ENDPOINT_SUFFIX = /(?:\/chat\/completions)+$/i;
 const HOSTNAME = /^(?:[a-z\d_-]+(?:\.[a-z\d_-]+)*|\[[a-f\d:]+\])$/;
 const PRIVATE_DOMAIN = /(?:^|\.)localhost$|\.(?:local|lan|internal|home\.arpa)$/;
 // Mesh VPNs assign addresses from the carrier-grade NAT range.
@@ -56,8 +57,7 @@ function parseUrlWithoutScheme(text: string): URL | null {
 
 function buildAddress({ origin, host, hostname, pathname }: URL): ProviderAddress {
   const path = pathname.replace(/\/+/g, '/').replace(/\/$/, '') || DEFAULT_BASE_PATH;
-  const hasEndpoint = path.toLowerCase().endsWith(COMPLETIONS_PATH);
-  const basePath = hasEndpoint ? path.slice(0, -COMPLETIONS_PATH.length) : path;
+  const basePath = path.replace(ENDPOINT_SUFFIX, '');
   return {
     // An endpoint at the root keeps its path, because the bare origin would mean `/v1`.
     address: origin + (basePath || COMPLETIONS_PATH),

@@ -28,7 +28,7 @@ export function prepareReprocessing(record: MemoryRecord): MemoryRecord {
 
 /** Consent does not return when `keptFromAi` is cleared: only Reprocess restores it. */
 export function setKeptFromAi(record: MemoryRecord, keptFromAi: boolean): MemoryRecord {
-  if (!keptFromAi) return updateMemory(record, { keptFromAi });
+  if (record.memory.keptFromAi === keptFromAi) return record;
   const aiStatus = record.memory.organisedBy === 'ai' ? 'done' : 'off';
   return updateMemory(record, { keptFromAi, hasAiConsent: false, aiStatus, aiError: null });
 }

@@ -1,12 +1,12 @@
 // The JSON schemas sent as `response_format`. Strict providers require every property and allow no
 // others, so optional values are nullable. The bounds stop a small model from generating endlessly.
 import { MAX_LENGTH } from '../../constants/limits';
+import { REPEAT_LIMITS } from '../../rules/reminders/repeatPattern';
 import { CATEGORIES, ITEM_KINDS, PRIORITIES } from '../../types/memory';
 
 export const REPLY_LIMITS = {
   itemCount: 200,
   reminderCount: 50,
-  timeOfDayCount: 24,
   recipeLineCount: 100,
   methodStepLength: 500,
   answerLength: 1500,
@@ -38,7 +38,7 @@ const ITEM_SCHEMA = defineObject({
 
 const REPEAT_SCHEMA = defineObject({
   rule: defineString(MAX_RULE_LENGTH),
-  timesOfDay: defineArray(defineString('HH:mm'.length), REPLY_LIMITS.timeOfDayCount),
+  timesOfDay: defineArray(defineString('HH:mm'.length), REPEAT_LIMITS.timesOfDay),
   fromCompletion: BOOLEAN,
 });
 
