@@ -1,7 +1,10 @@
+import { createAiConnector } from '../../../src/services/ai/connector';
 import { selectProcessingMemoryIds } from '../../../src/services/storage/aiJobs';
 import { aiJobs } from '../../../src/services/storage/schema';
 import { yieldToEventLoop } from '../../../src/utils/async';
+import { createClockStandIn } from '../../standIns/clock';
 import { connectProvider, startAiServer } from '../../support/aiServer';
+import { TEST_TIME } from '../../support/builders';
 import { startTestApp } from '../../support/testApp';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -72,4 +75,44 @@ export async function startWithProvider() {
   const fixture = await startWithoutProvider();
   await connectProvider(fixture.app, fixture.server);
   return fixture;
+}
+
+export const ORGANISE_REQUEST = {
+  rawText: 'a note',
+  today: '2027-01-07',
+  timezone: 'Europe/London',
+};
+
+/** A reply with only the required fields. */
+export function buildReply(fields = {}) {
+  return {
+    title: 'Title',
+    summary: 'Summary',
+    category: 'general',
+    priority: 'medium',
+    isEvent: false,
+    items: [],
+    reminders: [],
+    ...fields,
+  };
+}
+
+/** Starts a provider and connects the AI client alone to it. */
+export async function startClient(connectionOverrides = {}) {
+  const server = await startServer();
+  const clock = createClockStandIn(TEST_TIME);
+  const connector = createAiConnector({ fetch, clock });
+  const client = connector.createClient({ ...server.connection, ...connectionOverrides });
+  const organiseNote = () => client.organise(ORGANISE_REQUEST);
+  return {
+    server,
+    clock,
+    connector,
+    client,
+    organiseNote,
+    organiseWithResponse(response) {
+      server.setResponder(() => response);
+      return organiseNote();
+    },
+  };
 }
