@@ -33,7 +33,7 @@ export function AiSettingsScreen() {
         onChange={(isOn) => updateSettings({ aiEnabled: isOn })}
       />
       {/* Remounting discards the test result of the removed key. */}
-      <ProviderForm key={removalCount} />
+      <ProviderForm key={removalCount} confirmsDiscard />
       {hasCustomKey && (
         <ListRow
           icon="trash-outline"

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { ConsentText } from '../../components/Provider/ConsentText';
 import { KeyStatusTag } from '../../components/Provider/KeyStatusTag';
 import { ProviderField } from '../../components/Provider/ProviderField';
 import { TestResultBanner } from '../../components/Provider/TestResultBanner';
 import { NoticeBanner } from '../../components/UI/NoticeBanner';
 import { PillButton } from '../../components/UI/PillButton';
-import { Typography } from '../../components/UI/Typography';
 import { SPACE } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -15,16 +15,18 @@ import { useProviderTest } from '../../hooks/useProviderTest';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { getNextProviderStatus, UNTESTED_STATUS } from '../../rules/organising/failurePolicy';
-import { parseProviderAddress } from '../../rules/organising/providerAddress';
 import { ProviderKeyField } from './ProviderKeyField';
 import { ProviderModelField } from './ProviderModelField';
+import { UnsavedKeyGuard } from './UnsavedKeyGuard';
 import { WaitingNotesSwitch } from './WaitingNotesSwitch';
 
 interface ProviderFormProps {
   onSaved?: () => void;
+  /** Whether leaving the screen asks before it discards a key that has not failed Test. */
+  confirmsDiscard?: boolean;
 }
 
-export function ProviderForm({ onSaved }: ProviderFormProps) {
+export function ProviderForm({ onSaved, confirmsDiscard }: ProviderFormProps) {
   const { t } = useTranslation();
   const { provider } = useServices();
   const { showMessage } = useFeedback();
@@ -48,7 +50,7 @@ export function ProviderForm({ onSaved }: ProviderFormProps) {
   const status = isSaved ? settings : typedStatus;
   const pauseReason = test.result || test.isRunning ? null : status?.aiPauseReason;
   const errorMessage = saving.errorMessage ?? test.errorMessage;
-  const address = parseProviderAddress(fields.input.address);
+  const hasUnsavedKey = fields.input.key !== '' && !test.result?.errorCode;
 
   return (
     <View style={styles.form}>
@@ -63,11 +65,7 @@ export function ProviderForm({ onSaved }: ProviderFormProps) {
         <ProviderKeyField fields={fields} />
       </View>
       {status && <KeyStatusTag status={status.keyStatus} />}
-      <Typography variant="bodySmall" tone="muted">
-        {t('ai.consent.message', {
-          host: address.errorCode ? t('ai.consent.unknownHost') : address.host,
-        })}
-      </Typography>
+      <ConsentText address={fields.input.address} />
       {!isSaved && <WaitingNotesSwitch isOn={sendsWaitingNotes} onChange={setSendsWaitingNotes} />}
       {test.result && <TestResultBanner errorCode={test.result.errorCode} isSaved={isSaved} />}
       {pauseReason && (
@@ -96,6 +94,7 @@ export function ProviderForm({ onSaved }: ProviderFormProps) {
           />
         </View>
       </View>
+      {confirmsDiscard && <UnsavedKeyGuard hasUnsavedKey={hasUnsavedKey} />}
     </View>
   );
 }
