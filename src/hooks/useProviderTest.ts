@@ -1,7 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
-import type { TestResult } from '../services/organising/providerService';
+import { Keyboard } from 'react-native';
 import type { ProviderInput } from '../types/ai';
+import type { TestResult } from '../types/aiError';
 import { useAsyncAction } from './useAsyncAction';
 import type { ProviderFields } from './useProviderFields';
 import { useServices } from './useServices';
@@ -12,6 +13,7 @@ export function useProviderTest({ input, validateFields }: ProviderFields) {
   const [lastTest, setLastTest] = useState<{ input: ProviderInput; result: TestResult }>();
   const clearResult = () => setLastTest(undefined);
   const action = useAsyncAction(async () => {
+    Keyboard.dismiss();
     clearResult();
     if (validateFields()) setLastTest({ input, result: await provider.testProvider(input) });
   });

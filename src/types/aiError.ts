@@ -22,6 +22,11 @@ export const AI_ERROR_CODES = [
 ] as const;
 export type AiErrorCode = (typeof AI_ERROR_CODES)[number];
 
+export interface TestResult {
+  /** Null when the test passed. */
+  errorCode: AiErrorCode | null;
+}
+
 export class AiError extends Error {
   readonly code: AiErrorCode;
   /** The delay from the response's `Retry-After` header. */

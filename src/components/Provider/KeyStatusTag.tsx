@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
 import type { Settings } from '../../types/settings';
 import { Tag } from '../UI/Tag';
-import { WrappingRow } from '../UI/WrappingRow';
 
 interface KeyStatusTagProps {
   status: Settings['keyStatus'];
@@ -17,12 +16,10 @@ const STATUS_ICONS: Record<Settings['keyStatus'], IconName> = {
 export function KeyStatusTag({ status }: KeyStatusTagProps) {
   const { t } = useTranslation();
   return (
-    <WrappingRow>
-      <Tag
-        icon={STATUS_ICONS[status]}
-        label={t(`ai.keyStatus.${status}`)}
-        tone={status === 'invalid' ? 'error' : 'muted'}
-      />
-    </WrappingRow>
+    <Tag
+      icon={STATUS_ICONS[status]}
+      label={t(`ai.keyStatus.${status}`)}
+      tone={status === 'invalid' ? 'error' : 'muted'}
+    />
   );
 }

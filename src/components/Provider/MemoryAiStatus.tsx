@@ -15,7 +15,7 @@ function describeJob(memory: Memory, availability: AiAvailability, t: TFunction)
   const cause = aiError ? t(`ai.errors.${aiError}`) : '';
   if (aiStatus === 'processing') return t('ai.memory.processing');
   if (aiStatus === 'failed') return t('ai.memory.failed', { cause });
-  if (aiStatus !== 'pending') return null;
+  if (aiStatus !== 'pending' || availability === 'notConfigured') return null;
   if (availability === 'ready' && aiError) return t('ai.memory.retrying', { cause });
   if (availability !== 'ready' && organisedBy === 'device') return null;
   return t(`ai.memory.pending.${availability}`);

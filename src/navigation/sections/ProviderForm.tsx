@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ConsentText } from '../../components/Provider/ConsentText';
-import { KeyStatusTag } from '../../components/Provider/KeyStatusTag';
 import { ProviderField } from '../../components/Provider/ProviderField';
-import { TestResultBanner } from '../../components/Provider/TestResultBanner';
+import { ProviderTestPanel } from '../../components/Provider/ProviderTestPanel';
 import { NoticeBanner } from '../../components/UI/NoticeBanner';
 import { PillButton } from '../../components/UI/PillButton';
 import { SPACE } from '../../constants/theme';
@@ -36,7 +35,8 @@ export function ProviderForm({ onSaved, confirmsDiscard }: ProviderFormProps) {
   const [sendsWaitingNotes, setSendsWaitingNotes] = useState(true);
 
   const saving = useAsyncAction(async () => {
-    if (!fields.validateFields()) return;
+    // On a small screen the field with the error may be scrolled out of view.
+    if (!fields.validateFields()) return showMessage({ text: t('ai.form.hasErrors') });
     await provider.saveProvider({ ...fields.input, sendsWaitingNotes, testResult: test.result });
     Keyboard.dismiss();
     fields.resetFields();
@@ -47,8 +47,6 @@ export function ProviderForm({ onSaved, confirmsDiscard }: ProviderFormProps) {
 
   const isSaved = settings.hasCustomKey && !fields.hasChanges;
   const typedStatus = test.result && getNextProviderStatus(UNTESTED_STATUS, test.result.errorCode);
-  const status = isSaved ? settings : typedStatus;
-  const pauseReason = test.result || test.isRunning ? null : status?.aiPauseReason;
   const errorMessage = saving.errorMessage ?? test.errorMessage;
   const hasUnsavedKey = fields.input.key !== '' && !test.result?.errorCode;
 
@@ -60,47 +58,31 @@ export function ProviderForm({ onSaved, confirmsDiscard }: ProviderFormProps) {
         inputMode="url"
         {...fields.getFieldProps('address')}
       />
+      <ProviderKeyField fields={fields} />
       <View>
         <ProviderModelField fields={fields} />
-        <ProviderKeyField fields={fields} />
+        <ProviderTestPanel
+          status={isSaved ? settings : typedStatus}
+          result={test.result}
+          isSaved={isSaved}
+          isRunning={test.isRunning}
+          onTest={test.run}
+        />
       </View>
-      {status && <KeyStatusTag status={status.keyStatus} />}
       <ConsentText address={fields.input.address} />
       {!isSaved && <WaitingNotesSwitch isOn={sendsWaitingNotes} onChange={setSendsWaitingNotes} />}
-      {test.result && <TestResultBanner errorCode={test.result.errorCode} isSaved={isSaved} />}
-      {pauseReason && (
-        <NoticeBanner
-          variant="error"
-          message={t('ai.queue.paused', { cause: t(`ai.errors.${pauseReason}`) })}
-        />
-      )}
       {errorMessage && <NoticeBanner variant="error" message={errorMessage} />}
-      <View style={styles.buttons}>
-        <View style={styles.button}>
-          <PillButton
-            label={t('ai.test.run')}
-            variant="outlined"
-            isBusy={test.isRunning}
-            isDisabled={saving.isRunning}
-            onPress={test.run}
-          />
-        </View>
-        <View style={styles.button}>
-          <PillButton
-            label={t('ai.form.save')}
-            isBusy={saving.isRunning}
-            isDisabled={isSaved || test.isRunning}
-            onPress={saving.run}
-          />
-        </View>
-      </View>
+      <PillButton
+        label={t('ai.form.save')}
+        isBusy={saving.isRunning}
+        isDisabled={isSaved || test.isRunning}
+        onPress={saving.run}
+      />
       {confirmsDiscard && <UnsavedKeyGuard hasUnsavedKey={hasUnsavedKey} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACE.m, paddingVertical: SPACE.m },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
-  button: { flexGrow: 1, flexBasis: 120 },
+  form: { gap: SPACE.m, paddingVertical: SPACE.l },
 });

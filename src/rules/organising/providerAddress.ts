@@ -28,8 +28,6 @@ type ParseResult = ({ errorCode: null } & ProviderAddress) | { errorCode: Addres
 function parseUrl(text: string): URL | null {
   try {
     const url = new URL(text);
-    // Expo's URL implementation omits the IDNA step, which is what lower-cases a host.
-    url.hostname = url.hostname.toLowerCase();
     return HOSTNAME.test(url.hostname) ? url : null;
   } catch {
     return null;

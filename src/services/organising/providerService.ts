@@ -10,7 +10,7 @@ import {
 import { buildSampleRequest } from '../../rules/organising/requests';
 import type { AiAvailability, AskReply, AskRequest, ProviderInput } from '../../types/ai';
 import { AiError } from '../../types/aiError';
-import type { AiErrorCode } from '../../types/aiError';
+import type { TestResult } from '../../types/aiError';
 import { ignoreRejection } from '../../utils/async';
 import type { ServiceContext } from '../context';
 import { countReleasableJobs, withholdJobs } from '../storage/aiJobs';
@@ -23,11 +23,6 @@ import { settleRequest } from './settleRequest';
 interface Dependencies extends ServiceContext {
   aiQueue: AiQueue;
   connectionStore: ConnectionStore;
-}
-
-export interface TestResult {
-  /** Null when the test passed. */
-  errorCode: AiErrorCode | null;
 }
 
 interface SaveOptions extends ProviderInput {

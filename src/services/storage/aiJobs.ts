@@ -90,13 +90,16 @@ export async function updateAiStatus(
   await transaction.update(memories).set({ aiStatus, aiError }).where(eq(memories.id, memoryId));
 }
 
+function buildHasJobCondition(connection: Connection) {
+  return inArray(memories.id, connection.select({ id: aiJobs.memoryId }).from(aiJobs));
+}
+
 /** Counts the jobs that saving a key can release, which excludes memories sorted on the device. */
 export async function countReleasableJobs(connection: Connection): Promise<number> {
   const [row] = await connection
     .select({ jobCount: count() })
-    .from(aiJobs)
-    .innerJoin(memories, IS_MEMORY_OF_JOB)
-    .where(sql`${memories.organisedBy} IS NOT 'device'`);
+    .from(memories)
+    .where(and(buildHasJobCondition(connection), sql`${memories.organisedBy} IS NOT 'device'`));
   return row?.jobCount ?? 0;
 }
 
@@ -106,7 +109,7 @@ export async function withholdJobs(
   scope: 'all' | 'sortedOnDevice',
 ): Promise<void> {
   const isInScope = and(
-    inArray(memories.id, transaction.select({ id: aiJobs.memoryId }).from(aiJobs)),
+    buildHasJobCondition(transaction),
     scope === 'sortedOnDevice' ? eq(memories.organisedBy, 'device') : undefined,
   );
   await transaction
