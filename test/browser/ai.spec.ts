@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { DENTIST_NOTE } from '../standIns/aiProviderReplies';
 import { WRONG_KEY } from '../support/aiServer';
 import { buildItem, buildNote } from '../support/builders';
@@ -13,6 +13,7 @@ import {
   openMemory,
 } from './support/actions';
 import { expect } from './support/fixtures';
+import { setOffline } from './support/preview';
 import { connectProvider, fillProviderForm, getKeyField, test } from './support/provider';
 
 test.beforeEach(({ page }) => openHome(page));
@@ -87,6 +88,17 @@ test('Home shows one message while a 429 holds the queue', async ({ page, aiServ
 
   await expect(getVisibleText(page, /Your provider asked for a break/)).toHaveCount(1);
   expect(aiServer.requests).toHaveLength(1);
+});
+
+test('a waiting card follows the network without a reload', async ({ page, aiServer }) => {
+  aiServer.setBehaviour('429');
+  await connectProvider(page, aiServer);
+  await captureThought(page, 'first note');
+  await expect(getVisibleText(page, /Your provider asked for a break/)).toBeVisible();
+
+  await setOffline(page, true);
+
+  await expect(getCard(page, 'first note')).toContainText('AI unavailable');
 });
 
 test('a failed memory names the cause and can be retried', async ({ page, aiServer }) => {

@@ -1,6 +1,8 @@
-import { formatLocalDate, parseLocalDate } from '../../src/rules/time/calendar';
+import { readNote } from '../../src/rules/reading/readNote';
+import { formatLocalDate, joinDateAndTime, parseLocalDate } from '../../src/rules/time/calendar';
 import type { AskReply, AskRequest, OrganiseRequest } from '../../src/types/ai';
 import { foldText, splitWords } from '../../src/utils/text';
+import { buildNote } from '../support/builders';
 
 export const DENTIST_NOTE = 'dentist Tuesday 3pm, buy milk';
 
@@ -29,18 +31,13 @@ function buildDentistReply({ today }: OrganiseRequest) {
   };
 }
 
+/** A request has no clock time, so the note is read as if written at the start of its day. */
 export function buildOrganiseReply(request: OrganiseRequest): object {
-  const { rawText } = request;
+  const { rawText, today } = request;
   if (normaliseText(rawText) === normaliseText(DENTIST_NOTE)) return buildDentistReply(request);
-  return {
-    title: rawText,
-    summary: rawText,
-    category: 'general',
-    priority: 'medium',
-    isEvent: false,
-    items: [],
-    reminders: [],
-  };
+  const reading = readNote(rawText, { now: joinDateAndTime(today, '00:00'), languageTag: 'en-GB' });
+  const note = reading ?? buildNote({ title: rawText });
+  return { ...note, summary: note.summary || rawText };
 }
 
 function buildAnswer({ question, memories }: AskRequest): string {

@@ -2,18 +2,28 @@ import type { Memory } from '../../types/memory';
 import type { OrganisedNote } from '../../types/organisedNote';
 import type { EditContext, MemoryRecord } from '../../types/record';
 import { mergeOrganisedNote } from '../merging/mergeOrganisedNote';
+import { checkReplyDates } from '../reading/checkReplyDates';
 
 function updateMemory(record: MemoryRecord, changes: Partial<Memory>): MemoryRecord {
   return { ...record, memory: { ...record.memory, ...changes } };
 }
 
+/** `languageTag` decides whether the note's numeric dates put the day or the month first. */
 export function applyAiReply(
   record: MemoryRecord,
   reply: OrganisedNote,
+  languageTag: string,
   context: EditContext,
 ): MemoryRecord {
-  const merged = mergeOrganisedNote(record, reply, 'ai', context);
-  return updateMemory(merged, { aiStatus: 'done', aiError: null });
+  const { rawText, capturedLocalTime: now } = record.memory;
+  const { note, wasCorrected } = checkReplyDates(rawText, reply, { now, languageTag });
+  const merged = mergeOrganisedNote(record, note, 'ai', context);
+  const { replyNotices } = merged.memory;
+  return updateMemory(merged, {
+    aiStatus: 'done',
+    aiError: null,
+    replyNotices: wasCorrected ? [...replyNotices, 'dateCorrected'] : replyNotices,
+  });
 }
 
 /** Records the user's consent and lets the next reply replace the fields that they edited. */

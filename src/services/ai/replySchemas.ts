@@ -65,6 +65,6 @@ export const ORGANISE_REPLY_SCHEMA = defineObject({
 });
 
 export const ASK_REPLY_SCHEMA = defineObject({
-  answer: defineString(REPLY_LIMITS.answerLength),
+  answer: { ...defineString(REPLY_LIMITS.answerLength), minLength: 1 },
   citedIds: defineArray(defineString(UUID_LENGTH), REPLY_LIMITS.citedIdCount),
 });

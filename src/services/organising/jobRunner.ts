@@ -31,7 +31,7 @@ interface Attempt {
 
 /** Returns a function that takes one job through one request. */
 export function createJobRunner(context: ServiceContext) {
-  const { aiConnector, clock, database, getEditContext } = context;
+  const { aiConnector, clock, database, getEditContext, systemSettings } = context;
 
   /** Marks the memory as `processing`. Returns null when it may no longer be sent. */
   async function claimJob(transaction: Connection, jobId: string, saved: SavedConnection) {
@@ -50,8 +50,9 @@ export function createJobRunner(context: ServiceContext) {
   }
 
   async function writeReply(transaction: Connection, { memoryId }: AiJob, reply: OrganisedNote) {
+    const { languageTag } = systemSettings.getLocale();
     const transform: RecordTransform = (record, editContext) =>
-      applyAiReply(record, reply, editContext);
+      applyAiReply(record, reply, languageTag, editContext);
     await transformRecord(transaction, { memoryId, transform }, getEditContext());
     await deleteJob(transaction, memoryId);
   }

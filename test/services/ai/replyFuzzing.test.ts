@@ -90,7 +90,7 @@ test('any field values give a memory within its limits', async () => {
       const note = await organiseWithResponse(buildCompletionResponse(buildReply(fields)));
       const record = buildRecord('dentist Tuesday 3pm');
 
-      const { memory, items, reminders } = applyAiReply(record, note, buildEditContext());
+      const { memory, items, reminders } = applyAiReply(record, note, 'en-GB', buildEditContext());
 
       expect(memory.title).not.toBe('');
       expect(countCodePoints(memory.title)).toBeLessThanOrEqual(MAX_LENGTH.title);
