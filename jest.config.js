@@ -14,10 +14,12 @@ const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('
 const moduleNameMapper = { '^chrono-node/en$': require.resolve('chrono-node/en') };
 
 function createPlatformProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     transformIgnorePatterns,
     moduleNameMapper,
