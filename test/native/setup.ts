@@ -1,3 +1,6 @@
+import { format } from 'node:util';
+import { configure } from '@testing-library/react-native';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -7,4 +10,15 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+configure({ asyncUtilTimeout: 20_000 });
+
+// React and React Native report misuse only on the console, so any such message fails its test.
+const consoleMessages: string[] = [];
+for (const method of ['error', 'warn'] as const) {
+  jest.spyOn(console, method).mockImplementation((...values) => {
+    consoleMessages.push(format(...values));
+  });
+}
+
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));

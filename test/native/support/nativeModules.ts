@@ -1,11 +1,13 @@
 import { Platform } from 'react-native';
 
 const core = jest.requireMock('expo-modules-core');
-const installedModules = new Map<string, unknown>();
+// The preset simulates Expo Go, in which this app never runs.
+const installedModules = new Map<string, unknown>([['ExpoGo', null]]);
 
 for (const loaderName of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const loadPresetModule = core[loaderName];
-  core[loaderName] = (name: string) => installedModules.get(name) ?? loadPresetModule(name);
+  core[loaderName] = (name: string) =>
+    installedModules.has(name) ? installedModules.get(name) : loadPresetModule(name);
 }
 
 interface NativeEmitter {

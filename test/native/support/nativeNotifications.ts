@@ -43,3 +43,4 @@ export const categories = installNativeModule('ExpoNotificationCategoriesModule'
 export const foregroundHandler = installNativeModule('ExpoNotificationsHandlerModule', {
   handleNotificationAsync: jest.fn(),
 });
+installNativeModule('ExpoNotificationChannelGroupManager', {});
