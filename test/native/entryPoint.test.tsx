@@ -17,11 +17,13 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../../index');
 const [, getRootComponent] = registerComponent.mock.lastCall;
 const RootComponent = getRootComponent();
+const wasAutoHidePrevented = splashScreen.preventAutoHideAsync.mock.calls.length > 0;
 
 beforeEach(() => nativeDatabaseFile.writeBytes(new Uint8Array()));
 
 test('keeps the splash screen until the first screen is ready', async () => {
   render(<RootComponent />);
+  expect(wasAutoHidePrevented).toBe(true);
   expect(splashScreen.hide).not.toHaveBeenCalled();
   await pressButton('Skip');
   await screen.findByRole('button', { name: 'Capture a thought' });

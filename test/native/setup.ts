@@ -12,6 +12,12 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// Real background services update the screens at their own pace, so React schedules updates as it
+// does on a phone, and tests wait for conditions. The library's own `act` calls still work.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // React and React Native report misuse only on the console, so any such message fails its test.
 const consoleMessages: string[] = [];
 for (const method of ['error', 'warn'] as const) {
