@@ -1,6 +1,19 @@
+import type { ReadingContext } from '../../types/reading';
 import type { SchedulableReminder } from '../../types/reminder';
+import { readNote } from '../reading/readNote';
+import { tokeniseText } from '../reading/tokens';
+import { MEDICAL_SUFFIX, MEDICINES } from '../vocabulary/medical';
 import { hasDoses } from './describeOccurrence';
 
-export function hasMedicalWording(row: SchedulableReminder): boolean {
-  return row.memory.category === 'medical' || hasDoses(row);
+function namesMedicine(text: string): boolean {
+  const tokens = tokeniseText(text);
+  return MEDICINES.occursIn(tokens) || tokens.some(({ word }) => MEDICAL_SUFFIX.test(word));
+}
+
+/** The category alone misses an unsorted memory, and a medicine in a note about other things. */
+export function hasMedicalWording(row: SchedulableReminder, context: ReadingContext): boolean {
+  const { reminder, memory, unsortedText } = row;
+  if (memory.category === 'medical' || hasDoses(row)) return true;
+  if (namesMedicine(reminder.label) || namesMedicine(memory.title)) return true;
+  return unsortedText !== null && readNote(unsortedText, context)?.category === 'medical';
 }

@@ -12,7 +12,7 @@ import { coalesceCalls, ignoreRejection } from '../../utils/async';
 import { combineSubscriptions, createEmitter } from '../../utils/emitter';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { BaseDependencies } from '../baseServices';
-import { listExpectedRequests } from './expectedRequests';
+import { createRequestPlanner } from './requestPlanner';
 import {
   readSchedulableReminders,
   refreshOutdatedRecords,
@@ -33,6 +33,7 @@ export type NotificationService = ReturnType<typeof createNotificationService>;
 
 export function createNotificationService(dependencies: BaseDependencies) {
   const { clock, database, i18n, lifecycle, notificationDriver } = dependencies;
+  const requestPlanner = createRequestPlanner(dependencies);
   const systemSchedule = createSystemSchedule(dependencies);
   const runExclusively = pLimit(1);
   const dueTimes = createEmitter<Instant>();
@@ -46,7 +47,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
     needsRearming = false;
 
     const rows = await readSchedulableReminders(database, time, hasClockChanged);
-    const expectedRequests = await listExpectedRequests(dependencies, rows, time);
+    const expectedRequests = await requestPlanner.listExpectedRequests(rows, time);
     dueTimes.emit(getNextDueTime(expectedRequests, time));
     // Scheduling precedes the writes, so that reminders still fire when the disk is full.
     try {

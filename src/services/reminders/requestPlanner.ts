@@ -1,0 +1,68 @@
+import { planAlertWindow } from '../../rules/reminders/alertWindow';
+import { hasMedicalWording } from '../../rules/reminders/medicalWording';
+import {
+  buildAlertRequest,
+  buildBriefingRequest,
+  buildNoticeRequest,
+  REFILL_REQUEST_ID,
+} from '../../rules/reminders/notificationRequests';
+import { toLocalDateTime } from '../../rules/time/zones';
+import type { NotificationRequest } from '../../types/notification';
+import type { SchedulableReminder } from '../../types/reminder';
+import type { CurrentTime } from '../../types/time';
+import type { BaseDependencies } from '../baseServices';
+
+export function createRequestPlanner({
+  i18n,
+  localisation,
+  settings,
+  systemSettings,
+}: BaseDependencies) {
+  // Reading a note is too slow to repeat after every commit. Only the latest results are kept, so
+  // that the text of a deleted memory is released.
+  let medicalResults = new Map<string, boolean>();
+
+  function findMedicalReminderIds(
+    rows: SchedulableReminder[],
+    { now, timeZone }: CurrentTime,
+  ): Set<string> {
+    const { languageTag } = systemSettings.getLocale();
+    const context = { now: toLocalDateTime(now, timeZone), languageTag };
+    const previousResults = medicalResults;
+    medicalResults = new Map();
+    const reminderIds = new Set<string>();
+    for (const row of rows) {
+      const { reminder, memory, unsortedText } = row;
+      const key = JSON.stringify([reminder.label, reminder.repeat, memory, unsortedText]);
+      const isMedical = previousResults.get(key) ?? hasMedicalWording(row, context);
+      medicalResults.set(key, isMedical);
+      if (isMedical) reminderIds.add(reminder.id);
+    }
+    return reminderIds;
+  }
+
+  /** Lists every request that the system should hold. The alerts come first, soonest first. */
+  async function listExpectedRequests(
+    rows: SchedulableReminder[],
+    time: CurrentTime,
+  ): Promise<NotificationRequest[]> {
+    const { areMedicalDetailsShown, briefingTime, isFirstRunComplete } =
+      await settings.getSettings();
+    const { t } = i18n;
+    const wording = { t, dates: localisation.getDateFormatter() };
+    const { alerts, refillAt } = planAlertWindow(rows, time);
+
+    const alertedIds = new Set(alerts.map(({ reminder }) => reminder.id));
+    const alertedRows = rows.filter(({ reminder }) => alertedIds.has(reminder.id));
+    const privateIds = findMedicalReminderIds(areMedicalDetailsShown ? [] : alertedRows, time);
+
+    const requests = alerts.map((alert) =>
+      buildAlertRequest(alert, privateIds.has(alert.reminder.id), wording),
+    );
+    if (refillAt) requests.push(buildNoticeRequest(REFILL_REQUEST_ID, refillAt, t));
+    if (briefingTime && isFirstRunComplete) requests.push(buildBriefingRequest(briefingTime, t));
+    return requests;
+  }
+
+  return { listExpectedRequests };
+}
