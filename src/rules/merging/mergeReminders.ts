@@ -6,7 +6,7 @@ import type { Instant } from '../../types/time';
 import { removeDuplicates } from '../../utils/collections';
 import { completeOccurrence } from '../reminders/editOccurrences';
 import { anchorRepeat, createReminder, isSameRepeat } from '../reminders/editReminders';
-import { isPartOfRepeat } from '../reminders/repeatCoverage';
+import { isPartOfRepeat, isSeveralTimesADay } from '../reminders/repeatCoverage';
 import { findRepeatError } from '../reminders/validateRepeat';
 import { resolveProposedTime } from '../time/proposedTime';
 import { toLocalDate } from '../time/zones';
@@ -92,13 +92,17 @@ export function mergeReminders(
   const { capturedTimeZone } = record.memory;
   const { pairs, unpairedProposals } = pairReminders(record, resolveProposals(record, proposals));
 
+  /** Whether refining `reminder` with `proposal` would replace a whole repeat with a part of it. */
+  function isFragment(proposal: ReminderFields, reminder: Reminder): boolean {
+    const isPart = (fields: ReminderFields) => isPartOfRepeat(fields, reminder, capturedTimeZone);
+    const losesTimes = isSeveralTimesADay(reminder.repeat) && !isSeveralTimesADay(proposal.repeat);
+    return isPart(proposal) && (losesTimes || unpairedProposals.some(isPart));
+  }
+
   function refineReminder(reminder: Reminder, proposal: ReminderFields): Reminder {
     const repeat = proposal.repeat ?? reminder.repeat;
     const itemId = proposal.itemId ?? reminder.itemId;
-    // A repeat that the organiser returned in several parts keeps its own label and schedule.
-    const isPart = (candidate: ReminderFields) =>
-      isPartOfRepeat(candidate, reminder, capturedTimeZone);
-    if (isPart(proposal) && unpairedProposals.some(isPart)) return { ...reminder, itemId };
+    if (isFragment(proposal, reminder)) return { ...reminder, itemId };
 
     const hasSameSchedule =
       reminder.proposedAt === proposal.fireAt && isSameRepeat(reminder.repeat, repeat);

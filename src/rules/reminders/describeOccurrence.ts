@@ -9,7 +9,9 @@ export function hasDoses({ reminder, memory }: ListedReminder): boolean {
   const pattern = reminder.repeat && parseRepeat(reminder.repeat);
   if (!pattern || (pattern.unit !== 'hour' && pattern.unit !== 'day')) return false;
   if (memory.category === 'medical') return true;
-  return memory.category === 'general' && pattern.count !== null && isSeveralTimesADay(pattern);
+  return (
+    memory.category === 'general' && pattern.count !== null && isSeveralTimesADay(reminder.repeat)
+  );
 }
 
 /** "Dose 8 of 21", or null outside a repeat that has a count. */

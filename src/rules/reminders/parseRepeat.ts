@@ -102,7 +102,8 @@ function isCertainToRecur(pattern: RepeatPattern): boolean {
   const hasMonthDays = monthDays.length > 0;
   const hasMonths = months.length > 0;
   if (hasWeekdays && hasMonthDays) return false;
-  if (monthDays.filter((day) => day > SHORTEST_MONTH_LENGTH).length > 1) return false;
+  // Two such days would both fall on the last day of February.
+  if (monthDays.filter((day) => day >= SHORTEST_MONTH_LENGTH).length > 1) return false;
   switch (unit) {
     case 'hour':
       return !hasWeekdays && !hasMonthDays && !hasMonths;

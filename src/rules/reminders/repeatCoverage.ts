@@ -1,6 +1,5 @@
 import { DAY_MS } from '../../constants/durations';
-import type { Reminder, ReminderFields } from '../../types/reminder';
-import type { RepeatPattern } from '../../types/repeatPattern';
+import type { Reminder, ReminderFields, Repeat } from '../../types/reminder';
 import type { Instant } from '../../types/time';
 import { splitWords } from '../../utils/text';
 import { getMatchKey } from '../merging/textMatching';
@@ -15,8 +14,10 @@ const PART_WORDS =
   /\b(?:(?:dose|day) \d+(?: of \d+|\/\d+)?|morning|midday|noon|lunchtime|afternoon|evening|night|bedtime|first|second|third|fourth|last|next|dose|take|give)\b/gi;
 const COMPARED_OCCURRENCE_COUNT = 3;
 
-export function isSeveralTimesADay({ unit, interval, timesOfDay }: RepeatPattern): boolean {
-  return unit === 'hour' ? interval < 24 : timesOfDay.length > 1;
+export function isSeveralTimesADay(repeat: Repeat | null): boolean {
+  const pattern = repeat && parseRepeat(repeat);
+  if (!pattern) return false;
+  return pattern.unit === 'hour' ? pattern.interval < 24 : pattern.timesOfDay.length > 1;
 }
 
 function listSubjectWords(label: string): string[] {
@@ -48,13 +49,12 @@ export function isPartOfRepeat(
   reminder: Reminder,
   timeZone: string,
 ): boolean {
-  const pattern = reminder.repeat && parseRepeat(reminder.repeat);
   const series = createSeries(reminder.repeat, timeZone);
-  if (!pattern || !series || !hasSameSubject(proposal.label, reminder.label)) return false;
+  if (!series || !hasSameSubject(proposal.label, reminder.label)) return false;
 
   // "Collect the amoxicillin" names the same medicine, but is a task and not one of its doses.
   const mayDifferInTime = proposal.repeat !== null || !addsWords(proposal.label, reminder.label);
-  const toleranceMs = mayDifferInTime && isSeveralTimesADay(pattern) ? DAY_MS : 0;
+  const toleranceMs = mayDifferInTime && isSeveralTimesADay(reminder.repeat) ? DAY_MS : 0;
   return listFirstFireTimes(proposal, timeZone).every((fireAt) => {
     const [slot] = series.iterateFrom(addMilliseconds(fireAt, -toleranceMs));
     return slot !== undefined && slot.fireAt <= addMilliseconds(fireAt, toleranceMs);

@@ -30,10 +30,10 @@ function getBlockLength({ unit, interval }: RepeatPattern): number {
   return interval * INTERVALS_PER_BLOCK[unit];
 }
 
-function getBlockIndex(pattern: RepeatPattern, startDate: LocalDate, date: LocalDate): number {
+const getBlockIndex = memoise((pattern: RepeatPattern, startDate: LocalDate, date: LocalDate) => {
   const unitCount = parseLocalDate(date).diff(getFirstBlockStart(pattern, startDate), pattern.unit);
   return Math.max(0, Math.floor(unitCount / getBlockLength(pattern)));
-}
+});
 
 /** Returns null for a block after `MAX_YEAR`. */
 const expandBlock = memoise((pattern: RepeatPattern, startDate: LocalDate, blockIndex: number) => {
