@@ -112,7 +112,9 @@ export function OccurrenceDialog({ listed, extraActions, onClose }: OccurrenceDi
       title={label}
       details={details.filter((detail) => detail !== null)}
       mainAction={
-        canAnswer ? { label: t('reminders.actions.done'), onPress: completeOccurrence } : undefined
+        canAnswer
+          ? { label: t('reminders.actions.markDone'), onPress: completeOccurrence }
+          : undefined
       }
       actions={[...(canAnswer ? unansweredActions : [restoreAction]), ...extraActions]}
       onClose={onClose}
