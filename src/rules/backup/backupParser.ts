@@ -6,6 +6,8 @@ import { BACKUP_FORMAT, BACKUP_VERSION, entrySchema, headerSchema } from './form
 import type { BackupEntry, BackupHeader } from './format';
 
 const SELECTED_PATHS = [...Object.keys(headerSchema.shape), 'memories.*'].map((key) => `$.${key}`);
+// Without a buffer, the library decodes a string in pieces and drops a U+FEFF that starts one.
+const STRING_BUFFER_BYTES = 64 * 1024;
 // The library's time per value grows with the depth.
 const MAX_DEPTH = 32;
 // A file with neither `format` nor a memory within this many characters is not read further.
@@ -27,7 +29,11 @@ function getFieldPath(error: ZodError): string | undefined {
  * shown that the file is neither foreign nor newer.
  */
 export function createBackupParser() {
-  const parser = new JSONParser({ paths: SELECTED_PATHS, keepStack: false });
+  const parser = new JSONParser({
+    paths: SELECTED_PATHS,
+    keepStack: false,
+    stringBufferSize: STRING_BUFFER_BYTES,
+  });
   const header: Record<string, unknown> = {};
   const entries: NumberedEntry[] = [];
   let entryError: BackupError | null = null;

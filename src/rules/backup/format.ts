@@ -29,14 +29,13 @@ const id = z.string().regex(/^[\w-]{1,64}$/);
 const localDate = z.string().date();
 const localTime = z.string().time().length('HH:mm'.length);
 const localDateTime = z.string().datetime({ local: true }).length('YYYY-MM-DDTHH:mm'.length);
-// An instant or a local date and time.
-const occurrenceKey = z.string().datetime({ local: true });
 // Instants are compared as strings, so other ISO 8601 spellings are converted.
 const instant = z
   .string()
   .datetime({ offset: true })
   .transform((text) => (INSTANT_PATTERN.test(text) ? text : new Date(text).toJSON()))
   .refine((text) => INSTANT_PATTERN.test(text));
+const occurrenceKey = localDateTime.or(instant);
 
 function defineText(maxLength: number) {
   return z

@@ -17,7 +17,9 @@ import { aisleOverrides, items, memories, occurrenceLog, reminders, settings } f
 import { countRows, scanTable, selectRows } from './tableScan';
 import type { ScannedRow } from './tableScan';
 
-type ChildTable = typeof items | typeof reminders | typeof occurrenceLog;
+const CHILD_TABLES = [items, reminders, occurrenceLog];
+
+type ChildTable = (typeof CHILD_TABLES)[number];
 type RowKind = 'memory' | 'detail';
 
 function groupByMemory(rows: ScannedRow[]) {
@@ -29,6 +31,7 @@ export function createExportReader(connection: Connection) {
   const unreadableCounts: Record<RowKind, number | null> = { memory: 0, detail: 0 };
   const scannedTables = new Map<ChildTable, Map<unknown, ScannedRow[]>>();
   let memoryCount = 0;
+  let attachedRowCount = 0;
 
   function addUnreadableRows(kind: RowKind, rowCount: number | null) {
     const previousCount = unreadableCounts[kind];
@@ -37,7 +40,7 @@ export function createExportReader(connection: Connection) {
   }
 
   // SQLite has no checksums, and one garbled value would make Restore refuse the whole file.
-  function validateRows<Row>(kind: RowKind, schema: ZodType<Row>, rows: ScannedRow[] = []): Row[] {
+  function validateRows<Row>(kind: RowKind, schema: ZodType<Row>, rows: ScannedRow[]): Row[] {
     const validRows = rows.flatMap((row) => schema.safeParse(row).data ?? []);
     addUnreadableRows(kind, rows.length - validRows.length);
     return validRows;
@@ -60,6 +63,11 @@ export function createExportReader(connection: Connection) {
     return allRows;
   }
 
+  function attachRows<Row>(schema: ZodType<Row>, rows: ScannedRow[] = []): Row[] {
+    attachedRowCount += rows.length;
+    return validateRows('detail', schema, rows);
+  }
+
   async function buildEntries(memoryRows: ScannedRow[]): Promise<BackupEntry[]> {
     const validMemories = validateRows('memory', memorySchema, memoryRows);
     const memoryIds = validMemories.map((memory) => memory.id);
@@ -68,10 +76,23 @@ export function createExportReader(connection: Connection) {
     const logRows = await readChildRows(occurrenceLog, memoryIds);
     return validMemories.map((memory) => ({
       ...memory,
-      items: validateRows('detail', itemSchema, itemRows.get(memory.id)),
-      reminders: validateRows('detail', reminderSchema, reminderRows.get(memory.id)),
-      log: validateRows('detail', logEntrySchema, logRows.get(memory.id)),
+      items: attachRows(itemSchema, itemRows.get(memory.id)),
+      reminders: attachRows(reminderSchema, reminderRows.get(memory.id)),
+      log: attachRows(logEntrySchema, logRows.get(memory.id)),
     }));
+  }
+
+  async function countChildRows(table: ChildTable): Promise<number> {
+    const scannedRows = scannedTables.get(table);
+    if (scannedRows) return [...scannedRows.values()].flat().length;
+    return (await countRows(connection, table)) ?? (await readWholeTable(table)).length;
+  }
+
+  /** Counts the rows whose memory is lost, or which a garbled key hid without any error. */
+  async function countUnattachedRows(): Promise<number> {
+    let childRowCount = 0;
+    for (const table of CHILD_TABLES) childRowCount += await countChildRows(table);
+    return Math.max(0, childRowCount - attachedRowCount);
   }
 
   async function readPreferences() {
@@ -94,6 +115,7 @@ export function createExportReader(connection: Connection) {
       await handleEntries(entries, memoryCount / totalCount);
     });
     addUnreadableRows('memory', unreadableCount);
+    addUnreadableRows('detail', await countUnattachedRows());
   }
 
   function getReport(): ExportReport {
