@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { createBackupParser } from '../../../src/rules/backup/backupParser';
 import { exportReadableData } from '../../../src/services/backup/recovery';
