@@ -3,6 +3,7 @@ import type { OrganisedNote } from '../../types/organisedNote';
 import type { EditContext, MemoryRecord } from '../../types/record';
 import { mergeOrganisedNote } from '../merging/mergeOrganisedNote';
 import { checkReplyDates } from '../reading/checkReplyDates';
+import { adjustCourseStart } from './adjustCourseStart';
 
 function updateMemory(record: MemoryRecord, changes: Partial<Memory>): MemoryRecord {
   return { ...record, memory: { ...record.memory, ...changes } };
@@ -17,7 +18,8 @@ export function applyAiReply(
 ): MemoryRecord {
   const { rawText, capturedLocalTime: now } = record.memory;
   const { note, wasCorrected } = checkReplyDates(rawText, reply, { now, languageTag });
-  const merged = mergeOrganisedNote(record, note, 'ai', context);
+  const reminders = note.reminders.map((reminder) => adjustCourseStart(reminder, record.memory));
+  const merged = mergeOrganisedNote(record, { ...note, reminders }, 'ai', context);
   const { replyNotices } = merged.memory;
   return updateMemory(merged, {
     aiStatus: 'done',

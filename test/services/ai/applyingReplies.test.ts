@@ -64,6 +64,19 @@ test('a reply that agrees with the note leaves no notice', async () => {
   expect(memory.replyNotices).toEqual([]);
 });
 
+test('a course that the model starts earlier today keeps all of its doses', async () => {
+  const { app, server, saveAndWait } = await startWithProvider();
+  const rawText = 'antibiotics 3 times a day for 7 days';
+  const repeat = { rule: 'FREQ=DAILY;COUNT=21', timesOfDay: ['08:00', '14:00', '20:00'] };
+  server.setReply(rawText, buildReply({ reminders: [{ fireAt: '2027-01-07T08:00', repeat }] }));
+
+  await saveAndWait(rawText);
+
+  const notifications = await app.listArmedNotifications();
+  expect(notifications).toHaveLength(21);
+  expect(notifications[0].fireAt).toBe('2027-01-07T14:00:00.000Z');
+});
+
 test('the stand-in organises other text with the reader, repeats included', async () => {
   const { app, saveAndWait } = await startWithProvider();
 
