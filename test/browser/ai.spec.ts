@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { maskKey } from '../../src/rules/organising/providerInput';
 import { DENTIST_NOTE } from '../standIns/aiProviderReplies';
 import { WRONG_KEY } from '../support/aiServer';
 import { buildItem, buildNote } from '../support/builders';
@@ -43,6 +44,7 @@ test('replacing a key that was refused resumes the queue', async ({ page, aiServ
   await getButton(page, 'Save key').click();
 
   await expect(getVisibleText(page, 'Key valid')).toBeVisible();
+  await expect(getKeyField(page)).toHaveAttribute('placeholder', maskKey(aiServer.connection.key));
   await goBack(page);
   await expect(getCard(page, 'Dentist appointment')).toBeVisible();
 });

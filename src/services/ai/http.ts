@@ -3,7 +3,7 @@ import type { Clock } from '../ports/system';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface HttpRequest {
+interface HttpRequest {
   url: string;
   key: string | null;
   /** Sent as JSON with POST. Without it the request is a GET. */
