@@ -63,6 +63,13 @@ function buildRecurrence(
   return recurrence;
 }
 
+/** A snooze delays the notification of a one-off reminder, not its event. */
+function getUnsnoozedTime({ repeat, overrides, fireAt }: Reminder): Instant {
+  const [override] = overrides;
+  if (repeat || override?.action !== 'snoozed') return fireAt;
+  return new Date(override.occurrenceKey).toISOString();
+}
+
 function buildEvents(reminder: Reminder, time: CurrentTime): ICAL.Component[] {
   const { id, repeat, overrides } = reminder;
   const { timeZone } = time;
@@ -70,7 +77,8 @@ function buildEvents(reminder: Reminder, time: CurrentTime): ICAL.Component[] {
   const series = createSeries(repeat, timeZone);
   // RFC 5545 cannot count from completion, so such a repeat gives only its next occurrence.
   if (!pattern || !series || pattern.fromCompletion) {
-    return [buildEvent(reminder, id, { key: reminder.fireAt, fireAt: reminder.fireAt }, time)];
+    const fireAt = getUnsnoozedTime(reminder);
+    return [buildEvent(reminder, id, { key: fireAt, fireAt }, time)];
   }
 
   // One rule cannot hold 08:00 and 14:30, so each time of day is a recurring event of its own.

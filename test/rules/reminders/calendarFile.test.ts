@@ -1,7 +1,11 @@
 import ICAL from 'ical.js';
 import { rrulestr } from 'rrule';
 import { buildCalendarFile } from '../../../src/rules/reminders/calendarFile';
-import { moveOccurrence, skipOccurrence } from '../../../src/rules/reminders/editOccurrences';
+import {
+  moveOccurrence,
+  skipOccurrence,
+  snoozeOccurrence,
+} from '../../../src/rules/reminders/editOccurrences';
 import { listNextOccurrences } from '../../../src/rules/reminders/occurrences';
 import { buildEditContext, TEST_TIME } from '../../support/builders';
 import {
@@ -41,6 +45,20 @@ test('a one-off event has its instant and an alarm for each notice', () => {
     'TRIGGER:-PT1H',
     'TRIGGER:-PT20H',
   ]);
+});
+
+test('a snooze does not move the event', () => {
+  const record = buildOrganisedRecord(PLUMBER_NOTE);
+  const { id: reminderId, fireAt: occurrenceKey } = record.reminders[0];
+
+  const { reminders } = snoozeOccurrence(
+    record,
+    { reminderId, occurrenceKey },
+    10,
+    buildEditContext(),
+  );
+
+  expect(exportContent(reminders[0])).toContain('DTSTART:20270107T150000Z');
 });
 
 test('a course has the same 21 doses in the file', () => {
