@@ -62,7 +62,12 @@ export function ReminderDialog(props: ReminderDialogProps) {
       onClose={onClose}
     >
       <LabelledField {...labelField.fieldProps} label={t('reminders.editor.label')} />
-      <ScheduleFields form={form} time={time} onChange={setForm} />
+      <ScheduleFields
+        form={form}
+        time={time}
+        showsTimePresets={!initialFields.repeat}
+        onChange={setForm}
+      />
       {schedule && (
         <SchedulePreview repeat={schedule.repeat} start={form.start} nextTimes={nextTimes} />
       )}

@@ -23,11 +23,13 @@ import { TimesOfDayFields } from './TimesOfDayFields';
 interface ScheduleFieldsProps {
   form: ScheduleForm;
   time: CurrentTime;
+  /** False for a saved repeat, where one tap on a preset would restart its count. */
+  showsTimePresets: boolean;
   onChange: (form: ScheduleForm) => void;
 }
 
 /** The presets for the time and the repeat, followed by the fields that the chosen repeat needs. */
-export function ScheduleFields({ form, time, onChange }: ScheduleFieldsProps) {
+export function ScheduleFields({ form, time, showsTimePresets, onChange }: ScheduleFieldsProps) {
   const { t } = useTranslation();
   const { start, choice, pattern } = form;
   const startDate = getDatePart(start);
@@ -40,7 +42,7 @@ export function ScheduleFields({ form, time, onChange }: ScheduleFieldsProps) {
 
   return (
     <>
-      <TimePresetChips value={start} time={time} onSelect={setStart} />
+      {showsTimePresets && <TimePresetChips value={start} time={time} onSelect={setStart} />}
       <DateTimeFields
         value={start}
         dateLabel={t(pattern ? 'reminders.editor.startDate' : 'reminders.editor.date')}

@@ -9,6 +9,7 @@ import { updateById } from '../../utils/collections';
 import { validateText } from '../memories/validation';
 import { rejectReminder } from '../merging/rejectSuggestions';
 import { toInstant, toLocalDateTime } from '../time/zones';
+import { getTodayRange } from './cachedZones';
 import { findMissedOccurrence } from './occurrences';
 import { setOverride } from './overrides';
 import { parseRepeat } from './parseRepeat';
@@ -135,7 +136,10 @@ export function editReminder(
       overrides,
       state: 'scheduled',
     };
-    return settleNewSchedule(edited, context.now, context);
+    // Moving today's dose to a time that has passed must leave it missed, not drop it.
+    const isStillRepeating = reminder.repeat !== null && edited.repeat !== null;
+    const activeSince = isStillRepeating ? getTodayRange(context).start : context.now;
+    return settleNewSchedule(edited, activeSince, context);
   });
 }
 

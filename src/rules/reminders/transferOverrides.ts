@@ -33,7 +33,7 @@ export function transferOverrides(
     const previousKeys = listKeysOnSameDay(previousSeries, slot, timeZone);
     const editedKeys = listKeysOnSameDay(editedSeries, slot, timeZone);
     if (editedKeys.includes(slot.key)) return override;
-    if (override.action !== 'done') return [];
+    if (override.action === 'snoozed' || override.action === 'moved') return [];
 
     const removedKeys = previousKeys.filter((key) => !editedKeys.includes(key));
     const addedKeys = editedKeys.filter((key) => !previousKeys.includes(key));

@@ -192,6 +192,18 @@ test.each(['13:00', '15:00'])(
   },
 );
 
+test('moving a dose that was not given to a time that has passed leaves it missed', () => {
+  const times = ['08:00', '13:00', '20:00'];
+
+  const { reminders } = adjustTimes(
+    buildOrganisedRecord(COURSE_NOTE),
+    times,
+    buildContextAt('01-07T13:30'),
+  );
+
+  expect(reminders[0].missedAt).toBe('2027-01-07T13:00:00.000Z');
+});
+
 test('the overrides of a long-running repeat stay bounded', () => {
   let record = buildOrganisedRecord(BINS_NOTE);
 
