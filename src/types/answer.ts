@@ -48,7 +48,7 @@ export interface AnswerList {
 }
 
 export type Fact =
-  | { type: 'done' | 'next' | 'past' | 'cancelled'; label: string; instant: Instant }
+  | { type: 'done' | 'bought' | 'next' | 'past' | 'cancelled'; label: string; instant: Instant }
   | { type: 'due'; label: string; date: LocalDate }
   | { type: 'quote'; text: string; date: LocalDate };
 

@@ -4,7 +4,7 @@ import type { ListedOccurrence } from '../../types/reminder';
 import type { CurrentTime, LocalDate } from '../../types/time';
 import { listOccurrences } from '../reminders/occurrences';
 import { compareFireTimes } from '../reminders/series';
-import { addDays, countDaysBetween } from '../time/calendar';
+import { addDays, countDaysBetween, parseLocalDate } from '../time/calendar';
 import { getDateRange, getToday } from '../time/zones';
 
 const EARLIEST_DATE = '0000-01-01';
@@ -61,4 +61,13 @@ export function hasListEntry(
     hasItem ||
     (request.type === 'agenda' && listAgendaOccurrences([record], request, time).length > 0)
   );
+}
+
+/** Returns the words with which a note may name the agenda's first days: "13 14 March Mar". */
+export function buildDateQuery({ firstDate, lastDate }: AgendaRequest): string {
+  const dayCount = Math.min(countDaysBetween(firstDate, lastDate) + 1, MAX_DETAILED_DAY_COUNT);
+  const days = Array.from({ length: dayCount }, (_, index) =>
+    parseLocalDate(addDays(firstDate, index)),
+  );
+  return [...new Set(days.flatMap((day) => day.format('D MMMM MMM').split(' ')))].join(' ');
 }

@@ -21,6 +21,8 @@ export interface ListQuestion {
   request: ListRequest;
   /** The remaining words, which may narrow the list: "for the party". */
   subject: string;
+  /** In "anything thrilling tomorrow?", a word that the search does not know narrows nothing. */
+  isOpenEnded: boolean;
 }
 
 function normaliseQuestion(question: string): string {
@@ -42,7 +44,7 @@ function chooseListRequest(text: string, context: ReadingContext): ListRequest |
 
 /** Recognises a question that may ask for a list of items or occurrences. */
 export function parseListQuestion(question: string, context: ReadingContext): ListQuestion | null {
-  const text = patterns.ITALIAN_DATES.reduce(
+  const text = patterns.DATE_REWRITES.reduce(
     (translated, [italian, english]) => translated.replace(italian, english),
     normaliseQuestion(question),
   );
@@ -53,7 +55,7 @@ export function parseListQuestion(question: string, context: ReadingContext): Li
     (remainder, pattern) => remainder.replace(pattern, ' '),
     findDateSpan(text, context)?.remainingText ?? text,
   );
-  return { request, subject };
+  return { request, subject, isOpenEnded: patterns.OPEN_ENDED.test(text) };
 }
 
 export function findFactType(question: string): FactType | null {

@@ -41,20 +41,25 @@ export const UPCOMING = matchAny([
 /** Words that ask for a list and do not narrow it. */
 export const LIST_FILLER = matchAny([
   'agenda|calendar|diary|schedule[ds]?|plans?|planned|booked|events?|appointments?|reminders?',
+  'on (?:deck|tap|the cards|the docket|my plate)|in store',
   'activities|commitments|due|lined up|exciting|special|urgent|kids|children|family|home|house',
 ]);
 
 /** A question of this form asks for one fact even when it mentions a date or the shopping. */
 export const SINGLE_FACT = /^(?:how much|how long|why)\b|\bdid (?:i|we) (?!do|have|miss|run)/;
 
+export const OPEN_ENDED = /^(?:what(?! time| day)|any|cosa|che)|\banything\b/;
 export const LOCATION = /\b(?:wheres?|whereabouts|dove)\b|在哪|どこ/;
 export const LAST_DONE =
   /\bwhen (?:did|was|were)\b|\bhow long (?:ago|since)\b|\blast (?:time|done)\b|^(?:did|have) (?:i|we)\b|ultima volta/;
 export const NEXT_DUE =
   /\b(?:whens?|quando|due|next)\b|\b(?:what|which) (?:time|day|date)\b|什么时候|いつ/;
 
-/** The date reader knows English only. */
-export const ITALIAN_DATES: [RegExp, string][] = [
+/** Rewrites possessive and Italian dates into the English that the date reader knows. */
+export const DATE_REWRITES: [RegExp, string][] = [
+  [/\b(today|tonight|tomorrow|weekend|(?:this|next) week)s\b/, '$1'],
+  [/\b(?:my|our) (week|weekend)\b(?! (?:on|after))|(?:any )?\b(weekend)(?= plans)/, 'this $1$2'],
+  [/\b(?:my|our) day(?= look|$)/, 'today'],
   [/\bdopodomani\b/, 'the day after tomorrow'],
   [/\bdomani\b/, 'tomorrow'],
   [/\b(?:oggi|stasera)\b/, 'today'],

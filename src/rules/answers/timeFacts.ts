@@ -39,6 +39,11 @@ function selectEntries(records: MemoryRecord[], concepts: Concept[]) {
 
 type Entries = ReturnType<typeof selectEntries>;
 
+export function hasMatchingEntry(record: MemoryRecord, concepts: Concept[]): boolean {
+  const { items, reminders } = selectEntries([record], concepts);
+  return items.length + reminders.length > 0;
+}
+
 function listCompletions({ items, reminders, log }: Entries): TimedFact[] {
   const labelsById = new Map<string | null, string>([
     ...items.map(({ id, text }) => [id, text] as const),
@@ -50,8 +55,8 @@ function listCompletions({ items, reminders, log }: Entries): TimedFact[] {
       return action === 'done' && label ? [{ type: 'done', label, instant: recordedAt }] : [];
     },
   );
-  const tickedItems = items.flatMap(({ text, doneAt }): TimedFact[] =>
-    doneAt ? [{ type: 'done', label: text, instant: doneAt }] : [],
+  const tickedItems = items.flatMap(({ text, kind, doneAt }): TimedFact[] =>
+    doneAt ? [{ type: kind === 'buy' ? 'bought' : 'done', label: text, instant: doneAt }] : [],
   );
   return [...loggedCompletions, ...tickedItems];
 }

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '../../utils/text';
 import { findDateSpan } from '../reading/findDateSpan';
 import { findMentionedTime } from '../reading/findMentionedTime';
 import type { ReadingContext } from '../../types/reading';
-import { splitSentences } from '../search/excerpt';
+import { extractSentences } from '../search/excerpt';
 import { extractQueryWords, isStopWord } from '../search/words';
 import * as patterns from './correctionPatterns';
 
@@ -92,7 +92,7 @@ function isAsserted(statement: CorrectionStatement): boolean {
 /** Lists the possible readings of `text` as a correction, the most likely first. */
 export function parseCorrections(text: string, context: ReadingContext): CorrectionStatement[] {
   if (text.length > MAX_TEXT_LENGTH) return [];
-  const sentences = splitSentences(text);
+  const sentences = extractSentences(text);
   return sentences
     .filter((sentence) => sentence.length <= MAX_SENTENCE_LENGTH)
     .flatMap((sentence) => [

@@ -1,5 +1,6 @@
 import type { Alternative } from '../../types/search';
 import { removeDuplicates } from '../../utils/collections';
+import { listPetNames } from './petNames';
 import type { Lexicon } from './segmentQuery';
 import { isStopWord, toTerm } from './words';
 
@@ -45,6 +46,7 @@ export function listAlternatives(
     ...completions.slice(0, MAX_COMPLETION_COUNT).map((word) => [word]),
     ...listMisspellings(joinedWord, lexicon).map((word) => [word]),
     ...listSplits(joinedWord, lexicon),
+    ...listPetNames(joinedWord, entry?.alternatives ?? [], index).map((name) => [name]),
   ];
   const alternatives = [
     ...exactForms.map((form) => ({ terms: form.map(toTerm), weight: 1 })),

@@ -1,5 +1,7 @@
 import type { Concept, ExcerptPart } from '../../types/search';
 import { countCodePoints, truncateText } from '../../utils/text';
+import { ABBREVIATIONS } from '../vocabulary/grammar';
+import { createTerm } from '../vocabulary/lexicon';
 import { listPresentAlternatives } from './conceptMatching';
 import { CJK_RUN, extractDocumentWords, extractTerms, isStopWord, toTerm } from './words';
 
@@ -7,15 +9,23 @@ const MAX_EXCERPT_LENGTH = 180;
 const MAX_LEAD_IN_LENGTH = 50;
 const OPTIONAL_CONCEPT_FACTOR = 0.3;
 const ELLIPSIS = '…';
-const SENTENCE_END = /([^\s.]{4}[.!?]+|\d[ap]m\.) +|([。！？])/g;
+const SENTENCE_END = /([a-z]{0,7})[.!?] +|[。！？]/gi;
 const TOKEN = new RegExp(
   `${CJK_RUN.source}|(?:(?!${CJK_RUN.source})[\\p{L}\\p{M}\\p{N}'’-])+`,
   'gu',
 );
 
-/** A full stop after a short word ends no sentence, because it may follow "Dr" or "tsp". */
-export function splitSentences(text: string): string[] {
-  const lines = text.replace(SENTENCE_END, '$1$2\n').split('\n');
+function isAbbreviation(word = ''): boolean {
+  return word.length === 1 || ABBREVIATIONS.has(createTerm(word));
+}
+
+/** Returns each sentence exactly as it is written, with its final punctuation. */
+export function extractSentences(text: string): string[] {
+  const lines = text
+    .replace(SENTENCE_END, (ending, word?: string) =>
+      isAbbreviation(word) ? ending : `${ending}\n`,
+    )
+    .split('\n');
   return lines.map((line) => line.trim()).filter(Boolean);
 }
 
@@ -78,7 +88,7 @@ function shortenSentence(sentence: string, terms: Set<string>): string {
 export function buildExcerpt(texts: string[], concepts: Concept[]): ExcerptPart[] {
   if (concepts.length === 0) return [];
   const [best] = texts
-    .flatMap(splitSentences)
+    .flatMap(extractSentences)
     .map((sentence) => scoreSentence(sentence, concepts))
     .sort((first, second) => second.score - first.score);
   if (!best || best.score === 0) return [];

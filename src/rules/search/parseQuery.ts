@@ -1,9 +1,10 @@
 import type { Concept, WordKind } from '../../types/search';
 import { listAlternatives } from './alternatives';
+import { AMBIGUOUS_TOPICS } from './data/generalWords';
 import { toNameMarker } from './markers';
 import { correctSpelling, segmentWords } from './segmentQuery';
 import type { Lexicon } from './segmentQuery';
-import { extractQueryWords, isStopWord } from './words';
+import { extractQueryWords, extractTerms, isStopWord, toTerm } from './words';
 
 const MAX_WORD_COUNT = 60;
 const MIN_PREFIX_LENGTH = 2;
@@ -13,6 +14,7 @@ const MIN_CAPITALISED_FRACTION = 0.2;
 const POSSESSIVE = /[\p{L}\p{M}]{1,30}['’]s\b/giu;
 const HIRAGANA = /^[\u3041-\u309f]+$/;
 const OBJECT_PREPOSITION = /^(?:for|of|on|to)(?: (?:the|my|our|a))?$/;
+const AMBIGUOUS_TERMS = extractTerms(AMBIGUOUS_TOPICS);
 
 interface Phrase {
   words: string[];
@@ -69,12 +71,13 @@ function isKnownTopic(phrase: Phrase | undefined): phrase is Phrase {
   return phrase?.kind === 'topic' && phrase.isKnown;
 }
 
-/** True for both words of "car insurance", and for "receipt" in "receipt for the sofa". */
+/** True for both words of "car insurance", and for the first of "ski gloves" or "key to the shed". */
 function isCompoundPart(phrases: Phrase[], index: number): boolean {
   const phrase = phrases[index];
   const nextPhrase = phrases[index + 1];
   if (!isKnownTopic(phrase)) return false;
-  if (isKnownTopic(phrases[index - 1]) && phrase.precedingText === '') return true;
+  const followsTopic = isKnownTopic(phrases[index - 1]) && phrase.precedingText === '';
+  if (followsTopic && AMBIGUOUS_TERMS.has(toTerm(phrase.words.join('')))) return true;
   if (!isKnownTopic(nextPhrase)) return false;
   return nextPhrase.precedingText === '' || OBJECT_PREPOSITION.test(nextPhrase.precedingText);
 }

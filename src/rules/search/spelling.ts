@@ -16,6 +16,8 @@ function extractConsonants(word: string): string {
 /** Short words tolerate fewer edits, because their neighbours are usually different words. */
 function isPlausibleTypo(word: string, candidate: string, editDistance: number): boolean {
   if (editDistance === 0) return false;
+  // "tuner" and "planet" are not "tune" and "plane".
+  if (word.length <= 6 && word.startsWith(candidate)) return false;
   if (editDistance === 1) return word.length >= 5 || candidate.length > word.length;
   if (word.length >= 9 || sortLetters(word) === sortLetters(candidate)) return true;
   return word.length >= 6 && extractConsonants(word) === extractConsonants(candidate);

@@ -7,7 +7,6 @@ import {
   QUESTION_CONSTRAINTS,
 } from '../../rules/answers/parseQuestion';
 import { validateText } from '../../rules/memories/validation';
-import { toLocalDateTime } from '../../rules/time/zones';
 import type { AskRequest } from '../../types/ai';
 import type {
   AiAnswer,
@@ -21,13 +20,14 @@ import { settleRequest } from '../organising/settleRequest';
 import { selectCompleteRecords } from '../storage/records';
 import type { AskDependencies } from './dependencies';
 import { planList } from './planList';
+import { getReadingContext } from './readingContext';
 import { selectSuggestedQuestions } from './suggestions';
 
 const MAX_LIVE_MATCH_COUNT = 8;
 const MIN_FACT_RELEVANCE = 0.8;
 
 export function createAskService(dependencies: AskDependencies) {
-  const { clock, database, provider, search, systemSettings } = dependencies;
+  const { clock, database, provider, search } = dependencies;
 
   function readRecords(memoryIds: string[]) {
     return database.read((connection) => selectCompleteRecords(connection, memoryIds));
@@ -56,12 +56,7 @@ export function createAskService(dependencies: AskDependencies) {
   }
 
   async function planAnswer(question: string): Promise<AnswerPlan> {
-    const { now, timeZone } = clock.getCurrentTime();
-    const { languageTag } = systemSettings.getLocale();
-    const listQuestion = parseListQuestion(question, {
-      now: toLocalDateTime(now, timeZone),
-      languageTag,
-    });
+    const listQuestion = parseListQuestion(question, getReadingContext(dependencies));
     const listPlan = listQuestion && (await planList(question, listQuestion, dependencies));
     return listPlan ?? planSearch(question);
   }

@@ -3,12 +3,13 @@ import { applyChange, getChangedMemoryId } from '../../rules/corrections/applyCh
 import { parseCorrections } from '../../rules/corrections/parseCorrection';
 import { listCancelOptions, listMoveOptions } from '../../rules/corrections/scheduleOptions';
 import { listTickOptions } from '../../rules/corrections/tickOptions';
-import { toLocalDateTime } from '../../rules/time/zones';
 import type { CorrectionProposal, CorrectionStatement, EntryChange } from '../../types/correction';
-import type { Undo } from '../../types/record';
+import type { MemoryRecord, Undo } from '../../types/record';
+import { groupBy } from '../../utils/collections';
 import type { RecordEdit } from '../memories/recordEditor';
 import { selectCompleteRecords } from '../storage/records';
 import type { AskDependencies } from './dependencies';
+import { getReadingContext } from './readingContext';
 
 const MAX_CANDIDATE_COUNT = 15;
 const MAX_OPTION_COUNT = 4;
@@ -20,8 +21,7 @@ interface AppliedCorrection {
 }
 
 export function createCorrectionService(dependencies: AskDependencies) {
-  const { clock, database, drafts, editor, i18n, localisation, search, systemSettings } =
-    dependencies;
+  const { clock, database, drafts, editor, i18n, localisation, search } = dependencies;
 
   async function searchSubject(text: string) {
     const { concepts, hits } = await search.rankIndexedMemories(text, {
@@ -51,12 +51,7 @@ export function createCorrectionService(dependencies: AskDependencies) {
 
   /** Returns null for an ordinary note. It changes nothing, and uses the index as built so far. */
   async function proposeCorrection(text: string): Promise<CorrectionProposal | null> {
-    const { now, timeZone } = clock.getCurrentTime();
-    const { languageTag } = systemSettings.getLocale();
-    for (const statement of parseCorrections(text, {
-      now: toLocalDateTime(now, timeZone),
-      languageTag,
-    })) {
+    for (const statement of parseCorrections(text, getReadingContext(dependencies))) {
       const { options, hasOtherText } = await matchStatement(statement);
       if (options.length === 0) continue;
       return {
@@ -77,25 +72,32 @@ export function createCorrectionService(dependencies: AskDependencies) {
     const draft = await drafts.loadDraft();
     let isSentenceStored = false;
 
-    const changeEdits = changes.map((change): RecordEdit => ({
-      memoryId: getChangedMemoryId(change),
-      transform: (record, context) =>
-        replaceOutdatedText(applyChange(record, change, context), change, wording),
-    }));
-    const sentenceEdits = Array.from(
-      new Set(changes.map(getChangedMemoryId)),
-      (memoryId): RecordEdit => ({
+    function annotateRecord(record: MemoryRecord, recordChanges: EntryChange[]) {
+      // Text that is kept from the AI must not join a memory that can be sent.
+      if (draft.keptFromAi && !record.memory.keptFromAi) return record;
+      const updated = recordChanges.reduce(
+        (current, change) => replaceOutdatedText(current, change, wording),
+        record,
+      );
+      const withSentence = appendSentence(updated, proposal.sentence, wording);
+      if (withSentence) isSentenceStored = true;
+      return withSentence ?? updated;
+    }
+
+    const edits = Array.from(
+      groupBy(changes, getChangedMemoryId),
+      ([memoryId, recordChanges]): RecordEdit => ({
         memoryId,
-        transform(record) {
-          // Text that is kept from the AI must not join a memory that can be sent.
-          if (draft.keptFromAi && !record.memory.keptFromAi) return record;
-          const annotated = appendSentence(record, proposal.sentence, wording);
-          if (annotated) isSentenceStored = true;
-          return annotated ?? record;
+        transform(record, context) {
+          const changed = recordChanges.reduce(
+            (current, change) => applyChange(current, change, context),
+            record,
+          );
+          return annotateRecord(changed, recordChanges);
         },
       }),
     );
-    const undo = await editor.editRecords([...changeEdits, ...sentenceEdits]);
+    const undo = await editor.editRecords(edits);
     return { undo, isTextStored: isSentenceStored && !proposal.hasOtherText };
   }
 

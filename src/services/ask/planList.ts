@@ -1,8 +1,8 @@
 import { MAX_SENT_MEMORIES } from '../../rules/answers/buildAskRequest';
-import { getOpenItemFilter, hasListEntry } from '../../rules/answers/listEntries';
+import { buildDateQuery, getOpenItemFilter, hasListEntry } from '../../rules/answers/listEntries';
 import type { ListQuestion } from '../../rules/answers/parseQuestion';
-import { mergeOrganisedNote } from '../../rules/merging/mergeOrganisedNote';
-import { readNote } from '../../rules/reading/readNote';
+import { applyReading } from '../../rules/sorting/applyReading';
+import { readMemory } from '../../rules/sorting/readMemory';
 import { getDateRange, getToday } from '../../rules/time/zones';
 import type { AnswerPlan, ListRequest } from '../../types/answer';
 import type { ListedOccurrence } from '../../types/reminder';
@@ -32,7 +32,8 @@ async function findUnsortedSourceIds(
   dependencies: AskDependencies,
 ): Promise<string[]> {
   const { database, getEditContext, search, systemSettings } = dependencies;
-  const { hits } = await search.rankMemories(question, { filter: ({ isUnsorted }) => isUnsorted });
+  const query = request.type === 'agenda' ? buildDateQuery(request) : question;
+  const { hits } = await search.rankMemories(query, { filter: ({ isUnsorted }) => isUnsorted });
   const matchingIds = hits.slice(0, UNSORTED_READ_LIMIT.matching).map((hit) => hit.id);
   const records = await database.read(async (connection) => {
     const newestIds = await selectNewestMemoryIds(
@@ -48,10 +49,10 @@ async function findUnsortedSourceIds(
   const sourceIds: string[] = [];
   for (const slice of splitIntoBatches(records, NOTES_PER_SLICE)) {
     for (const record of slice) {
-      const { id, rawText, capturedLocalTime } = record.memory;
-      const reading = readNote(rawText, { now: capturedLocalTime, languageTag });
-      const sortedRecord = reading && mergeOrganisedNote(record, reading, 'device', context);
-      if (sortedRecord && hasListEntry(sortedRecord, request, context)) sourceIds.push(id);
+      const reading = readMemory(record.memory, languageTag);
+      const sortedRecord = reading && applyReading(record, reading, context);
+      if (sortedRecord && hasListEntry(sortedRecord, request, context))
+        sourceIds.push(record.memory.id);
     }
     await yieldToEventLoop();
   }
@@ -61,7 +62,7 @@ async function findUnsortedSourceIds(
 /** Returns null when the question's subject is in no entry of the list, so a search should answer. */
 export async function planList(
   question: string,
-  { request, subject }: ListQuestion,
+  { request, subject, isOpenEnded }: ListQuestion,
   dependencies: AskDependencies,
 ): Promise<AnswerPlan | null> {
   const { clock, database, search } = dependencies;
@@ -80,7 +81,10 @@ export async function planList(
   const { concepts, hits } = await search.rankMemories(subject, {
     filter: ({ id }) => listedIds.has(id),
   });
-  const kinds = new Set(concepts.map((concept) => concept.kind));
+  const subjectConcepts = concepts.filter(
+    ({ isKnown, alternatives }) => !isOpenEnded || isKnown || alternatives.length > 0,
+  );
+  const kinds = new Set(subjectConcepts.map((concept) => concept.kind));
   const hasSubject = kinds.has('topic') || kinds.has('attribute');
   if (hasSubject && hits.length === 0) return null;
   // Notes often omit whom an entry is for, so a person who is in none leaves the list whole.

@@ -11,8 +11,8 @@ import { createIndexBuild } from './indexBuild';
 import type { SliceRunner } from './indexBuild';
 
 const START_DELAY_MS = 1000;
-/** The characters that one slice processes. A submitted question trades smoothness for speed. */
-const SLICE_LENGTH = { background: 2500, awaited: 25_000 };
+/** How long indexing may hold the thread. A submitted question trades smoothness for speed. */
+const SLICE_DURATION_MS = { background: 4, awaited: 40 };
 /** After a larger commit, such as a restore or Delete all, the index is dropped and built again. */
 const MAX_INCREMENTAL_CHANGE_COUNT = 1000;
 
@@ -24,16 +24,16 @@ export function createSearchService({ clock, database }: ServiceContext) {
   let vocabularyLoad: Promise<void> | undefined;
   let waitingQueryCount = 0;
   let isStopped = false;
+  let sliceStartMs = 0;
 
   const runInSlices: SliceRunner = async (values, action) => {
-    let processedLength = 0;
     for (const value of values) {
+      const durationMs = SLICE_DURATION_MS[waitingQueryCount > 0 ? 'awaited' : 'background'];
+      if (performance.now() - sliceStartMs >= durationMs) {
+        await yieldToEventLoop();
+        sliceStartMs = performance.now();
+      }
       action(value);
-      processedLength += value.text.length;
-      if (processedLength < SLICE_LENGTH[waitingQueryCount > 0 ? 'awaited' : 'background'])
-        continue;
-      processedLength = 0;
-      await yieldToEventLoop();
     }
   };
   let build = createIndexBuild(database, runInSlices);

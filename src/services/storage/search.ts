@@ -80,7 +80,7 @@ export async function selectNewestMemoryIds(
   return rows.map((row) => row.id);
 }
 
-/** Selects open items by due date if `filter` has due dates, and otherwise as Tasks orders them. */
+/** Selects open items by due date if `filter` has due dates, and otherwise most urgent first. */
 export function selectOpenItemReferences(
   connection: Connection,
   { kind, category, dueDates }: OpenItemFilter,
@@ -90,7 +90,7 @@ export function selectOpenItemReferences(
     items.priority,
     isNull(items.dueDate),
     items.dueDate,
-    items.createdAt,
+    desc(items.createdAt),
     items.position,
   ];
   return connection

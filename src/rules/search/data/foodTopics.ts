@@ -3,7 +3,7 @@ export const FOOD_GROUPS = `
 groceries, grocery, shopping list, food shop, #shopping, spesa > buy, supermarket
 shopping > #shopping, buy, store
 supermarket, grocery store > tesco, sainsbury, asda, aldi, lidl, waitrose, morrisons, costco, walmart, kroger, safeway, trader joe
-food, feed, diet > eat, kibble, meal, pouch, snack, scoop, formula
+food, feed, diet > eat, kibble, meal, pouch, snack, scoop, formula, purina, whiskas, iams, pedigree
 fruit > apple, banana, orange, pear, grape, kiwi, mango, strawberry, raspberry, blueberry, blackberry, peach, plum, melon, pineapple, cherry
 berry > strawberry, raspberry, blueberry, blackberry
 vegetable, veg, veggies > carrot, broccoli, pea, potato, tomato, spinach, courgette, zucchini, cucumber, lettuce, bean, kale, cabbage

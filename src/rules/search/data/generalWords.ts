@@ -10,18 +10,13 @@ grandparent > grandma, granny, gran, nan, nana, grandad, grandpa
 parent > mum, mom, dad
 mother in law, mil > mum, mom
 father in law > dad
-kid, child > boy, girl, son, daughter, twins
 aunt, auntie, aunty
-husband, hubby, wife, partner, spouse
 sibling > brother, sister
 friend, mate, pal, buddy, bestie
-guest, visitor
-baby, newborn, infant, toddler
 `;
 
 export const PERSON_WORDS = `
-son daughter boy girl twins brother sister uncle cousin niece nephew family man woman lady guy bloke
-person
+brother sister uncle cousin niece nephew
 `;
 
 /** Properties of a subject, as in "the price of the sofa" and "the piano lesson". */
@@ -30,6 +25,7 @@ phone number, telephone number, mobile number, cell number, contact number, tele
 phone, mobile, cell, cellphone, cell phone, iphone, smartphone > #phone
 number > #phone, ref, reference, account, policy, id
 price, cost, fee, charge, rate, fare, tuition, expensive, #price > pay, spend, quote, bill
+payment, repayment, instalment, installment, premium > #price, pay, direct debit, autopay
 password, passcode, passphrase, pw, pwd, login, log in > code, pin, username
 code, pin, combination, combo, passcode > password, lock, padlock, keypad, lockbox
 reference, ref, confirmation > tracking, booking
@@ -72,8 +68,15 @@ account amount balance card details id ingredients instructions limit line press
 setting total room serial plan will watch ring
 `;
 
-/** Verbs and adjectives. They affect the order of results, but a match need not contain them. */
+/**
+ * Verbs, adjectives, and people whom notes call by name. They affect the order of results, but a
+ * match need not contain them.
+ */
 export const MODIFIER_GROUPS = `
+kid, child > boy, girl, son, daughter, twins
+husband, hubby, wife, partner, spouse
+guest, visitor
+baby, newborn, infant, toddler
 buy, purchase > order
 lend, loan, borrow
 hide, stash, conceal
@@ -85,7 +88,7 @@ recommend, suggest, recommendation > say
 like, love, enjoy, favourite, prefer > usual, best
 hate, dislike > refuse
 lose, misplace, missing > leave
-call, phoned
+call > phone
 start, begin
 end, finish > expire
 shut, close
@@ -94,11 +97,15 @@ return, send back, take back, give back > refund
 reserve, reservation, booking
 cook, make, bake, prepare > #recipes
 live > address, move
-owe, debt > borrow, lend, pay back
+owe, pay back, repay > borrow, lend, debt
+supply, provide > deliver
+unlock, get into, access > code, pin, password, key
+upgrade, update
+quit, give up > stop
 scared, afraid, frightened, fear, terrified, nervous, anxious
 help, soothe, calm > calmer
 install, fit
-big, large
+big, large > size, inch, cm
 small, little
 good, great, nice, decent, best, reliable
 bad, awful, terrible, avoid, rubbish > rip off, never again
@@ -126,5 +133,17 @@ today tomorrow tonight yesterday morning afternoon evening night week weekend mo
 weekly monthly annual yearly spring summer autumn fall winter monday tuesday wednesday thursday
 friday saturday sunday january february march april june july august september october november
 december two three four five front rear upstairs downstairs outside inside indoor outdoor
+accept agree apply attend avoid become blunt cause cheapest clear confirm count deal discuss
+easy empty especially expect explain fill finally follow fresh handy healthy include join kill
+likely mainly original particular previous probably promise proper receive remove require roughly
+simple single special specific strong suitable twice typical urgent useful various warn wet
+son daughter boy girl twins family man woman lady guy bloke person
 ultima volta salvato serve servono prossimo prossima
+`;
+
+/** Topics that are a different thing after another topic: car insurance is not home insurance. */
+export const AMBIGUOUS_TOPICS = `
+alarm bag bank battery bill bottle box cake certificate charger cream deposit door filter game insurance key
+licence light loan lock locker manual meeting meter oil paint party permit pool remote sauce school soup
+tax teacher ticket tree trip warranty receipt water
 `;

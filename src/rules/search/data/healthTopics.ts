@@ -30,7 +30,7 @@ ill, sick, unwell, poorly, illness, sickness > fever, flu, vomit, chickenpox, co
 vomit, throw up, puke > sick, nausea
 fever, feverish > temperature, temp
 flu, influenza
-headache, migraine
+headache, migraine > aura, sumatriptan, excedrin
 stomach, tummy, belly
 pain, ache, sore, hurt
 injury, injure, accident > sprain, fracture, stitches, broken, bruise, bump, twist
@@ -57,7 +57,7 @@ smear, pap, cervical screening
 pregnant, pregnancy, expecting > midwife, maternity
 chiropodist, podiatrist > verruca
 sleep, bedtime, nap > insomnia, melatonin
-exercise, workout, work out, fitness > gym, yoga, pilates, jog, parkrun
+exercise, workout, work out, fitness > gym, yoga, pilates, jog, parkrun, physio, stretches, squats
 haircut, hair cut, hairdresser, barber, salon, stylist, hair > trim, highlights
 nails, manicure, pedicure
 `;

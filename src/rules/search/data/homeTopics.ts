@@ -1,7 +1,7 @@
 // A line lists synonyms, and after ">" the words and markers that suggest them.
 export const HOME_GROUPS = `
 chore, housework, #home, faccende
-wifi, wi fi, internet, broadband, wireless > router, modem, network, fibre, fiber, hotspot
+wifi, wi fi, internet, broadband, wireless > router, modem, network, fibre, fiber, hotspot, hub, xfinity, comcast
 online, network > wifi, internet, broadband, router
 router, modem > wifi, broadband, hub
 tv, television, telly

@@ -1,5 +1,6 @@
 import type { WordKind } from '../../../types/search';
 import { splitWords } from '../../../utils/text';
+import { ASSOCIATION_GROUPS } from './associations';
 import { FOOD_GROUPS, FOOD_WORDS } from './foodTopics';
 import {
   ATTRIBUTE_GROUPS,
@@ -32,7 +33,15 @@ export function listVocabularyLines(): VocabularyLine[] {
   return [
     ...listLines(
       'topic',
-      [HOME_GROUPS, HEALTH_GROUPS, FOOD_GROUPS, MONEY_GROUPS, TRAVEL_GROUPS, FAMILY_GROUPS],
+      [
+        HOME_GROUPS,
+        HEALTH_GROUPS,
+        FOOD_GROUPS,
+        MONEY_GROUPS,
+        TRAVEL_GROUPS,
+        FAMILY_GROUPS,
+        ASSOCIATION_GROUPS,
+      ],
       [HOME_WORDS, HEALTH_WORDS, FOOD_WORDS, LIFE_WORDS],
     ),
     ...listLines('modifier', [MODIFIER_GROUPS], [MODIFIER_WORDS]),

@@ -9,7 +9,7 @@ mortgage, home loan, remortgage, refinance > lender, escrow
 rent, rental, hire, lease, tenancy > landlord
 landlord, landlady, letting agent, property manager
 pension, retirement, 401 k, ira
-insurance, insurer, insure, coverage > policy, cover, premium, excess, deductible, geico, aviva, allstate, state farm
+insurance, insurer, insure, coverage > policy, cover, excess, deductible, geico, aviva, allstate, state farm
 excess, deductible > copay
 warranty, guarantee > applecare, cover
 receipt, proof of purchase > invoice
@@ -49,7 +49,7 @@ number plate, licence plate, registration, reg, plate, tags
 driving licence, driver licence > dvla, dmv
 breakdown, break down, roadside, tow > aa, rac, aaa, green flag
 parking, car park, parking lot > permit, multistorey
-speeding, penalty, parking ticket, citation
+speeding, penalty, parking ticket, parking fine, pcn, citation
 bike, bicycle, cycle > stabilisers, training wheels, pedal
 stabilisers, training wheels
 train, rail, railway > railcard, station, platform, amtrak
@@ -87,7 +87,7 @@ kit, gear, equipment
 university, uni, college > campus, dorm
 nursery, daycare, day care, preschool, pre k, creche, kindergarten
 childcare > nursery, daycare, childminder, nanny, babysitter, after school club, aftercare
-babysitter, sitter, babysit, childminder, nanny, au pair
+babysitter, sitter, babysit, childminder, nanny, au pair, watch the kids, mind the kids, after the kids, watch the children
 birthday, bday, b day, born, date of birth, dob, compleanno
 anniversary > wedding, married
 wedding, marry, marriage > anniversary
@@ -110,7 +110,7 @@ instrument > piano, violin, guitar, cello, flute, clarinet, trumpet, drums, reco
 sing, choir, chorus
 dance > ballet, tap class, hip hop, zumba
 sport > football, soccer, rugby, cricket, tennis, netball, basketball, baseball, hockey, swimming, gymnastics, volleyball, softball, lacrosse
-football, soccer, footie, footy
+football, soccer, footie, footy > cleats, shin pads, shin guards, goalie
 match, game, fixture > tournament, kick off
 baseball, little league, t ball, tee ball
 swim > pool, lido
@@ -127,5 +127,7 @@ export const LIFE_WORDS = `
 aquarium art badminton boat bowling canoe chess climbing deposit easter ferry golf graduation horse
 interview investment jury kayak locker lottery magazine map marathon motorbike motorcycle museum
 newspaper oil picnic podcast pony pottery raffle scooter shares skate skateboard ski sled sledge
+adoption band camp dorm festival fishing hunting lake library life loan
+passport permit poker reunion sailing sauna spa tennis visa volunteer
 snowboard storage student surfboard tattoo thanksgiving ticket zoo french spanish german birth
 `;

@@ -2,6 +2,7 @@
 export const IRREGULAR_FORMS = `
 child children, man men, woman women, mouse mice, louse lice, tooth teeth, foot feet, goose geese,
 knife knives, wife wives, shelf shelves, loaf loaves, half halves, scarf scarves, calf calves,
+leaf leaves,
 elf elves, wolf wolves, thief thieves, hoof hooves, cactus cacti, fungus fungi, bus buses,
 lens lenses, quiz quizzes, virus viruses, diagnose diagnosis, ski skis, tie tying, die dying dead,
 begin began begun, bite bitten, bleed bled, blow blew blown, break broke broken, bring brought,
@@ -11,7 +12,7 @@ fall fell fallen, feed fed, feel felt, fight fought, find found, fly flew flown 
 forget forgot forgotten, freeze froze frozen, give gave given, grow grew grown, hang hung,
 hear heard, hide hid hidden, hold held, keep kept, know knew known, lay laid, learn learnt,
 leave left, lend lent, lose lost, make made, mean meant, meet met, mow mown mowed, pay paid,
-ride rode ridden, ring rang rung, rise risen, run ran, say said, see saw seen, sell sold, send sent,
+ride rode ridden, call rang rung phoned, rise risen, run ran, say said, see saw seen, sell sold, send sent,
 sew sewn, shake shook shaken, show shown, shrink shrank shrunk, sing sang sung, sit sat,
 sleep slept asleep, sow sown, speak spoke spoken, spell spelt, spend spent, spill spilt, spin spun,
 stand stood, steal stole stolen, stick stuck, sting stung, sweep swept, swell swollen,
