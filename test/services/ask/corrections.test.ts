@@ -1,0 +1,165 @@
+import { buildItem, buildProposedReminder } from '../../support/builders';
+import { askOnDevice, setUpApp } from './support';
+
+const WEEKLY = { rule: 'FREQ=WEEKLY;BYDAY=SA;COUNT=3', timesOfDay: [], fromCompletion: false };
+
+let app;
+let dentist;
+setUpApp(async (startedApp) => {
+  app = startedApp;
+  dentist = await app.addOrganisedMemory({
+    title: 'Dentist Tuesday 3pm',
+    summary: 'Check-up on Tuesday 12 January at 15:00.',
+    reminders: [buildProposedReminder('Dentist', '2027-01-12T15:00')],
+  });
+  await app.addOrganisedMemory({
+    title: 'Swimming',
+    reminders: [buildProposedReminder('Leo’s swimming', '2027-01-09T09:00', { repeat: WEEKLY })],
+  });
+  await app.addOrganisedMemory({
+    items: [
+      ...['Milk', 'Oat milk', '6 eggs', 'Bread'].map((text) => buildItem(text, { kind: 'buy' })),
+      buildItem('Call the plumber'),
+      buildItem('Cancel the gym'),
+      buildItem('Tax return', { dueDate: '2027-01-20' }),
+    ],
+  });
+  await app.services.search.waitForIndex();
+});
+
+async function applyOnlyOption(text) {
+  const proposal = await app.services.corrections.proposeCorrection(text);
+  expect(proposal?.options).toHaveLength(1);
+  return app.services.corrections.applyCorrection(proposal, proposal.options[0]);
+}
+
+async function listAlarmTimes(title) {
+  const { rows } = await app.services.memories.listOverviews(null);
+  const { memory } = rows.find((row) => row.memory.title.startsWith(title));
+  return (await app.listArmedNotifications())
+    .filter(({ payload }) => payload.type === 'reminder' && payload.memoryId === memory.id)
+    .map(({ fireAt }) => fireAt.slice(5, 16))
+    .sort();
+}
+
+test.each([
+  ['dentist moved to Monday 4pm', '01-11T16:00'],
+  ['The dentist appointment has been rescheduled for 20 January.', '01-20T15:00'],
+  ['dentist is now at 4.30pm', '01-12T16:30'],
+  ['dentist pushed back to 4', '01-12T16:00'],
+  ['move the dentist from Tuesday to Wednesday', '01-13T15:00'],
+  ['Tuesday’s dentist moved to Friday', '01-08T15:00'],
+  ['dentist is Monday, not Tuesday', '01-11T15:00'],
+  ['DENTSIT MOVED TO MONDAY', '01-11T15:00'],
+])('"%s" replaces the old alarm', async (text, expected) => {
+  expect((await applyOnlyOption(text)).isTextStored).toBe(true);
+  expect(await listAlarmTimes('Dentist')).toEqual([expected]);
+});
+
+test.each([
+  ['swimming is cancelled', ['01-16T09:00', '01-23T09:00']],
+  ['no swimming next week', ['01-09T09:00', '01-23T09:00']],
+  ['swimming’s off on the 23rd', ['01-09T09:00', '01-16T09:00']],
+  ['swimming moved to Sunday', ['01-10T09:00', '01-16T09:00', '01-23T09:00']],
+  ['no more swimming', []],
+])('"%s" changes the right occurrences of a repeat', async (text, expected) => {
+  await applyOnlyOption(text);
+  expect(await listAlarmTimes('Swimming')).toEqual(expected);
+});
+
+test.each([
+  ['got the milk', ['Milk']],
+  ['I’ve bought eggs, milk and bread today', ['6 eggs', 'Bread', 'Milk']],
+  ['called the plumber', ['Call the plumber']],
+  ['rang the plumber', ['Call the plumber']],
+  ['cancelled the gym', ['Cancel the gym']],
+  ['tax return is done', ['Tax return']],
+])('"%s" ticks its items', async (text, expected) => {
+  await applyOnlyOption(text);
+  const { rows } = await app.services.items.listCompletedItems();
+  expect(rows.map((item) => item.text).sort()).toEqual(expected);
+});
+
+test('moves the due date of an item that has no reminder', async () => {
+  await applyOnlyOption('tax return postponed until 31 January');
+  const { rows } = await app.services.items.listOpenItems();
+  expect(rows.find((item) => item.text === 'Tax return').dueDate).toBe('2027-01-31');
+});
+
+test.each([
+  'buy milk',
+  'need milk',
+  'got no milk',
+  'used the eggs',
+  'paid the plumber',
+  'dentist Friday 2pm',
+  'is swimming cancelled?',
+  'swimming is not cancelled',
+  'ask if the dentist moved to Monday',
+  'dentist might be moved to Monday',
+  'haircut moved to Monday',
+  'no swimming goggles in the bag',
+])('"%s" offers nothing', async (text) => {
+  expect(await app.services.corrections.proposeCorrection(text)).toBeNull();
+});
+
+test('several matches give a choice, which a name settles', async () => {
+  await app.addOrganisedMemory({
+    reminders: [buildProposedReminder('Ida’s swimming', '2027-01-13T17:00')],
+  });
+  const { proposeCorrection } = app.services.corrections;
+  expect((await proposeCorrection('swimming is cancelled')).options).toHaveLength(2);
+  expect((await proposeCorrection("Ida's swimming is cancelled")).options).toMatchObject([
+    [{ listed: { reminder: { label: 'Ida’s swimming' } } }],
+  ]);
+});
+
+test('a proposal changes nothing', async () => {
+  await app.services.corrections.proposeCorrection('dentist moved to Monday 4pm');
+  expect(await listAlarmTimes('Dentist')).toEqual(['01-12T15:00']);
+});
+
+test('the memory keeps the words and leads with the new time', async () => {
+  await applyOnlyOption('dentist moved to Monday 4pm');
+  const { memory } = await app.getRecord(dentist.memory.id);
+  expect(memory.title).toBe('Dentist');
+  expect(memory.summary).toMatch(/^Dentist moved to Mon,? 11 Jan, 16:00\. Before that: Check-up/);
+  expect(memory.rawText).toMatch(/^Dentist Tuesday 3pm\n.*dentist moved to Monday 4pm$/);
+});
+
+test.each([
+  ['dentist moved to Monday 4pm', { type: 'next', instant: '2027-01-11T16:00:00.000Z' }],
+  ['dentist is cancelled', { type: 'cancelled' }],
+])('Ask reflects "%s"', async (text, expected) => {
+  await applyOnlyOption(text);
+  expect((await askOnDevice(app, 'when is the dentist?')).fact).toMatchObject(expected);
+});
+
+test('Undo restores the text and the alarm', async () => {
+  const { undo } = await applyOnlyOption('dentist moved to Monday 4pm');
+  await undo();
+  expect((await app.getRecord(dentist.memory.id)).memory).toEqual(dentist.memory);
+  expect(await listAlarmTimes('Dentist')).toEqual(['01-12T15:00']);
+});
+
+test.each([
+  'dentist moved to Monday 4pm. Buy stamps',
+  'dentist moved to Monday 4pm, bring the forms',
+  'swimming is cancelled, ask about a refund',
+  'got the milk and a lovely card for Sam',
+])('"%s" holds more than the correction', async (text) => {
+  expect((await applyOnlyOption(text)).isTextStored).toBe(false);
+});
+
+test('words that do not fit in the memory are reported as not stored', async () => {
+  await app.services.memories.updateMemory(dentist.memory.id, { rawText: 'x'.repeat(5000) });
+  expect((await applyOnlyOption('dentist is cancelled')).isTextStored).toBe(false);
+});
+
+test('words that are kept from the AI do not join a memory that can be sent', async () => {
+  const { drafts } = app.services;
+  await drafts.storeDraft({ ...drafts.createDraft('dentist is cancelled'), keptFromAi: true });
+  await applyOnlyOption('dentist is cancelled');
+  const { rawText, summary } = dentist.memory;
+  expect((await app.getRecord(dentist.memory.id)).memory).toMatchObject({ rawText, summary });
+});
