@@ -19,6 +19,10 @@ export interface MoveStatement extends ScheduleSubject {
   action: 'move';
   date: LocalDate | null;
   time: LocalTime | null;
+  /** Whether `date` comes from a bare weekday. */
+  isWeekdayOnly: boolean;
+  /** False when `time` could also mean the other half of the day. */
+  isMeridiemStated: boolean;
 }
 
 export interface CancelStatement extends ScheduleSubject {

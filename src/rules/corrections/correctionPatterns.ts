@@ -21,6 +21,11 @@ export const MOVE_PATTERNS = [
   matchSentence(`(?<subject>.+?) (?:is|are) (?<newTime>.+?)(?: now| instead|${OLD_TIME})`),
 ];
 
+export const WEEKDAY_ONLY =
+  /^(?:on )?(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*(?: (?:at )?[\d.:]+ ?(?:[ap]m)?| [a-z]+(?:ing|noon))?$/i;
+export const STATED_MERIDIEM =
+  /\d ?[ap]\.?m|morning|noon|evening|night|midday|\bin |\b(?:0\d|1[3-9]|2\d)[.:]?\d\d\b/i;
+
 export const CANCEL_PATTERNS = [
   matchSentence(
     `${SPEAKER}(?:cancel(?:l?ed)?|called off|skip(?:ping)?) (?<subject>[^,]+)(?<rest>.*)`,
@@ -29,7 +34,7 @@ export const CANCEL_PATTERNS = [
   matchSentence(
     "(?<subject>.+?)(?:'s| is| are)(?: off|(?: not|n't|nt) (?:on|happening|going ahead))(?<rest>\\b.*)",
   ),
-  matchSentence("(?:there(?:'s| is) )?no (?:more )?(?<subject>[^,]+)(?<rest>.*)"),
+  matchSentence("(?:there(?:'s| is) )?(?<absence>no) (?:more )?(?<subject>[^,]+)(?<rest>.*)"),
 ];
 
 export const PERMANENT = /\b(?:no more|for good|any ?more|permanently|from now on)\b/i;
@@ -43,7 +48,8 @@ export const TICK_PATTERNS = [
 ];
 
 export const PURCHASE_VERB = /^(?:got|bought|picked up|grabbed|ordered|purchased|collected)$/i;
-export const GENERAL_VERB = /^(?:did|done|finished|completed|sorted(?: out)?|tick(?:ed)? off)$/i;
+export const GENERAL_VERB =
+  /^(?:did|done|finished|completed|put(?: out| up)?|sorted(?: out)?|tick(?:ed)? off)$/i;
 export const LIST_SEPARATOR = /\s*(?:[,;&+]|\band\b)\s*/i;
 export const CIRCUMSTANCE =
   / (?:today|yesterday|already|earlier|too|this morning|just now|(?:from|at) (?:the )?\S+)$/i;

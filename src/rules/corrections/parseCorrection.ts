@@ -11,7 +11,9 @@ import * as patterns from './correctionPatterns';
 const MAX_TEXT_LENGTH = 600;
 const MAX_SENTENCE_LENGTH = 200;
 
-type Groups = Partial<Record<'subject' | 'oldTime' | 'newTime' | 'rest' | 'verb', string>>;
+type Groups = Partial<
+  Record<'subject' | 'oldTime' | 'newTime' | 'rest' | 'verb' | 'absence', string>
+>;
 
 function listMatches(sentence: string, sentencePatterns: RegExp[]): Groups[] {
   const text = collapseWhitespace(sentence.replace(/’/g, "'").replace(/[.!]+$/, ''));
@@ -42,24 +44,29 @@ function parseMove(sentence: string, context: ReadingContext): CorrectionStateme
       span: span ?? findDateSpan(groups.oldTime ?? '', context),
       date: newTime.date,
       time: newTime.time,
+      isWeekdayOnly: patterns.WEEKDAY_ONLY.test(newTimeText),
+      isMeridiemStated: patterns.STATED_MERIDIEM.test(newTimeText),
       hasOtherText: hasContent(newTime.remainingText),
     };
   });
 }
 
 function parseCancellation(sentence: string, context: ReadingContext): CorrectionStatement[] {
-  return listMatches(sentence, patterns.CANCEL_PATTERNS).map((groups) => {
+  return listMatches(sentence, patterns.CANCEL_PATTERNS).flatMap((groups) => {
     const { subject, span } = parseSubject(
       (groups.subject ?? '').replace(patterns.PERMANENT, ''),
       context,
     );
     const rest = parseSubject((groups.rest ?? '').replace(patterns.PERMANENT, ''), context);
+    const isPermanent = patterns.PERMANENT.test(sentence) && !span && !rest.span;
+    // Without a date, "no milk" says that something has run out.
+    if (groups.absence && !span && !isPermanent) return [];
     return {
       action: 'cancel',
       sentence,
       subject,
       span: span ?? rest.span,
-      isPermanent: patterns.PERMANENT.test(sentence) && !span && !rest.span,
+      isPermanent,
       hasOtherText: hasContent(rest.subject),
     };
   });

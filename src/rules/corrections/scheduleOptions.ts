@@ -1,19 +1,9 @@
 import type { CancelStatement, EntryChange, MoveStatement } from '../../types/correction';
-import type { CurrentTime, Instant } from '../../types/time';
+import type { CurrentTime } from '../../types/time';
 import { groupBy } from '../../utils/collections';
-import { getDatePart, getTimePart, joinDateAndTime } from '../time/calendar';
-import { toInstant, toLocalDateTime } from '../time/zones';
 import { matchOccurrences, matchOpenItems, matchReminders } from './matchEntries';
 import type { SubjectMatches } from './matchEntries';
-
-/** A date alone keeps the clock time of `fireAt`, and a clock time alone keeps its date. */
-function resolveNewTime({ date, time }: MoveStatement, fireAt: Instant, timeZone: string): Instant {
-  const previous = toLocalDateTime(fireAt, timeZone);
-  return toInstant(
-    joinDateAndTime(date ?? getDatePart(previous), time ?? getTimePart(previous)),
-    timeZone,
-  );
-}
+import { listNewTimes } from './newTimes';
 
 function listItemMoves({ date }: MoveStatement, matches: SubjectMatches): EntryChange[][] {
   if (!date) return [];
@@ -29,10 +19,12 @@ export function listMoveOptions(
 ): EntryChange[][] {
   if (matchReminders(matches).length === 0) return listItemMoves(statement, matches);
   return matchOccurrences(matches, statement.span, time)
-    .map((listed) => ({
-      listed,
-      fireAt: resolveNewTime(statement, listed.occurrence.fireAt, time.timeZone),
-    }))
+    .flatMap((listed) =>
+      listNewTimes(statement, listed.occurrence.fireAt, time.timeZone).map((fireAt) => ({
+        listed,
+        fireAt,
+      })),
+    )
     .filter(({ listed, fireAt }) => fireAt > time.now && fireAt !== listed.occurrence.fireAt)
     .map((move) => [{ type: 'moveOccurrence', ...move }]);
 }

@@ -99,6 +99,7 @@ test.each([
   'dentist might be moved to Monday',
   'haircut moved to Monday',
   'no swimming goggles in the bag',
+  'no dentist',
 ])('"%s" offers nothing', async (text) => {
   expect(await app.services.corrections.proposeCorrection(text)).toBeNull();
 });
@@ -112,6 +113,25 @@ test('several matches give a choice, which a name settles', async () => {
   expect((await proposeCorrection("Ida's swimming is cancelled")).options).toMatchObject([
     [{ listed: { reminder: { label: 'Ida’s swimming' } } }],
   ]);
+});
+
+test.each([
+  ['quiz moved to 8', ['2027-01-26T20:00:00.000Z']],
+  ['quiz moved to 8am', ['2027-01-26T08:00:00.000Z']],
+  ['quiz moved to Friday', ['2027-01-29T19:00:00.000Z', '2027-01-08T19:00:00.000Z']],
+])('"%s" is read beside the time of an evening that is weeks away', async (text, expected) => {
+  await app.addOrganisedMemory({ reminders: [buildProposedReminder('Quiz', '2027-01-26T19:00')] });
+  const { options } = await app.services.corrections.proposeCorrection(text);
+  expect(options.map(([change]) => change.fireAt)).toEqual(expected);
+});
+
+test('a reminder without an item is marked as done', async () => {
+  await app.addOrganisedMemory({
+    title: 'Bins',
+    reminders: [buildProposedReminder('Bins out', '2027-01-07T19:00')],
+  });
+  await applyOnlyOption('put the bins out');
+  expect(await listAlarmTimes('Bins')).toEqual([]);
 });
 
 test('a proposal changes nothing', async () => {
