@@ -34,7 +34,7 @@ function chooseListRequest(text: string, context: ReadingContext): ListRequest |
   if (text.match(patterns.TO_BUY) && !text.includes('get done')) return { type: 'toBuy' };
   if (text.match(patterns.CHORES)) return { type: 'chores' };
 
-  const span = findDateSpan(text, context);
+  const span = patterns.HOLIDAY_TOPIC.test(text) ? null : findDateSpan(text, context);
   if (span) return { type: 'agenda', firstDate: span.firstDate, lastDate: span.lastDate };
   if (text.match(patterns.OUTSTANDING)) return { type: 'outstanding' };
   if (!text.match(patterns.UPCOMING)) return null;

@@ -48,6 +48,10 @@ export const LIST_FILLER = matchAny([
 /** A question of this form asks for one fact even when it mentions a date or the shopping. */
 export const SINGLE_FACT = /^(?:how much|how long|why)\b|\bdid (?:i|we) (?!do|have|miss|run)/;
 
+/** In "what does Ida want for Christmas?" the holiday is a topic and not a date. */
+export const HOLIDAY_TOPIC =
+  /(?:^|\b(?:for|about|the|our|my) )(?:christmas|xmas|easter|halloween|thanksgiving|valentine|new year)/;
+
 export const OPEN_ENDED = /^(?:what(?! time| day)|any|cosa|che)|\banything\b/;
 export const LOCATION = /\b(?:wheres?|whereabouts|dove)\b|在哪|どこ/;
 export const LAST_DONE =

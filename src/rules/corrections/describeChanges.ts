@@ -10,7 +10,7 @@ const ACTIONS = {
   cancelRepeat: 'stop',
 } as const;
 
-export interface ChangeDescription {
+interface ChangeDescription {
   action: (typeof ACTIONS)[EntryChange['type']];
   /** The names of the entries. */
   label: string;

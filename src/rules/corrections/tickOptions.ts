@@ -13,12 +13,12 @@ import type { SubjectMatches } from './matchEntries';
 
 const PURCHASE_TASK = /\b(?:buy|get|pick up|collect|order|grab|fetch)\b/i;
 
-export interface TickVerb {
+interface TickVerb {
   text: string | null;
   concepts: Concept[];
 }
 
-export interface TickSubject extends SubjectMatches {
+interface TickSubject extends SubjectMatches {
   text: string;
 }
 

@@ -3,8 +3,6 @@ import SearchableMap from 'minisearch/SearchableMap';
 const MAX_EDIT_DISTANCE = 2;
 const CORRECTABLE_WORD = /^\p{L}{4,30}$/u;
 
-export type SpellingDictionary = ReturnType<typeof createSpellingDictionary>;
-
 function sortLetters(word: string): string {
   return [...word].sort().join('');
 }

@@ -7,6 +7,7 @@ import {
   QUESTION_CONSTRAINTS,
 } from '../../rules/answers/parseQuestion';
 import { validateText } from '../../rules/memories/validation';
+import { extractQueryWords, isStopWord } from '../../rules/search/words';
 import type { AskRequest } from '../../types/ai';
 import type {
   AiAnswer,
@@ -58,7 +59,10 @@ export function createAskService(dependencies: AskDependencies) {
   async function planAnswer(question: string): Promise<AnswerPlan> {
     const listQuestion = parseListQuestion(question, getReadingContext(dependencies));
     const listPlan = listQuestion && (await planList(question, listQuestion, dependencies));
-    return listPlan ?? planSearch(question);
+    // Keywords such as "groceries" still find their notes when the list is empty.
+    const isSentence = extractQueryWords(question).some(isStopWord);
+    const isAnsweredByList = listPlan && (isSentence || listPlan.sourceIds.length > 0);
+    return isAnsweredByList ? listPlan : planSearch(question);
   }
 
   async function prepareAiAnswer(question: string, { sourceIds }: AnswerPlan): Promise<AiAnswer> {

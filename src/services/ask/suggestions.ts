@@ -8,7 +8,7 @@ import type { CurrentTime } from '../../types/time';
 import type { Connection } from '../storage/database';
 import { selectCompleteRecords } from '../storage/records';
 import { selectUpcomingReminders } from '../storage/reminders';
-import { selectNewestMemoryIds, selectOpenItemReferences } from '../storage/search';
+import { hasOpenItem, selectNewestMemoryIds } from '../storage/search';
 
 const RECENT_MEMORY_COUNT = 30;
 const MAX_SUGGESTION_COUNT = 6;
@@ -29,8 +29,7 @@ export async function selectSuggestedQuestions(
     questions.push({ type: dayCount === 0 ? 'today' : 'comingUp' });
 
   for (const type of ['toBuy', 'overdue', 'outstanding'] as const) {
-    const items = await selectOpenItemReferences(connection, getOpenItemFilter({ type }, today), 1);
-    if (items.length > 0) questions.push({ type });
+    if (await hasOpenItem(connection, getOpenItemFilter({ type }, today))) questions.push({ type });
   }
 
   const recentIds = await selectNewestMemoryIds(connection, 'all', RECENT_MEMORY_COUNT);

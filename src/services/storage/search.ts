@@ -80,31 +80,38 @@ export async function selectNewestMemoryIds(
   return rows.map((row) => row.id);
 }
 
-/** Selects open items by due date if `filter` has due dates, and otherwise most urgent first. */
-export function selectOpenItemReferences(
-  connection: Connection,
-  { kind, category, dueDates }: OpenItemFilter,
-  rowLimit: number,
-): Promise<ItemReference[]> {
-  const urgency = [
-    items.priority,
-    isNull(items.dueDate),
-    items.dueDate,
-    desc(items.createdAt),
-    items.position,
-  ];
+function buildOpenItemQuery(connection: Connection, { kind, category, dueDates }: OpenItemFilter) {
   return connection
     .select({ id: items.id, memoryId: items.memoryId })
     .from(items)
-    .innerJoin(memories, eq(memories.id, items.memoryId))
     .where(
       and(
         eq(items.done, false),
         kind && eq(items.kind, kind),
-        category && eq(memories.category, category),
+        category &&
+          sql`(SELECT category FROM memories WHERE memories.id = items.memoryId) = ${category}`,
         dueDates && between(items.dueDate, dueDates.firstDate, dueDates.lastDate),
       ),
-    )
-    .orderBy(...(dueDates ? [items.dueDate] : urgency))
+    );
+}
+
+export async function hasOpenItem(
+  connection: Connection,
+  filter: OpenItemFilter,
+): Promise<boolean> {
+  const rows = await buildOpenItemQuery(connection, filter).limit(1);
+  return rows.length > 0;
+}
+
+/** Selects open items by due date if `filter` has due dates, and otherwise most urgent first. */
+export function selectOpenItemReferences(
+  connection: Connection,
+  filter: OpenItemFilter,
+  rowLimit: number,
+): Promise<ItemReference[]> {
+  const { priority, dueDate, createdAt, position } = items;
+  const urgency = [priority, isNull(dueDate), dueDate, desc(createdAt), position];
+  return buildOpenItemQuery(connection, filter)
+    .orderBy(...(filter.dueDates ? [dueDate] : urgency))
     .limit(rowLimit);
 }

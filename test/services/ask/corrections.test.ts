@@ -152,7 +152,9 @@ test.each([
   ['dentist is cancelled', { type: 'cancelled' }],
 ])('Ask reflects "%s"', async (text, expected) => {
   await applyOnlyOption(text);
-  expect((await askOnDevice(app, 'when is the dentist?')).fact).toMatchObject(expected);
+  const { fact, sources } = await askOnDevice(app, 'when is the dentist?');
+  expect(fact).toMatchObject(expected);
+  expect(sources[0].correction).toContain(text);
 });
 
 test('Undo restores the text and the alarm', async () => {

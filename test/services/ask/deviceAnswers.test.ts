@@ -125,6 +125,14 @@ test.each([
   expect(await findSourceIds(app, question)).toEqual([id]);
 });
 
+test.each([
+  ['what does Ida want for Christmas?', 'Ida wants a kite for Christmas'],
+  ['groceries', 'groceries cost more this year'],
+])('"%s" is a search and not a list', async (question, note) => {
+  const { memory } = await app.addOrganisedMemory({ title: note });
+  expect(await findSourceIds(app, question)).toEqual([memory.id]);
+});
+
 test.each(['en', 'it'])('every suggested question has an answer in "%s"', async (language) => {
   const { filter } = await addHousehold();
   await app.services.items.setItemDone(filter.items[0], true);
