@@ -35,7 +35,7 @@ test('an impossible date drops that reminder only, and the memory says so', asyn
 });
 
 test('a duration counts from the moment of capture', async () => {
-  const { reminders } = await organiseWithReply('oven off in 20 minutes', {
+  const { reminders } = await organiseWithReply('oven off when the timer ends', {
     reminders: [{ label: 'Oven off', fireAt: 'PT20M' }],
   });
 
@@ -66,7 +66,7 @@ test('a reply that agrees with the note leaves no notice', async () => {
 
 test('a course that the model starts earlier today keeps all of its doses', async () => {
   const { app, server, saveAndWait } = await startWithProvider();
-  const rawText = 'antibiotics 3 times a day for 7 days';
+  const rawText = 'antibiotics as prescribed';
   const repeat = { rule: 'FREQ=DAILY;COUNT=21', timesOfDay: ['08:00', '14:00', '20:00'] };
   server.setReply(rawText, buildReply({ reminders: [{ fireAt: '2027-01-07T08:00', repeat }] }));
 

@@ -34,7 +34,8 @@ test('promise 3: a reply to text that has since changed is replaced by a new req
   expect(listSentTexts()).toEqual([DENTIST_NOTE, 'ideas for the garden']);
   expect(await app.getRecord(memoryId)).toMatchObject({
     memory: { aiStatus: 'done' },
-    reminders: [],
+    items: [],
+    reminders: [{ origin: 'device' }],
   });
 });
 
@@ -95,7 +96,7 @@ test('promise 3: a reply after AI was switched off changes nothing', async () =>
   expect(await app.getRecord(memoryId)).toMatchObject({
     memory: { aiStatus: 'pending', category: 'general' },
     items: [],
-    reminders: [],
+    reminders: [{ origin: 'device' }],
   });
 });
 
