@@ -21,8 +21,8 @@ function formatDay(date: LocalDate): string {
   return parseLocalDate(date).format('dddd D MMMM');
 }
 
-function buildPurchases(...texts: string[]) {
-  return texts.map((text) => buildItem(text, { kind: 'buy' }));
+function buildPurchases(texts: string[], dueDate: LocalDate) {
+  return texts.map((text) => buildItem(text, { kind: 'buy', dueDate }));
 }
 
 function buildReminder(
@@ -41,7 +41,8 @@ function buildRepeat(rule: string, timesOfDay: LocalTime[] = []): Repeat {
 /** A week or so in the life of a family, newest note first, dated relative to `today`. */
 export function listSampleNotes(today: LocalDate): SampleNote[] {
   const tuesday = getNextWeekday(today, TUESDAY);
-  const partyDate = addDays(getNextWeekday(today, SATURDAY), 7);
+  const saturday = getNextWeekday(today, SATURDAY);
+  const partyDate = addDays(saturday, 7);
   const weekdayName = parseLocalDate(today).format('dddd');
   return [
     {
@@ -55,7 +56,7 @@ export function listSampleNotes(today: LocalDate): SampleNote[] {
       isEvent: true,
       items: [
         buildItem('Find the referral letter', { dueDate: addDays(tuesday, -1), priority: 'high' }),
-        ...buildPurchases('Milk'),
+        ...buildPurchases(['Milk'], tuesday),
         buildItem('Tell the school'),
       ],
       doneItemTexts: ['Tell the school'],
@@ -67,7 +68,7 @@ export function listSampleNotes(today: LocalDate): SampleNote[] {
       title: 'Weekend groceries',
       summary: 'Eggs, bread, apples, rice and nappies.',
       category: 'shopping',
-      items: buildPurchases('Eggs', 'Bread', '6 apples', 'Rice', 'Nappies'),
+      items: buildPurchases(['Eggs', 'Bread', '6 apples', 'Rice', 'Nappies'], saturday),
       doneItemTexts: ['Eggs', 'Bread'],
     },
     {
@@ -93,7 +94,7 @@ export function listSampleNotes(today: LocalDate): SampleNote[] {
       summary: `For Leo’s sixth birthday party on ${formatDay(partyDate)} at 14:00.`,
       category: 'shopping',
       isEvent: true,
-      items: buildPurchases('Candles', 'Balloons', 'Orange juice', 'Milk'),
+      items: buildPurchases(['Candles', 'Balloons', 'Orange juice', 'Milk'], partyDate),
       reminders: [buildReminder('Leo’s party', partyDate, '14:00')],
     },
     {
