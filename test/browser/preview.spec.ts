@@ -9,6 +9,7 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
+  fireNotification,
   listPresentedNotifications,
   openSampleHousehold,
   setDictationPhrase,
@@ -72,6 +73,18 @@ test('a due notification shows a banner and stays in the tray after a reload', a
   expect(await listPresentedNotifications(page)).toContainEqual(
     expect.objectContaining({ title: 'Leo’s swimming' }),
   );
+});
+
+test('a notification that was fired early opens its memory from the tray', async ({ page }) => {
+  await openSampleHousehold(page);
+  await fireNotification(page, 'Bins out');
+
+  await getButton(page, 'Preview panel').click();
+  await page.getByText('Notification tray').click();
+  await getButton(getPanel(page), 'Tap').click();
+  await getButton(page, 'Hide panel').click();
+
+  await expect(page.getByRole('heading', { name: 'Bins out' })).toBeVisible();
 });
 
 test('the scripted phrase streams in when the microphone starts', async ({ page }) => {
