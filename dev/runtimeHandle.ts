@@ -1,7 +1,5 @@
 import type { Runtime } from '../src/services/startRuntime';
 
-export type RuntimeHandle = ReturnType<typeof createRuntimeHandle>;
-
 /** Holds the app's latest runtime for the preview's controls. */
 export function createRuntimeHandle() {
   let currentRuntime: Runtime | null = null;

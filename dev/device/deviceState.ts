@@ -10,7 +10,7 @@ export type DatabaseFault = 'damaged' | 'newerVersion' | 'unmigratable';
 export type SystemPage = 'app' | 'exactAlarms';
 
 /** The state that a phone's operating system keeps while the app is closed. */
-export interface DeviceState {
+interface DeviceState {
   secret: string | null;
   isOffline: boolean;
   aiBehaviour: AiBehaviour;
