@@ -1,7 +1,7 @@
 import type { Reminder } from './reminder';
 import type { Instant } from './time';
 
-export type BackupErrorCode =
+type BackupErrorCode =
   | 'cancelled'
   | 'unreadableFile'
   | 'emptyFile'

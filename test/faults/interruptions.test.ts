@@ -6,15 +6,18 @@ import { copyDevice, createOfflineDevice, readStateAfterRestart } from './device
 import { createKillableDevice } from './killableDevice';
 import { SCENARIOS } from './scenarios';
 
-// Each test starts the app a few hundred times.
+// Each test starts the app twice for each kill point.
 jest.setTimeout(240_000);
 
+const READ_CALL_PATTERN = /^(execute select|list)/;
 const HEALTHY_STATE = { integrity: [['ok']], orphanedNotifications: [] };
 
 function listKillPoints(callNames) {
-  return callNames.flatMap((callName, callIndex) =>
-    ['before', 'after'].map((timing) => ({ callName, callIndex, timing })),
-  );
+  return callNames.flatMap((callName, callIndex) => {
+    // A read has no effect, so a kill after it equals a kill before it.
+    const timings = READ_CALL_PATTERN.test(callName) ? ['before'] : ['before', 'after'];
+    return timings.map((timing) => ({ callName, callIndex, timing }));
+  });
 }
 
 async function prepareScenario(scenario) {

@@ -1,6 +1,6 @@
 import type { TestDevice } from '../support/testDevice';
 
-export interface KillPoint {
+interface KillPoint {
   callIndex: number;
   /** Whether the call takes effect before the process ends. */
   timing: 'before' | 'after';

@@ -5,9 +5,9 @@ import { startTestApp } from '../support/testApp';
 import type { TestApp } from '../support/testApp';
 
 /** A user's action. It is acknowledged once it resolves. */
-export type Step = (app: TestApp) => Promise<unknown>;
+type Step = (app: TestApp) => Promise<unknown>;
 
-export interface Scenario {
+interface Scenario {
   name: string;
   /** Adds to a phone that has a provider and the dentist's memory. Returns the steps to interrupt. */
   prepareSteps: (app: TestApp, dentistId: string) => Promise<Step[]>;

@@ -48,7 +48,7 @@ const READ_ONLY_PRAGMAS = [
 ];
 
 /** Builds a query builder over `execute`. Queries must be awaited as lists, not with `.get()`. */
-export function createConnection(execute: SqlDriver['execute']): Connection {
+function createConnection(execute: SqlDriver['execute']): Connection {
   return drizzle(async (sql, parameters) => ({ rows: await execute(sql, parameters) }));
 }
 
