@@ -1,8 +1,20 @@
 import { DEFAULT_PRIORITY } from '../../constants/defaults';
 import type { Category, Priority } from '../../types/memory';
-import { COOKING_TOPICS, DISHES, TECHNIQUE_VERBS } from '../vocabulary/cooking';
-import { QUESTION_STARTS } from '../vocabulary/grammar';
-import { ADMIN_TERMS, EVENT_TERMS, HOME_TERMS, UPKEEP_TERMS } from '../vocabulary/household';
+import {
+  ADVICE_REQUESTS,
+  COOKING_TOPICS,
+  DISHES,
+  RECIPE_TERMS,
+  TECHNIQUE_VERBS,
+} from '../vocabulary/cooking';
+import { PREPOSITIONS, QUESTION_STARTS } from '../vocabulary/grammar';
+import {
+  ADMIN_TERMS,
+  EVENT_TERMS,
+  FAULT_TERMS,
+  HOME_TERMS,
+  UPKEEP_TERMS,
+} from '../vocabulary/household';
 import { defineWords } from '../vocabulary/lexicon';
 import {
   MEDICAL_APPOINTMENTS,
@@ -11,7 +23,7 @@ import {
   MEDICAL_TERMS,
   MEDICINES,
 } from '../vocabulary/medical';
-import { FOODS } from '../vocabulary/products';
+import { FOODS, PRODUCTS } from '../vocabulary/products';
 import { HIGH_PRIORITY_CUES, LOW_PRIORITY_CUES } from '../vocabulary/requests';
 import { CHORE_VERBS } from '../vocabulary/verbs';
 import { hasFiniteVerb } from './clauses/tense';
@@ -19,8 +31,17 @@ import type { ScheduledClause } from './scheduleClauses';
 import type { Token } from './tokens';
 
 /** Where clauses tie, the earlier category wins. */
-const CATEGORY_PRECEDENCE: Category[] = ['medical', 'shopping', 'recipes', 'home', 'tasks'];
+const CATEGORY_PRECEDENCE: Category[] = [
+  'medical',
+  'shopping',
+  'recipes',
+  'home',
+  'tasks',
+  'general',
+];
 const SHOPPING_TOPICS = defineWords('shopping, groceries, grocery');
+const SEARCH_VERBS = defineWords('look for, find, pick out, choose, compare');
+const MAX_NAME_LENGTH = 4;
 const ATTENDING_VERBS = defineWords('go, meet, attend, visit, see, take, have');
 
 function isMedical(words: readonly Token[]): boolean {
@@ -30,23 +51,18 @@ function isMedical(words: readonly Token[]): boolean {
   return MEDICAL_TERMS.countMatches(words) + suffixCount > MEDICAL_LOOKALIKES.countMatches(words);
 }
 
-function isAboutCooking({ subject, kind }: ScheduledClause): boolean {
+function isAboutCooking({ tokens, subject, kind }: ScheduledClause): boolean {
+  const namesFood = FOODS.occursIn(subject) || DISHES.occursIn(subject);
   const isQuestion =
-    QUESTION_STARTS.matchAt(subject, 0) > 0 || subject.some(({ word }) => word === 'how');
-  if (
-    subject.some(
-      ({ singular }) =>
-        singular === 'recipe' || (isQuestion && /^(?:ingredient|cook|bake)/.test(singular)),
-    )
-  )
-    return true;
-  if (!FOODS.occursIn(subject) && !DISHES.occursIn(subject)) return false;
+    (!kind && QUESTION_STARTS.matchAt(subject, 0) > 0) || ADVICE_REQUESTS.occursIn(tokens);
+  if (isQuestion && (namesFood || COOKING_TOPICS.occursIn(subject))) return true;
+  if (subject.some(({ word }) => word.startsWith('recipe'))) return true;
   const [verb] = subject;
-  if (kind === 'task' && (TECHNIQUE_VERBS.has(verb) || verb?.word === 'bake')) return true;
   return (
-    (isQuestion && COOKING_TOPICS.occursIn(subject)) ||
-    TECHNIQUE_VERBS.countMatches(subject) > 1 ||
-    TECHNIQUE_VERBS.has(verb)
+    namesFood &&
+    (TECHNIQUE_VERBS.has(verb) ||
+      (kind === 'task' && verb?.word === 'bake') ||
+      TECHNIQUE_VERBS.countMatches(subject) + RECIPE_TERMS.countMatches(subject) > 1)
   );
 }
 
@@ -55,8 +71,23 @@ function isAboutHome({ subject, kind }: ScheduledClause): boolean {
   if (UPKEEP_TERMS.occursIn(subject) || (kind && CHORE_VERBS.matchAt(subject, 0) > 0)) return true;
   return (
     HOME_TERMS.occursIn(subject) &&
-    (kind !== null || !(hasFiniteVerb(subject) || EVENT_TERMS.occursIn(subject)))
+    (kind !== null ||
+      FAULT_TERMS.occursIn(subject) ||
+      !(hasFiniteVerb(subject) || EVENT_TERMS.occursIn(subject)))
   );
+}
+
+/** True for "Christmas shopping", "look for boots" and "HDMI splitter", which list nothing to buy. */
+function isAboutShopping({ subject, kind, tokens, isRequested }: ScheduledClause): boolean {
+  if (hasFiniteVerb(subject) || ADMIN_TERMS.occursIn(subject)) return false;
+  if (SHOPPING_TOPICS.occursIn(subject)) return true;
+  const isBareName =
+    !kind &&
+    !isRequested &&
+    tokens.length <= MAX_NAME_LENGTH &&
+    tokens.every((token) => /^[a-z]/.test(token.word) && !PREPOSITIONS.has(token)) &&
+    !EVENT_TERMS.occursIn(tokens);
+  return PRODUCTS.occursIn(subject) && (isBareName || SEARCH_VERBS.matchAt(subject, 0) > 0);
 }
 
 function classifyClause(clause: ScheduledClause): Category {
@@ -65,18 +96,22 @@ function classifyClause(clause: ScheduledClause): Category {
   if (isMedical(subject)) return 'medical';
   if (isAboutCooking(clause)) return 'recipes';
   if (isAboutHome(clause)) return 'home';
-  if (SHOPPING_TOPICS.occursIn(subject) && !hasFiniteVerb(subject)) return 'shopping';
+  if (isAboutShopping(clause)) return 'shopping';
   return kind === 'task' || ADMIN_TERMS.occursIn(subject) ? 'tasks' : 'general';
 }
 
-/** Each clause votes. A specific category outweighs two plain tasks. */
+/** Each clause votes. A specific category counts more, and so does a clause that sets something. */
 export function chooseCategory(clauses: readonly ScheduledClause[]): Category {
-  const votes = clauses.map(classifyClause);
-  const weights = CATEGORY_PRECEDENCE.map(
-    (category) => votes.filter((vote) => vote === category).length * (category === 'tasks' ? 1 : 2),
-  );
-  const maxWeight = Math.max(...weights);
-  return (maxWeight > 0 && CATEGORY_PRECEDENCE[weights.indexOf(maxWeight)]) || 'general';
+  const weights = new Map(CATEGORY_PRECEDENCE.map((category) => [category, 0]));
+  for (const clause of clauses) {
+    const category = classifyClause(clause);
+    const isActive = clause.kind !== null || clause.schedules.length > 0;
+    if (category === 'general' && !isActive) continue;
+    const weight = (category === 'tasks' || category === 'general' ? 2 : 3) * (isActive ? 4 : 3);
+    weights.set(category, (weights.get(category) ?? 0) + weight);
+  }
+  const maxWeight = Math.max(...weights.values(), 1);
+  return CATEGORY_PRECEDENCE.find((category) => weights.get(category) === maxWeight) ?? 'general';
 }
 
 export function findStatedPriority(tokens: readonly Token[]): Priority | null {
@@ -90,7 +125,12 @@ export function choosePriority(
 ): Priority {
   const hasDose = clauses.some(
     ({ kind, subject, schedules }) =>
-      kind !== 'buy' && schedules.length > 0 && MEDICINES.occursIn(subject),
+      kind !== 'buy' &&
+      schedules.some(
+        ({ repeat }) =>
+          MEDICINES.occursIn(subject) ||
+          (isMedical(subject) && /DAILY|HOURLY/.test(repeat?.rule ?? '')),
+      ),
   );
   return findStatedPriority(tokens) ?? (hasDose ? 'high' : DEFAULT_PRIORITY);
 }

@@ -3,7 +3,7 @@ import type { LocalDate, LocalTime } from '../../types/time';
 import { formatLocalDate, getDatePart, getTimePart } from '../time/calendar';
 import { isMoment, listTimePhrases, removeMoments, tokeniseNote } from './clauses/noteTokens';
 import { groupTimePhrases } from './dates/groupTimePhrases';
-import { findSubjectDayPart, resolveTimesOfDay } from './dates/resolveClock';
+import { findUsualHours, resolveTimesOfDay } from './dates/resolveClock';
 import { createDaySearch, resolveDays } from './dates/resolveDays';
 import { addMinutes } from './dates/resolveSchedules';
 import { joinTokens } from './tokens';
@@ -30,7 +30,7 @@ export function findMentionedTime(text: string, context: ReadingContext): Mentio
   }
   const days = resolveDays(fields, createDaySearch(context));
   const [time = null] = resolveTimesOfDay(fields, {
-    subjectDayPart: findSubjectDayPart(tokens),
+    usualHours: findUsualHours(tokens),
     currentTime: null,
   });
   return days || time ? { date: days && formatLocalDate(days.first), time, remainingText } : null;

@@ -1,10 +1,13 @@
-import { MESSAGE_CUES } from '../vocabulary/requests';
+import { MESSAGE_CUES, MESSAGE_LEAD_IN, REPLACEMENT_REQUEST } from '../vocabulary/requests';
 import { DISTRIBUTIVE_VERBS } from '../vocabulary/verbs';
 import { isMoment } from './clauses/noteTokens';
 import { readIntent } from './clauses/readIntent';
 import type { Intent } from './clauses/readIntent';
 import type { Clause } from './clauses/splitClauses';
 import { hasFiniteVerb } from './clauses/tense';
+import { hasDay } from './dates/timeFields';
+import { findProducts } from './lists/splitDictatedList';
+import { findPattern } from './tokens';
 
 export type ReadClause = Clause & Intent;
 
@@ -20,11 +23,14 @@ function isPastedMessage(clauses: ReadClause[]): boolean {
 function dropCourtesyInstruction(clause: ReadClause): ReadClause {
   const isAction =
     clause.kind === 'task' &&
-    (clause.tokens.some(isMoment) || DISTRIBUTIVE_VERBS.has(clause.subject[0]));
+    (clause.tokens.some(({ time }) => time && hasDay(time.fields)) ||
+      DISTRIBUTIVE_VERBS.has(clause.subject[0]));
+  const leadIn = findPattern(clause.subject, MESSAGE_LEAD_IN);
+  const subject = clause.subject.slice(leadIn?.endIndex ?? 0);
   // "A reminder that…" in a letter is the sender's wording and not a request.
   return isAction
     ? clause
-    : { ...clause, kind: null, entries: [], isHeading: false, isRequested: false };
+    : { ...clause, subject, kind: null, entries: [], isHeading: false, isRequested: false };
 }
 
 function isUnknownEntry({ kind, isHeading, isDelimited, tokens, subject }: ReadClause): boolean {
@@ -51,9 +57,25 @@ function completeShoppingList(clauses: ReadClause[]): ReadClause[] {
   );
 }
 
+/** In "last roll of foil, need more", the thing to buy is in the clause before. */
+function resolveReplacement(clause: ReadClause, previous: ReadClause | undefined): ReadClause {
+  if (!previous || !findPattern(clause.subject, REPLACEMENT_REQUEST)) return clause;
+  if (previous.kind === 'buy') return { ...clause, kind: 'buy', entries: previous.entries };
+  const product = findProducts(previous.subject).at(-1);
+  return product
+    ? {
+        ...clause,
+        kind: 'buy',
+        entries: [previous.subject.slice(product.startIndex, product.endIndex)],
+      }
+    : clause;
+}
+
 /** Reads each clause alone, and then in the light of the whole note. */
 export function readIntents(clauses: Clause[]): ReadClause[] {
-  const readClauses = clauses.map((clause) => ({ ...clause, ...readIntent(clause) }));
+  const readClauses = clauses
+    .map((clause) => ({ ...clause, ...readIntent(clause) }))
+    .map((clause, index, all) => resolveReplacement(clause, all[index - 1]));
   return isPastedMessage(readClauses)
     ? readClauses.map(dropCourtesyInstruction)
     : completeShoppingList(readClauses);

@@ -13,7 +13,7 @@ export interface TokenRange {
 }
 
 const TOKEN =
-  /https?:\/\/\S+|(?:\d[.:](?=\d)|\d,(?=\d{3}\b)|[\p{L}\p{M}\p{N}](?:['’&/@-](?=[\p{L}\p{N}]))?)+|\n|\S/gu;
+  /https?:\/\/\S+|(?:\d[.:/](?=\d)|\b[aA]\/(?=[cC]\b)|\d,(?=\d{3}\b)|[\p{L}\p{M}\p{N}](?:['’&@-](?=[\p{L}\p{N}]))?)+|\n|\S/gu;
 const PUNCTUATION = new Set('\n.,;:!?-–—…•*·|>☐□▪◦');
 const MAX_FILLER_LENGTH = 3;
 

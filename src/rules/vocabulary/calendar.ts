@@ -103,7 +103,8 @@ midnight (?:blue|library|feast|snack|sun)|high noon|tomorrow never dies|28 days 
 export const HOUR_FOLLOWERS = defineWords(`
 and, or, but, so, then, to, for, with, at, in, on, about, from, if, because, when, that, is, i, im, we
 he, she, they, it, its, the, a, an, my, this, next, every, each, daily, today, tonight, tomorrow, sharp
-ish, please, no, not, wait, actually, sorry, make, scratch, remind, set, also, need, dont, instead, um`);
+ish, please, no, not, wait, actually, sorry, make, scratch, remind, set, also, need, dont, instead, um
+ok, okay, thanks, before, after, until, starting, there, as, by, can, could, will, have, has, too, again`);
 
 /** Nouns that show the number before them to be an amount or an address. */
 export const COUNTED_NOUNS = defineNouns(`
@@ -129,3 +130,13 @@ before school`);
 export const EVENING_CUES = defineNouns(`
 dinner, supper, drinks, pub, bar, bed, bedtime, sleep, movie, film, cinema, concert, gig, theatre
 theater, night, evening, babysitter, sitter, fireworks, quiz, restaurant, table, curry, lock up`);
+
+/** Subjects that belong to the working day, for which seven o'clock is in the morning. */
+export const DAYTIME_CUES = defineNouns(`
+delivery, flight, airport, bus, school, daycare, nursery, drop off, work, shift, surgery, operation, labs
+colonoscopy, blood test, blood draw, bloodwork, hospital, builder, engineer, plumber, garage, oil change`);
+
+/** With no single date, these give a place's opening hours: "the tip is shut on Wednesdays". */
+export const OPENING_WORDS = defineWords(
+  'open, opens, closed, closes, shut, shuts, hours, available',
+);

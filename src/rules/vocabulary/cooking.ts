@@ -3,7 +3,8 @@ import { defineNouns, defineWords } from './lexicon';
 const TECHNIQUE_SOURCE = `
 whisk, stir, simmer, boil, parboil, fry, saute, sear, roast, broil, braise, poach, blanch, knead, sift
 dice, chop, grate, marinate, preheat, melt, mix, blend, blitz, mash, drizzle, sprinkle, garnish, season
-combine, pour, toss, baste, caramelise, caramelize, deglaze, dissolve, soften, peel, serve, dredge, whip`;
+combine, pour, toss, baste, caramelise, caramelize, deglaze, dissolve, soften, peel, serve, dredge, whip
+bring to a boil, bring to the boil, turn down the heat, reduce the heat, lower the heat, let the dough`;
 
 /** Verbs that seldom occur outside a recipe. */
 export const TECHNIQUE_VERBS = defineWords(TECHNIQUE_SOURCE);
@@ -12,10 +13,11 @@ export const TECHNIQUE_VERBS = defineWords(TECHNIQUE_SOURCE);
 export const METHOD_VERBS = defineWords(`${TECHNIQUE_SOURCE}
 add, bake, beat, brown the, cook, cool, cover, chill, coat, crack, crush, cut, drain, flip, fold, grease
 grill, heat, layer, microwave, place, reduce, refrigerate, remove, rest, rinse, roll out, rub, scoop
-shake, slice, soak, spread, steam, strain, top with, transfer, bring to, air fry, cream the, let, put`);
+shake, slice, soak, spread, steam, strain, top with, transfer, bring to, air fry, cream the, let, put
+shape, arrange, brush with, stuff, spoon over, squeeze, mince the, toast the, warm, prepare, leave to, wrap in`);
 
 export const SPOON_MEASURES = defineNouns(
-  'tbsp, tbs, tablespoon, tsp, teaspoon, cup, pinch, dash, splash, knob, sprig, handful, glug',
+  'tbsp, tbs, tablespoon, tsp, teaspoon, cup, pinch, dash, splash, knob, sprig, handful, glug, c, part, spoon',
 );
 
 /** Equipment and wording that are typical of a recipe. */
@@ -24,7 +26,9 @@ recipe, ingredient, method, serves, servings, bowl, pan, saucepan, skillet, wok,
 baking sheet, blender, food processor, slow cooker, air fryer, batter, dough, mixture, marinade, gas mark
 to taste, until golden, until soft, until tender, until smooth, medium heat, low heat, high heat, finely
 thinly, al dente, set aside, each side, chopped, diced, minced, melted, beaten, softened, optional
-degrees, minutes, mins, boiling`);
+minutes, mins, min, boiling, mixing, stirring, bite sized, on low, on high, lid, zest, yolk, clove
+equal amounts, equal parts, hot oil, hot fat, rise, crockpot, crock pot, instant pot, stovetop, griddle
+covered, uncovered, browned, thickens, thickened, tender, translucent, bubbling, ratio, lukewarm, chunks`);
 
 export const INGREDIENT_HEADINGS = defineWords('ingredients, you will need, youll need, you need');
 export const METHOD_HEADINGS = defineWords('method, directions, instructions, steps, preparation');
@@ -41,9 +45,18 @@ salad, slaw, sauce, gravy, dressing, marinade, pesto, salsa, guacamole, hummus, 
 lasagne, lasagna, bolognese, spag bol, carbonara, risotto, paella, pasta, spaghetti, macaroni, noodles
 stir fry, fried rice, omelette, omelet, frittata, quiche, taco, fajita, enchilada, burrito, quesadilla
 meatloaf, meatball, burger, pizza, roast, bake, traybake, gratin, dal, dhal, korma, biryani, tagine
-goulash, chowder, ramen, stroganoff, porridge, oats, granola, dough, icing, frosting, stuffing, toast`);
+goulash, chowder, ramen, stroganoff, porridge, oats, granola, dough, icing, frosting, stuffing, toast
+guac, tiramisu, pavlova, mousse, souffle, meringue, fondue, schnitzel, moussaka, shakshuka, ratatouille
+jambalaya, gumbo, pho, pad thai, chow mein, teriyaki, tikka, masala, katsu, kebab, gazpacho, minestrone
+ragu, alfredo, vinaigrette, glaze, brine, rub, batter, hotpot, pilaf, fritter, hash, mash, cocktail
+cornbread, shortbread, gingerbread, pud, yorkie, dumpling, scrambled eggs, french toast, wings, bars`);
 
-/** Words that make a question or a remark about food a matter of cooking. */
+export const ADVICE_REQUESTS = defineWords(`
+how to, how do, how long, how much, how many, tell me, show me, teach me, find me, give me, walk me
+instructions, directions, steps, best way, ideas for, suggest, substitute, substitution, alternative
+should i, do i, can i, what temperature, i want to make, id like to make, ok to use, okay to use`);
+
+/** Words that make a question a matter of cooking, even where it names no known food. */
 export const COOKING_TOPICS = defineNouns(`
-recipe, ingredient, cook, cooking, cooked, bake, baking, roast, grill, boil, fry, steam, marinate, make
-making, prepare, substitute, substitution, swap, instead of, in place of, replace, used for, oven`);
+ingredient, cook, cooking, cooked, bake, baking, roast, grill, boil, fry, steam, marinate, homemade, dish
+i make, you make, how to make, need to make, for making, in the oven, for dinner, meal`);

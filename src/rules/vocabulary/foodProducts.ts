@@ -39,7 +39,8 @@ double cream, egg, eggnog, feta, fromage frais, ghee, goat cheese, gorgonzola, g
 half and half, half & half, halloumi, heavy cream, houmous, hummus, lard, marg, margarine, milk
 mascarpone, monterey jack, mozzarella, oat milk, paneer, parmesan, pecorino, provolone, puff pastry
 quark, quiche, red leicester, ricotta, single cream, sour cream, soy milk, soya milk, stilton
-string cheese, whipped cream, whipping cream, yoghurt, yogurt, babybel, skyr, tzatziki`,
+string cheese, whipped cream, whipping cream, yoghurt, yogurt, swiss cheese, babybel, lurpak, philadelphia, actimel, petits filous
+ skyr, tzatziki`,
   frozen: `
 chicken nugget, fish finger, fish stick, fish and chips, french fries, fries, gelato, hash brown, ice
 ice cream, icecream, ice cube, ice lolly, ice pop, lolly, nugget, onion ring, oven chip, pea, pizza
@@ -65,16 +66,18 @@ saffron, salad cream, salsa, salt, sardine, sauce, sauerkraut, seasoning, semoli
 soy sauce, spaghetti, spice, sprinkles, sriracha, stock, stock cube, stuffing, suet, sugar, sweetcorn
 sweetener, syrup, tabasco, taco, taco shell, tagliatelle, tahini, tinned tomato, canned tomato, tuna
 tomato ketchup, tortellini, treacle, tuna fish, turmeric, vanilla, vanilla extract, vinegar, wasabi
-weetabix, worcestershire sauce, yeast, cake mix, pancake mix, coco pops, pot noodle, pop tart`,
+weetabix, worcestershire sauce, yeast, dijon, dijon mustard, aioli, agave, tamari, nori, fenugreek, star anise
+cake mix, pancake mix, coco pops, pot noodle, pop tart`,
   snacks: `
 almond, biscuit, breadstick, candy, cashew, cereal bar, chewing gum, chip, chocolate, chocolate bar
 cookie, cracker, cream cracker, crisps, digestive, dip, doritos, dried fruit, easter egg, fruit snack
-fudge, ginger nut, goldfish, graham cracker, granola bar, gum, gummy, haribo, hazelnut, hobnob, jerky
+fudge, ginger nut, goldfish, goldfish cracker
+graham cracker, granola bar, gum, gummy, haribo, hazelnut, hobnob, jerky
 jaffa cake, jelly bean, liquorice, licorice, lollipop, marshmallow, nacho, nut, oatcake, oreo, peanut
 pecan, pine nut, pistachio, popcorn, potato chip, pretzel, pringles, protein bar, prune, raisin, snack
 rice cake, shortbread, sultana, sweets, toffee, tortilla chip, trail mix, walnut, custard cream, wafer
 salt and vinegar, salt and vinegar crisps, salt and vinegar chips, cheese and onion crisps, dessert
-sour cream and onion, sweet and sour, fruit and nut, cookies and cream, saltine, kitkat`,
+sour cream and onion, sweet and sour, fruit and nut, cookies and cream, saltine, rich tea, rich tea biscuit, kitkat`,
   drinks: `
 ale, apple juice, beer, bottled water, bourbon, brandy, champagne, chai, cider, coconut water, coffee
 coffee bean, coffee pod, coke, cola, cordial, decaf, decaf coffee, drinks, energy drink, espresso, gin

@@ -5,7 +5,7 @@ export const CONJUNCTIONS = defineWords('and, &, +, plus, also, then, as well as
 
 export const PREPOSITIONS = defineWords(`
 for, from, to, at, in, on, with, about, by, before, after, between, into, onto, under, over, near, off
-behind, regarding, re, during, around, without, until, till, through, via, inside, outside`);
+behind, regarding, during, around, without, until, till, through, via, inside, outside`);
 
 export const DEFINITE_DETERMINERS = defineWords(
   'the, my, our, his, her, their, your, that, those, this, these',
@@ -15,7 +15,7 @@ export const OBJECT_PRONOUNS = defineWords(`
 me, us, him, her, them, it, you, myself, everyone, everybody, someone, somebody, something, everything`);
 
 export const SUBJECT_PRONOUNS = defineWords(`
-i, im, ive, id, ill, we, weve, he, hes, she, shes, they, theyre, theyve, you, youre, its, theres`);
+i, im, ive, ill, we, weve, he, hes, she, shes, they, theyre, theyve, you, youre, its, theres`);
 
 export const PARTICLES = defineWords(`
 up, out, off, on, in, back, down, away, over, round, through, together, rid, ready, home, to, going`);
@@ -37,12 +37,14 @@ asap, as always, alexa, siri, olly, ok google, hey google, i said, i think, i gu
 
 export const TRAILING_FILLERS = defineWords(`
 please, pls, thanks, thank you, too, as well, again, okay, ok, also, asap, urgently, urgent, right away
-i think, i guess, etc, um, uh, er, erm, for me, sometime, later, though, or something, at some point`);
+i think, i guess, etc, um, uh, er, erm, for me, sometime, later, though, or something, at some point
+instead, already, no rush, no hurry, not urgent`);
 
 /** Words left hanging at the end of a clause once its date is removed. */
 export const DANGLING_WORDS = defineWords(`
 and, or, but, so, then, is, are, was, be, will be, its, it is, at, for, by, from, of, the, a, an, to
-until, before, around, starting, is on, are on, is scheduled, are scheduled, is booked, this, that`);
+until, before, around, starting, is on, are on, is scheduled, are scheduled, is booked, this, that
+is now, moved, has moved, has been moved, rescheduled`);
 
 export const PRESENT_VERBS = defineWords(`
 is, are, am, isnt, arent, has, have, will, wont, shall, can, cant, cannot, must, should, need, needs
@@ -84,8 +86,14 @@ friend, neighbour, neighbor, boss, family, team, group, grandson, granddaughter,
 /** Phrases with which a speaker replaces what they have just said. */
 export const CORRECTION_MARKERS = defineWords(`
 no wait, wait no, no sorry, sorry no, actually no, no actually, i mean, i meant, make that, make it
-scratch that, scrap that, strike that, or rather, correction, change that to, no no, sorry, oops`);
+scratch that, scrap that, strike that, or rather, correction, change that to, no no, sorry, oops
+actually never mind, actually not, actually forget, actually skip`);
 
 export const CORRECTION_FILLERS = defineWords(`
 no, wait, actually, hang on, hold on, rather, um, uh, er, erm, oh, its, it is, thats, lets say, lets do
 lets, say, maybe, better, nope, i think, well, hmm, or`);
+
+/** Verbs that describe how things are, and not what will happen. */
+export const STATE_VERBS = defineWords(`
+is, are, am, im, its, hes, shes, theyre, isnt, arent, has, have, seems, looks, feels, feel, feeling
+gets, keeps, takes, sleeps, wakes, can, cant, doesnt, dont, flowers, blooms, worse, better, best`);

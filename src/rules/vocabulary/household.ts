@@ -24,9 +24,13 @@ cupboard, cabinet, drawer, shelf, shelves, shelving, counter, worktop, floor, ca
 ceiling, window, door, doorbell, gate, hinge, curtain, blinds, sofa, couch, furniture, mattress, sheets
 bedsheet, bedding, the bed, my bed, duvet, towel, linen, clothes, lamp, lights, socket, outlet, fridge
 refrigerator, freezer, oven, stove, hob, cooker, microwave, kettle, toaster, crockpot, crock pot, grill
-slow cooker, coffee pot, coffee maker, fireplace, hose, grass, plants, houseplant, weeds, leaves, bush
+slow cooker, coffee pot, coffee maker, fireplace, hose, grass, plants, houseplant, weeds, the leaves, bush
 tree, roses, flower bed, pool, hot tub, pond, the shower, litter, litter box, fish tank, hutch, cage, ants
-mice, wasp, bird feeder, the heat, fan, mirror, iron, humidifier`);
+mice, wasp, bird feeder, the heat, fan, mirror, iron, humidifier
+my room, your room, his room, her room, their rooms, utility room, mudroom, sunroom, den, foyer, siding
+drywall, banister, railing, latch, doorknob, windowsill, dresser, bookcase, bookshelf, nightstand, crib
+cot, tub, vent, duct, wiring, insulation, dehumidifier, generator, gazebo, pergola, trampoline, seedling
+shrub, allotment, veg patch, coop, snow, sidewalk, cobweb, junk, clutter, moths, roaches, termite, toys`);
 
 /** Paperwork, money and the car. */
 export const ADMIN_TERMS = defineNouns(`
@@ -34,7 +38,10 @@ due, deadline, expires, expire, expiry, expiration, renews, renewal, runs out, b
 rent, mortgage, loan, tax, hmrc, irs, bank, credit card, direct debit, budget, pension, refund, paycheck
 insurance, policy, warranty, subscription, membership, registration, application, form, paperwork, permit
 licence, license, visa, dmv, dvla, mot, oil change, tire, tyre, car service, inspection, homework, essay
-assignment, report, timesheet, expenses, resume, cv, errand, dry cleaning, dry cleaner, library book`);
+assignment, receipt, statement, account, paypal, payroll, lease, contract, claim, rebate
+reimbursement, 401k, w2, passport renewal, grooming, groomer, nail trim, car wash, email, rsvp, timesheet
+donation, goodwill, charity shop, tuition, savings, isa, ira, benefits, voucher, cheque, fine, notary, dues
+solicitor, lawyer, attorney, accountant, post office, ballot, census, backup, spreadsheet, presentation slides, expenses, resume, cv, errand, dry cleaning, dry cleaner, library book`);
 
 /** Occasions that someone attends. */
 export const EVENT_TERMS = defineNouns(`
@@ -56,3 +63,9 @@ export const ANNUAL_EVENTS = defineNouns('birthday, bday, b day, anniversary');
 export const ONE_OFF_TERMS = defineNouns(
   'party, dinner, lunch, meal, drinks, tea, cake, present, gift, card, celebration, trip, treat, bash',
 );
+
+/** Words that say that something in the home needs attention. */
+export const FAULT_TERMS = defineNouns(`
+broken, broke, cracked, loose, stuck, sticking, sticks, jammed, squeaks, squeaky, squeaking, rattling
+wobbly, blocked, clogged, dirty, filthy, dusty, mess, messy, smell, stinks, stain, rusty, peeling, noise
+overgrown, flickering, blown, not working, stopped working, wont, needs, keeps, could do with, full, fell`);

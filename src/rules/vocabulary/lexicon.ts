@@ -33,42 +33,41 @@ export function createTerm(text: string): Term {
 }
 
 /** Splits a vocabulary's source text, in which commas and line breaks separate entries. */
-export function splitEntries(source: string): string[] {
-  return source
-    .split(/[,\n]/)
-    .map((entry) => entry.trim())
-    .filter(Boolean);
+function splitEntries(source: string): string[] {
+  return source.replaceAll('\n', ', ').split(', ').filter(Boolean);
 }
 
 /** Maps each entry to true, and each other leading part of an entry to false. */
-function buildPrefixIndex(source: string, form: keyof Term): Map<string, boolean> {
+function buildPrefixIndex(source: string): Map<string, boolean> {
   const prefixIndex = new Map<string, boolean>();
   for (const entry of splitEntries(source)) {
-    let prefix = '';
-    for (const word of entry.split(' ')) {
-      prefix += (prefix && ' ') + (form === 'singular' ? toSingularKey(word) : word);
+    for (let end = entry.indexOf(' '); end >= 0; end = entry.indexOf(' ', end + 1)) {
+      const prefix = entry.slice(0, end);
       if (!prefixIndex.has(prefix)) prefixIndex.set(prefix, false);
     }
-    prefixIndex.set(prefix, true);
+    prefixIndex.set(entry, true);
+    if (entry.endsWith('ie')) prefixIndex.set(toSingularKey(entry), true);
   }
   return prefixIndex;
 }
 
-function defineLexicon(source: string, form: keyof Term): Lexicon {
+function defineLexicon(source: string, matchesPlurals: boolean): Lexicon {
   // Built on first use, so that loading a vocabulary costs nothing at start-up.
   let prefixIndex: Map<string, boolean> | undefined;
 
   function matchAt(terms: readonly Term[], index: number): number {
-    prefixIndex ??= buildPrefixIndex(source, form);
+    prefixIndex ??= buildPrefixIndex(source);
     let prefix = '';
     let matchLength = 0;
     for (let length = 1; ; length += 1) {
       const term = terms[index + length - 1];
       if (!term) return matchLength;
-      prefix += (prefix && ' ') + term[form];
-      const isEntry = prefixIndex.get(prefix);
+      const isPluralEntry =
+        matchesPlurals && term.singular !== term.word && prefixIndex.get(prefix + term.singular);
+      const isEntry = isPluralEntry || prefixIndex.get(prefix + term.word);
       if (isEntry === undefined) return matchLength;
       if (isEntry) matchLength = length;
+      prefix += `${term.word} `;
     }
   }
 
@@ -97,10 +96,10 @@ function defineLexicon(source: string, form: keyof Term): Lexicon {
 
 /** Entries are lower case, without accents, apostrophes or hyphens. They match exactly. */
 export function defineWords(source: string): Lexicon {
-  return defineLexicon(source, 'word');
+  return defineLexicon(source, false);
 }
 
-/** As `defineWords`, but an entry also matches its regular plural or singular. */
+/** As `defineWords`, but an entry also matches its regular plural. */
 export function defineNouns(source: string): Lexicon {
-  return defineLexicon(source, 'singular');
+  return defineLexicon(source, true);
 }

@@ -26,7 +26,7 @@ export const MEDICINES = defineNouns(MEDICINE_SOURCE);
 
 export const MEDICAL_TERMS = defineNouns(`${CARE_SOURCE}, ${MEDICINE_SOURCE}
 medical, health, nhs, medicare, medicaid, pharmacy, pharmacist, chemist, patient, referral, diagnosis
-diagnosed, symptom, blood, bp, glucose, cholesterol, a1c, pulse, heart rate, fever, a temperature, cough
+diagnosed, symptom, blood, bp, glucose, cholesterol, a1c, pulse, heart rate, fever, temperature, temp, cough
 coughing, a cold, flu, covid, virus, infection, rash, eczema, hives, asthma, allergy, allergic, diabetes
 diabetic, intolerant, coeliac, celiac, migraine, headache, earache, toothache, ache, pain, sore, hurts
 swollen, swelling, itchy, dizzy, nausea, vomiting, vomited, threw up, sick, diarrhoea, diarrhea, wheezy
@@ -36,7 +36,11 @@ hay fever, hayfever, lice, nits, verruca, wart, mole, lump, wound, stitches, spr
 concussion, injury, bruise, crutches, teeth, tooth, braces, retainer, denture, hearing aid, glasses
 contact lens, contact lenses, spectacles, cpap, pacemaker, catheter, urine, stool sample, knee, hip
 ankle, wrist, tummy, stomach, throat, tonsils, bowel, bladder, lung, prostate, eye, ear, first aid
-peak flow, nosebleed, teething, reflux, booster shot, test results, side effect, unwell, poorly`);
+peak flow, nosebleed, teething, reflux, booster shot, test results, side effect, unwell, poorly
+poo test, poo sample, stool, swab, oxygen, sats, inr, psa, bmi, ulcer, hernia, cataract, glaucoma, gout
+sciatica, vertigo, tinnitus, insomnia, menopause, ovulation, ivf, iud, stroke, angina, copd, pneumonia
+croup, impetigo, thrush, acne, psoriasis, blister, splint, sling, filling, cavity, gums, sinus, anaemia
+anemia, nauseous, faint, breathless, phlegm, runny nose, heartburn, hypo, glucometer, compression socks`);
 
 /** Endings of specialisms, conditions, procedures and generic drug names. */
 export const MEDICAL_SUFFIX =
@@ -45,4 +49,6 @@ export const MEDICAL_SUFFIX =
 /** Phrases that hold a medical word and are not about health. */
 export const MEDICAL_LOOKALIKES = defineNouns(`
 april, dr pepper, doctor who, dr who, dr seuss, dishwasher tablet, the tablet, tooth fairy, first tooth
-sweet tooth, wine glasses, an eye, google doc, sick of, a pain, trial period, notice period, physical copy`);
+sweet tooth, wine glasses, an eye, google doc, sick of, a pain, trial period, notice period, physical copy
+oven temp, oven temperature, room temperature, water temperature, fridge temperature, what temperature
+what temp, charge my tablet, pie filling, the filling, filling out, filling in, tree surgeon, blood orange`);

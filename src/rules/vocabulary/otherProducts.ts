@@ -1,4 +1,19 @@
 // Goods other than food, by aisle. See lexicon.ts for the entry format.
+
+/** General nouns that end the names of many goods: "yoga mat", "garlic press". */
+export const GOODS_HEADS = `
+mat, lock, rack, holder, hook, stand, cover, case, kit, brush, spray, gel, polish, remover
+liner, refill, strap, cord, plug, hose, nozzle, pump, blade, knife, knives, fork, spatula, ladle, tongs
+grater, peeler, opener, press, colander, sieve, frying pan, saucepan, tray, plates, mugs, flask, thermos
+container, basket, organiser, organizer, dispenser, stopper, strainer, protector, guard, sleeve, mount
+bracket, frame, lamp, lampshade, rug, doormat, curtains, vase, planter, stool, speaker, keyboard, mouse
+monitor, webcam, headset, hard drive, memory card, remote, scale, fan, blender, toaster, kettle
+trimmer, clippers, hairdryer, drill, hammer, screwdriver, wrench, pliers, ladder, bolts, rope, string
+twine, wire, magnets, labels, clips, pins, needles, yarn, wool, thread, fabric, beads, buttons, diary
+planner, puzzle, lego, doll, ball, racket, tent, cooler, suitcase, wallet, handbag, sunglasses, necklace
+earrings, bracelet, apron, robe, blouse, outfit, boxers, knickers, trunks, bags, cups, pods, sticks
+strips, bars, flakes, mix, spread, fillet, slices, pouches, sachets, paper, card, serum, foundation`;
+
 export const OTHER_PRODUCTS = {
   baby: `
 baby food, baby formula, baby milk, baby oil, baby powder, baby shampoo, baby wipe, baby bottle, bib
@@ -37,7 +52,7 @@ bird seed, birdseed, bird food, cat food, cat litter, cat treat, cat biscuit, ca
 dog biscuit, dog food, dog treat, fish food, flea collar, flea treatment, flea and tick, hamster food
 hay, kibble, kitten food, kitty litter, leash, litter, pet food, poo bag, poop bag, puppy food
 puppy pad, rabbit food, sawdust, treats, wormer, pet supplies, chicken feed, fat ball, dog bed`,
-  other: `
+  other: `${GOODS_HEADS}
 adapter, adaptor, backpack, balloon, bedding, belt, binder, birthday card, blanket, blazer, blu tack
 boots, bra, cable, calculator, cardigan, cartridge, caulk, charger, christmas card, cleats, coat
 compost, costume, crayon, cushion, decoration, dress, drill bit, duct tape, duvet, earbuds, envelope
@@ -52,5 +67,6 @@ shoelace, skirt, sleeping bag, slippers, sneakers, sock, stamps, stapler, sticke
 swimsuit, t shirt, tape, tarp, tights, toner, torch, towel, toy, trainers, trousers, umbrella, usb
 underwear, uniform, vest, water bottle, wd40, weed killer, wellies, wrapping paper, emulsion, hdmi
 screenwash, de icer, antifreeze, wiper blade, phone case, post it notes, index card, poster board
-air filter, furnace filter, water filter, groceries, ingredients, supplies, food, zip tie, padlock`,
+air filter, furnace filter, water filter, groceries, ingredients, supplies, food, zip tie, padlock
+present, stamp, petrol, diesel, windshield fluid, washer fluid, motor oil, slug pellet, rock salt`,
 };

@@ -2,7 +2,7 @@ import { foldText, splitWords } from '../../utils/text';
 import { FOOD_PRODUCTS } from './foodProducts';
 import { createTerm, defineNouns, defineWords } from './lexicon';
 import type { Term } from './lexicon';
-import { OTHER_PRODUCTS } from './otherProducts';
+import { GOODS_HEADS, OTHER_PRODUCTS } from './otherProducts';
 
 /** In the default order of a walk through a supermarket. */
 export const AISLES = [
@@ -25,10 +25,11 @@ export type Aisle = (typeof AISLES)[number];
 const SOURCES: Record<Aisle, string> = { ...FOOD_PRODUCTS, ...OTHER_PRODUCTS };
 const AISLE_LEXICONS = AISLES.map((aisle) => ({ aisle, products: defineNouns(SOURCES[aisle]) }));
 
-export const PRODUCTS = defineNouns(Object.values(SOURCES).join());
-export const FOODS = defineNouns(Object.values(FOOD_PRODUCTS).join());
+export const PRODUCTS = defineNouns(Object.values(SOURCES).join('\n'));
+export const FOODS = defineNouns(Object.values(FOOD_PRODUCTS).join('\n'));
 
 const QUALIFIER_STARTS = defineWords('for, from, with, in, at');
+const GENERAL_NOUNS = defineNouns(GOODS_HEADS);
 const PRESERVED_FORMS = defineNouns('tinned, canned, dried, pickled, tin, can, jar');
 
 /** The last product in a noun phrase is its head: "chicken stock" is stock. */
@@ -36,6 +37,9 @@ function findHeadAisle(terms: Term[]): Aisle | null {
   let headAisle: Aisle | null = null;
   let headEndIndex = 0;
   for (let index = 0; index < terms.length; index += 1) {
+    // In "salmon fillets" the general noun says less about the aisle than the word before it.
+    if (headAisle && GENERAL_NOUNS.has(terms[index]) && PRODUCTS.matchAt(terms, index) === 1)
+      continue;
     for (const { aisle, products } of AISLE_LEXICONS) {
       const length = products.matchAt(terms, index);
       if (length > 0 && index + length > headEndIndex) {

@@ -26,12 +26,19 @@ export const REMINDER_REQUEST = definePattern([
 ]);
 
 export const CALENDAR_REQUEST = definePattern([
-  `(?:to|on|in|into) (?:my |the |our )?(?:\\w+ )?(?:calendar|calender|diary) (?:for |that )?`,
+  `(?:to|on|in|into) (?:(?:my|the|our|\\w+s) (?:\\w+ )?)?(?:calendar|calender|diary) (?:for |that )?`,
   `${COURTESY}(?:mark (?:my|the) calendar|(?:make|add|create) (?:an? )?(?:new )?(?:calendar entry|event|note)|(?:write|note|jot) down(?= that)) ${LINK}`,
 ]);
 
+const LIST_NAME =
+  '(?:(?:my|the|our|a) (?:(?!to |on |waiting |guest )\\w+ |to do ){0,2}|(?:shopping|grocery|to do|todo) )?(?:list|cart) ';
+const LIST_PURPOSE =
+  '(?:(?:of (?:things|stuff|items|chores|tasks) )?(?:i (?:need|have) )?to (?:do|buy|get|complete|accomplish) |(?:for|of) (?:shopping|groceries|chores|tasks|reminders|to dos) )?';
+
 export const LIST_REQUEST = definePattern([
-  '(?:to|on|onto|in|into|for|from|off) (?:(?:my|the|our|a) (?:(?!to |on )\\w+ |to do ){0,2}|(?:shopping|grocery|to do|todo) )?(?:list|cart|basket(?= $)) (?:(?:of (?:things|stuff|items) )?to (?:do|buy|get) |(?:for|of) (?:shopping|groceries|chores|tasks|reminders) )?',
+  `(?:take|remove|delete|cross|scratch) (?:\\S+ ){1,4}(?:off|from) (?:of )?${LIST_NAME}${LIST_PURPOSE}`,
+  `(?:to|on|onto|in|into|for) ${LIST_NAME}${LIST_PURPOSE}`,
+  `(?:update |open |bring up |pull up |^)${LIST_NAME}(?:with |needs |to include |should have |(?=(?:and |, )?add ))`,
 ]);
 
 export const TASK_HEADINGS = defineWords(
@@ -78,6 +85,11 @@ export const PURCHASE_CUES = [
       /\b(?:(?:is|are|has|have) )?(?:(?:running|getting|nearly|almost|all) (?:low|out|gone|empty|finished)|run out|low) (?:again )?$/,
   },
   { evidence: 'thing', pattern: /^(?:go )?(?:get|grab) (?:me |us )?/ },
+  {
+    evidence: 'product',
+    pattern:
+      /^(?:\S+ ){1,3}(?:grown out of|grew out of|outgrown|outgrew) (?:his |her |their |my )?/,
+  },
   { evidence: 'thing', pattern: /^(?:need|could do with|could use) / },
   {
     evidence: 'product',
@@ -86,7 +98,7 @@ export const PURCHASE_CUES = [
   },
   {
     evidence: 'product',
-    pattern: /^(?:go )?(?:pick up|pickup|fetch|bring home|dont forget|remember) (?:the )?/,
+    pattern: /^(?:go )?(?:pick up|pickup|fetch|bring home|(?:dont forget|remember)(?: the)?) /,
   },
 ] as const;
 
@@ -101,7 +113,7 @@ are open, is called, named, usually, normally, tends to, quietest, busiest, chea
 loves, likes, hates, prefers, lasts, ratio, personal best, used to, always, never, sometimes, idea`);
 
 export const HIGH_PRIORITY_CUES = defineWords(`
-urgent, urgently, asap, important, emergency, critical, immediately, right away, straight away, overdue
+urgent, urgently, asap, important, critical, immediately, right away, straight away, overdue
 high priority, top priority, must not forget, mustnt forget, do not forget, final notice, last chance`);
 
 export const LOW_PRIORITY_CUES = defineWords(`
@@ -117,3 +129,16 @@ export const OPTIONAL_CUES = defineWords(
 export const MESSAGE_CUES = defineWords(`
 dear, hello, hi, please, your, parents, families, residents, pupils, students, reply, regards, sincerely
 thank you, thanks, cheers, best wishes, questions, contact, everyone`);
+
+/** The greeting or sender before the news, as in "Dear parents, please note that…". */
+export const MESSAGE_LEAD_IN =
+  /^(?:(?:dear|hello|hi) (?:\S+ ){0,4}?, |(?:\S+ ){1,7}: (?=(?:\S+ ){3}))?(?:(?:\S+ ){0,6}(?:note|aware|advised|inform you|announce) that )?/;
+
+/** Words that can refer to a date long ago with no year. */
+export const HISTORY_CUES = defineWords(
+  'born, married, engaged, died, passed, met, moved in, adopted, last, ago',
+);
+
+/** A request to buy again whatever was just named. */
+export const REPLACEMENT_REQUEST =
+  /^(?:\S+ )?(?:needs?|get|buy|order|purchase|grab|pick up|pick) (?:(?:some|more|another|a new|new|one|ones|pair|a replacement|it|them|up|ordered) )*$/;

@@ -1,4 +1,5 @@
 import { defineNouns, defineWords } from './lexicon';
+import { GOODS_HEADS } from './otherProducts';
 
 const MEASURE_SOURCE = `
 g, gram, gramme, kg, kilo, kilogram, mg, ml, cl, dl, l, litre, liter, oz, ounce, lb, lbs, pound, pint
@@ -23,7 +24,7 @@ fresh, frozen, tinned, canned, dried, dry, smoked, unsmoked, salted, unsalted, s
 shredded, chopped, minced, diced, cooked, raw, ripe, whole, wholemeal, wholegrain, wheat, semi, skim
 skimmed, full, fat, low, free, range, gluten, dairy, lactose, organic, vegan, plain, self, raising
 all, purpose, red, green, yellow, white, brown, black, blue, pink, dark, light, diet, sweet, hot, mild
-mature, strong, greek, natural, italian, french, swiss, sparkling, still, instant, soft, streaky, lean
+mature, strong, greek, natural, italian, french, sparkling, still, instant, soft, streaky, lean
 boneless, skinless, virgin, crunchy, smooth, unsweetened, kids, school, aa, aaa, percent, %, size, good
 nice, cheap, decent, rotisserie, deli, roast, sea, spring, granulated, powdered, seeded, dog, cat`);
 
@@ -59,7 +60,7 @@ pepperoni, hamburger, venison`),
 ];
 
 /** Products that form one name with any singular product before them: "tomato soup". */
-export const GENERIC_HEADS = defineNouns(`
+export const GENERIC_HEADS = defineNouns(`${GOODS_HEADS}
 juice, jam, jelly, cake, pie, tart, soup, sauce, oil, powder, paste, puree, stock, stock cube, broth
 seasoning, dressing, syrup, vinegar, chutney, dip, seeds, salad, sandwich, roll, pudding, smoothie
 cleaner, cartridge, cable, charger, adapter, adaptor, ingredients, supplies, food, treats, pads, snack`);
@@ -80,8 +81,15 @@ answer, reply, refund, receipt, signature, permission, passport, visa, licence, 
 money, prescription, refill, repeat, shot, jab, vaccine, test, scan, x ray, mammogram, checkup, referral
 check up, results, oil change, service, mot, inspection, recipe, number, address, details, mail, post
 parcel, package, dry cleaning, laundry, washing, plumber, electrician, babysitter, sitter, reminder
-alarm, alert, time, idea, plan, shower, exercise, work, homework, update, insurance, form, photo, report`);
+alarm, alert, time, idea, plan, shower, exercise, work, homework, update, insurance, form, photo, report
+instructions, directions, information, info, keys, car wash, tattoo, chance, point, touch, shape, dressed
+breakfast, lunch, dinner, bite, coffee with`);
 
 export const SHOPPING_HEADINGS = defineNouns(
   'buy, to get, to order, to pick up, need, needed, supplies, bits, groceries, essentials, boots, pharmacy',
+);
+
+/** Places from which things are collected and not bought. */
+export const COLLECTION_POINTS = defineNouns(
+  'dry cleaner, the cleaners, tailor, cobbler, library, from school, from work, lost property, loft, attic',
 );

@@ -32,6 +32,7 @@ service, set, settle, setup, sew, share, sharpen, shave, ship, shop, shred, shut
 speak, spray, start, sterilise, sterilize, stop, stretch, strip, study, submit, swap, switch, take, talk
 tell, test, text, thank, throw, top up, touch up, track, transfer, treat, trim, try, turn, uninstall
 unlock, unpack, unplug, unsubscribe, update, upgrade, upload, use, verify, visit, vote, wake, walk
+stain, stack, sync, tie, dispose, rebuild, refit, rehang, rewire
 watch, water, wear, weigh, whatsapp, wish, withdraw, work on, work out, wrap, write, stock up`);
 
 /** Words before the verb of an instruction. */
@@ -45,7 +46,7 @@ like you to, lets, go and, stop and, stop by and, stop to, try and, try to, to`)
 /** The lead-ins that also start a new clause in speech with no punctuation. */
 export const CLAUSE_OPENERS = defineWords(`
 need to, i need, we need, i must, i have to, we have to, gotta, remember to, dont forget, must remember
-buy, were out of, im out of, oh and`);
+buy, were out of, im out of, were low, oh and, need more, need a new, need new, get more`);
 
 /** Words that may stand between the start of a clause and its lead-in or verb. */
 export const SPEAKER_WORDS = defineWords(
@@ -56,9 +57,22 @@ export const SPEAKER_WORDS = defineWords(
 export const DISTRIBUTIVE_VERBS = defineWords('bring, pack, take, pay');
 
 export const LIST_ADDITION_VERBS = defineWords(
-  'add, put, include, list, place, insert, stick, throw, pop, write, write down, jot down, note, mark',
+  'add, put, include, list, place, insert, stick, throw, pop, write, write down, jot down, note, mark, need, want, would like',
 );
 
-export const LIST_MAINTENANCE_VERBS = defineWords(
-  'remove, delete, erase, cross, take off, bring up, pull up, open, show, read',
+export const LIST_REMOVAL_VERBS = defineWords('remove, delete, erase, cross, take, get rid of');
+
+/** The words around the entry in "if butter isn't on the list" and "I need flour added to it". */
+export const LIST_CHECKS = defineWords(
+  'check if, see if, if, is, are, make sure that, make sure, do i have',
 );
+export const LIST_PLACEMENTS = defineWords(
+  'added, put, placed, included, listed, isnt, arent, not, on it, to it, on there, on, needs, go, gets',
+);
+
+/** Phrases that start with a verb and give no instruction. */
+export const NON_INSTRUCTIONS = defineWords(`
+do not, do i, do we, do you, have i, have we, have you, have no, thank you for, thank you to, see you
+message from, email from, text from, call from, call with, update from, reply from, phone number, drive in
+order number, order of, change of, paint colour, paint color, paint in, book recommendation, tell me
+lock code, test results, move in date, start date, start time, contact number, sort code, water meter`);

@@ -11,24 +11,30 @@ import { ADMIN_TERMS, EVENT_TERMS, UPKEEP_TERMS } from '../../vocabulary/househo
 import { defineWords } from '../../vocabulary/lexicon';
 import { MEDICAL_TERMS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
-import { SPEAKER_WORDS, TASK_LEAD_INS, TASK_VERBS } from '../../vocabulary/verbs';
-import { isPunctuation, skipFillers } from '../tokens';
+import { NON_INSTRUCTIONS, SPEAKER_WORDS, TASK_LEAD_INS, TASK_VERBS } from '../../vocabulary/verbs';
+import { isNumeric, isPunctuation, skipFillers } from '../tokens';
 import type { Token } from '../tokens';
+import { hasFiniteVerb } from './tense';
 
 const NOUN_LEXICONS = [PRODUCTS, EVENT_TERMS, UPKEEP_TERMS, ADMIN_TERMS, MEDICAL_TERMS];
 const OBJECT_STARTS = [DEFINITE_DETERMINERS, OBJECT_PRONOUNS, SUBJECT_PRONOUNS, PARTICLES];
 const LINKING_VERBS = defineWords(
-  'is, are, was, were, has, due, closes, opens, expires, renews, starts, ends, coming, needs, keeps',
+  'is, are, was, were, has, due, closes, opens, expires, renews, starts, ends, coming, needs, keeps, will',
 );
 const OBLIGATIONS = defineWords('need to, have to, got to, gotta, remember to, forget to, sure to');
+const ADVERBIAL_STARTS = defineWords('for, at, on, from, after, before, when, while, if, next');
+const MAIN_CLAUSE_STARTS = defineWords(
+  'we need, i need, need, buy, get, grab, pick up, call, ring, remember to, dont forget, can you, please',
+);
 const MAX_SUBJECT_LENGTH = 5;
 
 /** Whether the first word is the start of a subject, as in "water bill is due". */
 function startsWithSubject(words: readonly Token[]): boolean {
   let hasPreposition = false;
   for (const token of words.slice(1, MAX_SUBJECT_LENGTH + 1)) {
-    if (LINKING_VERBS.has(token)) return words[0]?.word !== 'pay';
-    hasPreposition ||= PREPOSITIONS.has(token) && !PARTICLES.has(token);
+    if (LINKING_VERBS.has(token))
+      return words[0]?.word !== 'pay' && !(token.word === 'will' && token === words[1]);
+    hasPreposition ||= PREPOSITIONS.has(token) && (token !== words[1] || token.word === 'to');
     const startsObject = !hasPreposition && OBJECT_STARTS.some((lexicon) => lexicon.has(token));
     const endsClause =
       isPunctuation(token) || /^(?:and|before|after)$/.test(token.word) || SUBORDINATORS.has(token);
@@ -41,7 +47,34 @@ function startsWithSubject(words: readonly Token[]): boolean {
 export function startsWithVerb(words: readonly Token[]): boolean {
   const verbLength = TASK_VERBS.matchAt(words, 0);
   if (verbLength === 0 || startsWithSubject(words)) return false;
+  if (NON_INSTRUCTIONS.matchAt(words, 0) > 0) return false;
   return NOUN_LEXICONS.every((lexicon) => lexicon.matchAt(words, 0) <= verbLength);
+}
+
+/** A plain lower-case word before "the" is a verb, as in "creosote the fence". */
+function startsWithUnknownVerb(words: readonly Token[]): boolean {
+  const [first, second] = words;
+  if (!/^(?:the|my|our)$/.test(second?.word ?? '') || !/^[a-z-]{4,}$/.test(first?.text ?? ''))
+    return false;
+  const isOtherWord =
+    /(?:ing|ly|s)$/.test(first?.word ?? '') ||
+    [...NOUN_LEXICONS, PREPOSITIONS, SUBORDINATORS].some((lexicon) => lexicon.has(first));
+  return (
+    !isOtherWord &&
+    !hasFiniteVerb(words) &&
+    !words.some(isNumeric) &&
+    !/^(?:love|hate|half)$/.test(first?.word ?? '')
+  );
+}
+
+/** Returns the index after "for the party" in "for the party we need cups". */
+function skipAdverbial(words: readonly Token[], startIndex: number): number {
+  if (!ADVERBIAL_STARTS.has(words[startIndex])) return startIndex;
+  const mainIndex = words.findIndex(
+    (_, index) =>
+      MAIN_CLAUSE_STARTS.matchAt(words, index) > 0 && !SUBJECT_PRONOUNS.has(words[index - 1]),
+  );
+  return Math.max(startIndex, mainIndex);
 }
 
 interface Opening {
@@ -51,12 +84,18 @@ interface Opening {
 }
 
 export function readOpening(words: readonly Token[]): Opening {
-  const contentIndex = skipFillers(words, 0, LEADING_FILLERS);
-  const bodyIndex = skipFillers(words, 0, TASK_LEAD_INS, LEADING_FILLERS, SPEAKER_WORDS);
+  const contentIndex = skipAdverbial(words, skipFillers(words, 0, LEADING_FILLERS));
+  const bodyIndex = skipFillers(words, contentIndex, TASK_LEAD_INS, LEADING_FILLERS, SPEAKER_WORDS);
   const body = words.slice(bodyIndex);
   const leadIn = words.slice(contentIndex, bodyIndex);
   // "I walk on Tuesdays" has a verb but gives no instruction.
   const isImperative =
-    (leadIn.length === 0 || TASK_LEAD_INS.occursIn(leadIn)) && startsWithVerb(body);
-  return { body, isInstruction: isImperative || (OBLIGATIONS.occursIn(leadIn) && body.length > 0) };
+    (leadIn.length === 0 || TASK_LEAD_INS.occursIn(leadIn)) &&
+    (startsWithVerb(body) || startsWithUnknownVerb(body));
+  const isInfinitive = leadIn[0]?.word === 'to' && !DEFINITE_DETERMINERS.has(body[0]);
+  return {
+    body,
+    isInstruction:
+      isImperative || ((isInfinitive || OBLIGATIONS.occursIn(leadIn)) && body.length > 0),
+  };
 }

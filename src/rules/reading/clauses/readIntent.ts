@@ -9,11 +9,14 @@ import {
   TRAILING_FILLERS,
 } from '../../vocabulary/grammar';
 import { defineWords } from '../../vocabulary/lexicon';
+import { PRODUCTS } from '../../vocabulary/products';
 import { CANCELLATIONS, FACT_CUES } from '../../vocabulary/requests';
 import {
   DISTRIBUTIVE_VERBS,
   LIST_ADDITION_VERBS,
-  LIST_MAINTENANCE_VERBS,
+  LIST_CHECKS,
+  LIST_PLACEMENTS,
+  LIST_REMOVAL_VERBS,
 } from '../../vocabulary/verbs';
 import { readOpening } from './instructions';
 import { isMoment, removeMoments } from './noteTokens';
@@ -67,15 +70,15 @@ function getOwnWords(clause: Clause): Token[] {
     : clause.tokens;
   const words = tidyWords(removeMoments(tokens));
   if (!clause.hasDestination) return words;
-  const { body } = readOpening(words);
-  if (clause.listKind && LIST_MAINTENANCE_VERBS.matchAt(body, 0) > 0) return [];
+  const { body } = readOpening(
+    trimEnd(trimStart(words, LIST_CHECKS), LIST_PLACEMENTS, DANGLING_WORDS, TRAILING_FILLERS),
+  );
+  if (clause.listKind === 'buy' && LIST_REMOVAL_VERBS.matchAt(body, 0) > 0) return [];
   const verbLength = LIST_ADDITION_VERBS.matchAt(body, 0);
-  const object = body.slice(verbLength || 1);
-  const isReference =
-    (verbLength > 0 || body[0]?.word === 'need') &&
-    (OBJECT_PRONOUNS.has(object[0]) || object.every(REFERENCES.has));
-  if (isReference) return [];
-  return verbLength > 0 ? object : words;
+  const object = body.slice(verbLength);
+  return verbLength > 0 && (OBJECT_PRONOUNS.has(object[0]) || object.every(REFERENCES.has))
+    ? []
+    : object;
 }
 
 export function readIntent(clause: Clause): Intent {
@@ -88,7 +91,10 @@ export function readIntent(clause: Clause): Intent {
   const purchases = findPurchases(body, isDelimited);
   if (purchases) return { kind: 'buy', entries: purchases, subject: isInstruction ? body : words };
 
-  const isAppointment = !clause.isRequested && clause.tokens.some(isMoment);
+  const isAppointment =
+    !clause.isRequested &&
+    clause.tokens.some((token) => isMoment(token) && token.time?.preposition !== 'for') &&
+    PRODUCTS.countMatches(words) < 3;
   const products =
     isInstruction || isAppointment || listKind || FACT_CUES.occursIn(words)
       ? null

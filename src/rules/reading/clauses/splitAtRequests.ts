@@ -38,8 +38,11 @@ function findRequestWords(sentence: NoteToken[], pattern: RegExp): NoteToken[] {
   for (let count = 0; count < MAX_REQUEST_COUNT; count += 1) {
     const range = findPattern(words, pattern);
     if (!range) break;
+    const endIndex = skipAddressee(words, range.endIndex);
+    const matchedWords = words.splice(range.startIndex, endIndex - range.startIndex);
+    // A final "to" stays in the sentence, where it marks the next word as a verb.
     requestWords.push(
-      ...words.splice(range.startIndex, skipAddressee(words, range.endIndex) - range.startIndex),
+      ...(matchedWords.at(-1)?.word === 'to' ? matchedWords.slice(0, -1) : matchedWords),
     );
   }
   return requestWords;

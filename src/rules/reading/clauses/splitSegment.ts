@@ -8,6 +8,7 @@ import {
   PEOPLE,
   PREPOSITIONS,
   PRESENT_VERBS,
+  QUESTION_STARTS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../../vocabulary/grammar';
@@ -15,11 +16,12 @@ import { ADMIN_TERMS, EVENT_TERMS, HOME_TERMS, UPKEEP_TERMS } from '../../vocabu
 import { defineWords } from '../../vocabulary/lexicon';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
+import { REPLACEMENT_REQUEST } from '../../vocabulary/requests';
 import { CLAUSE_OPENERS, TASK_LEAD_INS, TASK_VERBS } from '../../vocabulary/verbs';
 import { describesSameTime } from '../dates/groupTimePhrases';
 import { findPurchases } from '../lists/findPurchases';
 import { isProductPrefix } from '../lists/splitDictatedList';
-import { trimStart } from '../tokens';
+import { findPattern, trimStart } from '../tokens';
 import { readOpening, startsWithVerb } from './instructions';
 import { isContent, isMoment, removeMoments } from './noteTokens';
 import type { NoteToken } from './noteTokens';
@@ -46,13 +48,14 @@ const WINDOW_LENGTH = 16;
 function describeRun(tokens: NoteToken[]) {
   const words = trimStart(removeMoments(tokens), LEADING_FILLERS);
   const { body, isInstruction } = readOpening(words);
+  const subordinatorIndex = SUBORDINATORS.findIndex(words);
   const isPurchase = findPurchases(body) !== null;
   return {
     words,
     body,
     isPurchase,
     isAction: isInstruction || isPurchase,
-    hasVerb: hasFiniteVerb(words),
+    hasVerb: hasFiniteVerb(subordinatorIndex > 0 ? words.slice(0, subordinatorIndex) : words),
     time: tokens.find(isMoment)?.time,
   };
 }
@@ -77,6 +80,7 @@ function isBoundaryAtConnector(current: Run, next: Run): boolean {
   if (next.isAction) return !(current.isPurchase && continuesPurchase(next));
   if (SUBJECT_PRONOUNS.has(next.words[0])) return true;
   const hasProduct = PRODUCTS.occursIn(next.words);
+  if (findPattern(next.body, REPLACEMENT_REQUEST)) return true;
   if (!current.isAction && !current.hasVerb && !current.time) {
     return Boolean(next.time) && PRODUCTS.occursIn(current.words) && !hasProduct;
   }
@@ -102,7 +106,10 @@ function isUnmarkedBoundary(current: Run, previous: NoteToken, following: NoteTo
     return false;
   const isComplete =
     (current.isAction && current.body.length > 1) || current.hasVerb || Boolean(current.time);
-  if (CLAUSE_OPENERS.matchAt(following, 0) > 0) return isComplete && !PRESENT_VERBS.has(previous);
+  if (CLAUSE_OPENERS.matchAt(following, 0) > 0)
+    return (
+      isComplete && !PRESENT_VERBS.has(previous) && QUESTION_STARTS.matchAt(current.body, 0) === 0
+    );
   if (previous.time) {
     if (PREPOSITIONS.has(following[0]) || SUBORDINATORS.has(following[0])) return false;
     const next = describeRun(following);
@@ -120,6 +127,13 @@ function isUnmarkedBoundary(current: Run, previous: NoteToken, following: NoteTo
     !isNounLike &&
     !PARTICLES.has(previous) &&
     OBJECT_LEXICONS.some((lexicon) => lexicon.has(object))
+  );
+}
+
+/** No clause starts inside "salt and vinegar" or directly after "no wait". */
+function isInsidePhrase(tokens: NoteToken[], index: number): boolean {
+  return (
+    PRODUCTS.matchAt(tokens, index - 1) > 1 || CORRECTION_MARKERS.matchAt(tokens, index - 2) === 2
   );
 }
 
@@ -145,7 +159,7 @@ export function splitSegment(tokens: NoteToken[]): NoteToken[][] {
       return;
 
     const following = takeUntilConnector(tokens, isConnector(token) ? index + 1 : index);
-    if (following.length === 0) return;
+    if (following.length === 0 || isInsidePhrase(tokens, index)) return;
     const current = {
       ...describeRun(tokens.slice(startIndex, Math.min(index, startIndex + WINDOW_LENGTH))),
       time,

@@ -4,7 +4,9 @@ import {
   PARTICIPLE_CUES,
   PRESENT_VERBS,
 } from '../../vocabulary/grammar';
+import { EVENT_TERMS } from '../../vocabulary/household';
 import { defineWords } from '../../vocabulary/lexicon';
+import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { PRODUCT_MODIFIERS } from '../../vocabulary/shopping';
 import { TASK_VERBS } from '../../vocabulary/verbs';
@@ -15,11 +17,25 @@ type Tense = 'past' | 'present';
 /** An infinitive after one of these is in the past too: "went to see". */
 const PAST_INFINITIVE_VERBS = defineWords('used, went, came, had, managed, tried');
 
+const ARRANGEMENTS = [
+  EVENT_TERMS,
+  MEDICAL_APPOINTMENTS,
+  defineWords('reservation, reservations, booking, slot, plans'),
+];
+
+/** "Tom's got football" and "made an appointment" are past forms that describe a plan. */
+function describesArrangement(tokens: readonly Token[], index: number): boolean {
+  if (!/^(?:got|made)$/.test(tokens[index]?.word ?? '')) return false;
+  const object = tokens.slice(index + 1, index + 4);
+  return ARRANGEMENTS.some((lexicon) => lexicon.occursIn(object));
+}
+
 /** Returns the tense of the finite verb at `index`, or null if the word there is none. */
 function getTenseAt(tokens: readonly Token[], index: number): Tense | null {
   const token = tokens[index];
   if (!token) return null;
   if (/^we['’]re$/i.test(token.text) || PRESENT_VERBS.has(token)) return 'present';
+  if (describesArrangement(tokens, index)) return 'present';
   const isRegularPast = /[^e]ed$/.test(token.word) && !PRODUCT_MODIFIERS.has(token);
   if (!isRegularPast && IRREGULAR_PAST_VERBS.matchAt(tokens, index) === 0) return null;
   if (NON_PAST_WORDS.matchAt(tokens, index) > 0 || NON_PAST_WORDS.matchAt(tokens, index - 1) > 1)

@@ -1,9 +1,8 @@
 // Times as people say them. chrono's own parsers read "3pm", "15:30" and their ranges.
-import { COUNTED_NOUNS, DAY_PART_WORDS, NUMBER_LABELS } from '../../vocabulary/calendar';
-import { MEASURES } from '../../vocabulary/shopping';
-import { isAtPhraseEnd } from './dayParsers';
-import { defineParser, getNextTokens, getPreviousTokens } from './fragments';
-import type { FragmentFields, Surroundings } from './fragments';
+import { DAY_PART_WORDS } from '../../vocabulary/calendar';
+import { defineParser } from './fragments';
+import type { FragmentFields } from './fragments';
+import { isAmount, weighBareNumber } from './surroundings';
 import { ONE_DAY, TODAY } from './timeFields';
 import type { DayPart } from './timeFields';
 
@@ -23,30 +22,6 @@ function createClock(hourText: string, minuteOffset: number, meridiem = ''): Fra
   const hour = meridiem ? (statedHour % 12) + (meridiem === 'p' ? 12 : 0) : statedHour;
   const minutes = ((hour + 24) * 60 + minuteOffset) % (24 * 60);
   return { clocks: [{ hour: Math.floor(minutes / 60), minute: minutes % 60, isAmbiguous }] };
-}
-
-/** Whether the words around a number show it to be an amount, a score or an address. */
-export function isAmount(surroundings: Surroundings): boolean {
-  if (
-    /^(?:[%°"'/]|[.,:-]\d| (?:a|an|per) (?:month|week|year|kilo|pound|litre|gallon|head)\b)/.test(
-      surroundings.after,
-    )
-  )
-    return true;
-  const previous = getPreviousTokens(surroundings).filter(
-    ({ word }) => !/^(?:at|is|was|of|set|to|:)$/.test(word),
-  );
-  const isPlace = /\b(?:room|flat|apartment|unit) at $/.test(surroundings.before);
-  if (NUMBER_LABELS.has(previous.at(-1)) && !isPlace) return true;
-  const next = getNextTokens(surroundings);
-  if (/^ each (?:day|night|morning|evening|week)/.test(surroundings.after)) return false;
-  if (COUNTED_NOUNS.matchAt(next, 0) > 0 || MEASURES.has(next[0])) return true;
-  return (
-    !isAtPhraseEnd(surroundings) &&
-    /^ [a-z]+ (?:street|st|road|rd|avenue|ave|lane|drive|close|way|court)\b/.test(
-      surroundings.after,
-    )
-  );
 }
 
 const SPOKEN_MINUTES: Record<string, number> = { half: 30, quarter: 15 };
@@ -76,31 +51,16 @@ const spokenClockParser = defineParser(
 const bareClockParser = defineParser(
   `(\\d{1,2})(?:([ .:]?)([0-5]\\d))?(?: ?(oclock|ish|hrs))?${MERIDIEM}((?: ?- ?| (?:to|till|til|until|and|or) )\\d{1,2}(?:[.:][0-5]\\d)?(?![\\d:./]| ?[ap]m))?`,
   ([hour = '', separator, minute, suffix, meridiem, rangeEnd = ''], surroundings) => {
-    const { before } = surroundings;
     const clock = createClock(hour, Number(minute), meridiem);
     if (!clock || (suffix === 'hrs' && !minute)) return null;
-    if (rangeEnd.startsWith(' and') && !before.endsWith('between ')) {
+    if (rangeEnd.startsWith(' and') && !surroundings.before.endsWith('between ')) {
       const [secondHour = '', secondMinute = 0] = rangeEnd.slice(' and '.length).split(/[.:]/);
       clock.clocks?.push(...(createClock(secondHour, Number(secondMinute))?.clocks ?? []));
     }
     if (meridiem || (suffix && suffix !== 'ish')) return clock;
-    if (isAmount(surroundings) || /\d(?:-| by | x )$/.test(before)) return null;
-    if (separator === ':' || /\bat (?:about |around |like )?$/.test(before)) return clock;
-    const isYear = !separator && /^(?:19|20)$/.test(hour) && minute !== '';
-    if (
-      isYear ||
-      !(
-        isAtPhraseEnd(surroundings) ||
-        (minute && separator) ||
-        /^ \w+day\b/.test(surroundings.after)
-      )
-    )
-      return null;
-    if (/\b(?:by|before|(?:alarm|reminder|alert|taxi|cab) for) $/.test(before)) return clock;
-    if (/\b(?:table|reservation|booking|dinner|lunch|room|tickets?) for $/.test(before) && !minute)
-      return null;
-    const hasCue = /\b(?:for|from|between|around|about|after|until|till) $/.test(before);
-    return { ...clock, requiredNeighbour: hasCue || separator || rangeEnd ? 'either' : 'before' };
+    const evidence = weighBareNumber(hour + separator + minute + rangeEnd, surroundings);
+    if (evidence === 'sufficient') return clock;
+    return evidence && { ...clock, requiredNeighbour: evidence };
   },
 );
 

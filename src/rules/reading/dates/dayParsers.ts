@@ -2,22 +2,19 @@
 import {
   AMBIGUOUS_WEEKDAY_ABBREVIATIONS,
   HOLIDAYS,
-  HOUR_FOLLOWERS,
   MONTH_NAMES,
   SEASON_MONTHS,
   WEEKDAY_ABBREVIATIONS,
   WEEKDAY_NAMES,
   WEEKDAY_PREFIXES,
 } from '../../vocabulary/calendar';
-import { TASK_VERBS } from '../../vocabulary/verbs';
-import { defineParser, getNextTokens } from './fragments';
-import type { FragmentFields, Surroundings } from './fragments';
-import { TODAY } from './timeFields';
+import { defineParser } from './fragments';
+import type { FragmentFields } from './fragments';
+import { followsCorrection, isAtPhraseEnd } from './surroundings';
 import type { Period, TimeFields } from './timeFields';
-import { negateSpan, parseSpan, SPAN } from './timeSpans';
 
 export const WEEKDAY = `${WEEKDAY_NAMES}|${WEEKDAY_ABBREVIATIONS}|${AMBIGUOUS_WEEKDAY_ABBREVIATIONS}`;
-const DIRECTION = 'this coming|this past|this next|this|coming|upcoming|next|following|last';
+const DIRECTION = 'th(?:is|e) (?:up)?coming|this past|this next|this|next|following|last';
 const ORDINAL = '(\\d{1,2})(?:st|nd|rd|th)';
 const EDGE = '(?:the )?(start|beginning|middle|end) of|(early|mid|late)';
 const PERIOD_UNITS = ['weekend', 'week', 'month', 'year'] as const;
@@ -28,14 +25,7 @@ export function parseWeekday(name: string): number {
   return WEEKDAY_PREFIXES.indexOf(name.slice(0, 2));
 }
 
-/** Whether a phrase ends here, so that a number or an adverb before it describes no noun. */
-export function isAtPhraseEnd(surroundings: Surroundings): boolean {
-  if (/^(?: ?$| ?[\n;!?)(]|[.,:](?!\d)| [-&\d])/.test(surroundings.after)) return true;
-  const [next] = getNextTokens(surroundings);
-  return HOUR_FOLLOWERS.has(next) || TASK_VERBS.has(next);
-}
-
-function parseDirection(word: string): Pick<TimeFields, 'direction'> {
+export function parseDirection(word: string): Pick<TimeFields, 'direction'> {
   if (/last|past/.test(word)) return { direction: 'last' };
   if (/next|following/.test(word)) return { direction: 'next' };
   return word === 'this' ? { direction: 'this' } : {};
@@ -68,6 +58,7 @@ const weekdayParser = defineParser(
   `(?:(${DIRECTION}) )?(${WEEKDAY})(?:'s)?( week| after next)?`,
   ([direction = '', name = '', weekSuffix], surroundings) => {
     const fields: FragmentFields = { weekdays: [parseWeekday(name)], ...parseDirection(direction) };
+    if (/\b(?:mrs?|ms|miss|called|named)\.? $/.test(surroundings.before)) return null;
     if (weekSuffix) fields.shift = { amount: 1, unit: 'week' };
     if (direction || !AMBIGUOUS_WEEKDAY_ABBREVIATIONS.includes(name)) return fields;
     if (
@@ -102,7 +93,7 @@ const dayOfMonthParser = defineParser(
     ) {
       return { dayOfMonth };
     }
-    const hasCue = /\b(?:the|on|by|due|every) $/.test(surroundings.before);
+    const hasCue = /\b(?:the|on|by|due|every|\d+(?:st|nd|rd|th) and) $/.test(surroundings.before);
     if (hasCue && isAtPhraseEnd(surroundings)) return { dayOfMonth };
     return /day,? (?:the )?$/.test(surroundings.before) || isAtPhraseEnd(surroundings)
       ? { dayOfMonth, requiredNeighbour: 'either' }
@@ -130,7 +121,10 @@ const monthEdgeParser = defineParser(
 
 const monthParser = defineParser(
   `(?:(?:${EDGE})[ -])?(?:(${DIRECTION}) )?(${MONTH_NAMES}|jan|feb|aug|sept|oct|nov|dec)(?: (\\d{4}))?(?!')`,
-  ([edgeNoun = '', edgeAdjective = '', direction = '', name = '', year], { before }) => {
+  ([edgeNoun = '', edgeAdjective = '', direction = '', name = '', year], surroundings) => {
+    const { before } = surroundings;
+    if (followsCorrection(surroundings))
+      return { month: parseMonth(name), requiredNeighbour: 'before' };
     const edge = parseEdge(edgeNoun + edgeAdjective);
     const hasCue = /\b(?:in|until|during|before|due|expires|day of|since) $/.test(before);
     const isVerb = direction === 'this' && name === 'may';
@@ -163,58 +157,6 @@ const holidayParser = defineParser(
   },
 );
 
-function readDistance(spanText: string): FragmentFields {
-  const span = parseSpan(spanText);
-  const isVague = spanText.includes('few');
-  return span.unit === 'minute'
-    ? { elapsedMinutes: span.amount, isVague }
-    : { fromToday: span, isVague };
-}
-
-const distanceParsers = [
-  defineParser(
-    `(?:in|within|after) (?:about |around |another |like |exactly |roughly )?(${SPAN})(?:'?s?'? time| from now)?`,
-    ([span = '']) => readDistance(span),
-  ),
-  defineParser(`(${SPAN}) (?:from now|(?:from|after) this day)`, ([span = '']) =>
-    readDistance(span),
-  ),
-  defineParser(`(${SPAN})`, ([span = ''], { before, after }) => {
-    const isTimer =
-      /(?:timer|alarm|reminder)(?: for| of)? $/.test(before) || after.startsWith(' timer');
-    return isTimer ? readDistance(span) : null;
-  }),
-  defineParser(`(${SPAN}) ago`, ([text = '']) => {
-    const span = parseSpan(text);
-    return { fromToday: span.unit === 'minute' ? TODAY : negateSpan(span), direction: 'last' };
-  }),
-  defineParser(
-    `(?:within |over )?(?:the )?(next|coming|last|past) (${SPAN})`,
-    ([word = '', span = '']) =>
-      parseDirection(word).direction === 'last'
-        ? { window: negateSpan(parseSpan(span)), direction: 'last' }
-        : { window: parseSpan(span) },
-  ),
-];
-
-const shiftParsers = [
-  defineParser(
-    `(?:(${SPAN})|the (day|week|night|evening)) (?:before(?:hand)?|prior(?: to)?|ahead(?: of time| of)?|in advance|earlier|early)`,
-    ([span, unit = '']) => ({
-      shift: negateSpan(parseSpan(span || unit)),
-      ...(/night|evening/.test(unit) && { dayParts: ['evening'] }),
-    }),
-  ),
-  defineParser(
-    `(?:in )?(${SPAN})(?: from| on| after)?(?= (?:this |next )?(?:today|tomorrow|${WEEKDAY})\\b)`,
-    ([text = ''], { before }) => {
-      const shift = parseSpan(text);
-      const isRate = /\b(?:once|twice|times|every|for|per|days|\d+) $/.test(before);
-      return shift.unit === 'minute' || isRate ? null : { shift };
-    },
-  ),
-];
-
 export const DAY_PARSERS = [
   relativeDayParser,
   weekdayPositionParser,
@@ -225,6 +167,4 @@ export const DAY_PARSERS = [
   monthParser,
   seasonParser,
   holidayParser,
-  ...distanceParsers,
-  ...shiftParsers,
 ];

@@ -1,11 +1,14 @@
 import { Chrono, configuration } from 'chrono-node/en';
 import type { ParsedResult, Refiner } from 'chrono-node/en';
 import { DATE_LOOKALIKES, MONTH_FIRST_REGIONS } from '../../vocabulary/calendar';
-import { CLOCK_PARSERS, isAmount } from './clockParsers';
-import { DAY_PARSERS, isAtPhraseEnd } from './dayParsers';
-import { defineParser, Fragment, getSurroundings } from './fragments';
-import type { FragmentFields, Surroundings } from './fragments';
+import { CLOCK_PARSERS } from './clockParsers';
+import { DAY_PARSERS } from './dayParsers';
+import { defineParser, Fragment } from './fragments';
+import type { FragmentFields, FragmentMatch } from './fragments';
+import { OFFSET_PARSERS } from './offsetParsers';
 import { REPEAT_PARSERS } from './repeatParsers';
+import { getSurroundings, isAmount, isAtPhraseEnd } from './surroundings';
+import type { Surroundings } from './surroundings';
 import type { TimeFields } from './timeFields';
 
 function readStatedDate(components: ParsedResult['start']): TimeFields {
@@ -88,23 +91,30 @@ const overlapRefiner: Refiner = {
 /** Matches "Black Friday" with no fields, so that it displaces the weekday inside it. */
 const lookalikeParser = defineParser(DATE_LOOKALIKES, () => ({}));
 
-const chronoByDayOrder = new Map<boolean, Chrono>();
+let chrono: Chrono | undefined;
 
-function getChrono(isDayFirst: boolean): Chrono {
-  const chrono =
-    chronoByDayOrder.get(isDayFirst) ??
-    new Chrono({
-      parsers: [
-        lookalikeParser,
-        ...REPEAT_PARSERS,
-        ...DAY_PARSERS,
-        ...CLOCK_PARSERS,
-        ...configuration.createConfiguration(true, isDayFirst).parsers,
-      ],
-      refiners: [libraryResultRefiner, overlapRefiner],
-    });
-  chronoByDayOrder.set(isDayFirst, chrono);
+function getChrono(): Chrono {
+  // Strict and month-first. The day-first configuration would not read "June 18".
+  chrono ??= new Chrono({
+    parsers: [
+      lookalikeParser,
+      ...REPEAT_PARSERS,
+      ...DAY_PARSERS,
+      ...OFFSET_PARSERS,
+      ...CLOCK_PARSERS,
+      ...configuration.createConfiguration(true, false).parsers,
+    ],
+    refiners: [libraryResultRefiner, overlapRefiner],
+  });
   return chrono;
+}
+
+/** chrono has already swapped the numbers of 25/12, in which the first cannot be a month. */
+function putDayFirst({ text, fields }: Fragment): FragmentFields {
+  const { dayOfMonth, month } = fields;
+  const isAmbiguous =
+    /^\d{1,2}[/.-]\d[\d/.-]*$/.test(text) && dayOfMonth !== undefined && dayOfMonth <= 12;
+  return isAmbiguous ? { ...fields, dayOfMonth: month, month: dayOfMonth } : fields;
 }
 
 export function isInRegions(languageTag: string, regions: readonly string[]): boolean {
@@ -115,9 +125,15 @@ export function isInRegions(languageTag: string, regions: readonly string[]): bo
 const REFERENCE_DATE = new Date('2028-03-01T12:00Z');
 
 /** Finds the fragments of `normalisedText`, in order and without overlaps. */
-export function findFragments(normalisedText: string, languageTag: string): Fragment[] {
-  return getChrono(!isInRegions(languageTag, MONTH_FIRST_REGIONS))
+export function findFragments(normalisedText: string, languageTag: string): FragmentMatch[] {
+  const isMonthFirst = isInRegions(languageTag, MONTH_FIRST_REGIONS);
+  return getChrono()
     .parse(normalisedText, REFERENCE_DATE)
     .filter((result) => result instanceof Fragment)
-    .filter(({ fields }) => Object.keys(fields).length > 0);
+    .filter(({ fields }) => Object.keys(fields).length > 0)
+    .map((fragment) => ({
+      start: fragment.index,
+      end: fragment.index + fragment.text.length,
+      fields: isMonthFirst ? fragment.fields : putDayFirst(fragment),
+    }));
 }

@@ -2,15 +2,11 @@ import { CORRECTION_FILLERS, CORRECTION_MARKERS } from '../../vocabulary/grammar
 import { defineWords } from '../../vocabulary/lexicon';
 import { tokeniseText, trimStart } from '../tokens';
 import { findFragments } from './findFragments';
-import { getSurroundings } from './fragments';
-import type { FragmentFields } from './fragments';
+import type { FragmentFields, FragmentMatch } from './fragments';
 import { normaliseText } from './normaliseText';
-import { canCombine, combineFields, hasDay } from './timeFields';
-import type { TimeMatch, TimePhrase } from './timeFields';
-
-interface Candidate extends TimeMatch {
-  fields: FragmentFields;
-}
+import { getSurroundings } from './surroundings';
+import { canCombine, combineFields, hasDay, replaceFields } from './timeFields';
+import type { TimePhrase } from './timeFields';
 
 /** Returns the fields of two neighbours as one, or null if they stay apart. */
 type JoinRule = (
@@ -30,11 +26,13 @@ const MOVE_VERB =
   /\b(?:mov|chang|reschedul|postpon|push|switch|brought)\w*\b[^.\n]* from (?:the )?$/;
 const NEGATION = /\b(?:not|instead of|rather than|except|since|dated) (?:on |at |the )*$/;
 const PREPOSITION =
-  /\b((?:(?:at|on|by|for|from|around|about|before|after|between|starting|beginning|until|till|in|during|no later than) ){0,3})(?:the )?$/;
+  /\b((?:starting |beginning )?(?:(?:at|on|by|for|from|before|after|between|until|till|in|during|no later than) )?(?:around |about )?)(?:the )?$/;
+const CORRECTION_LEAD_IN =
+  /\b(?:actually,? no|no,? (?:wait|sorry|actually)|wait,? no|i meant?|make that|scratch that|actually,? make it|sorry)\b(?:[ ,.]+(?:no|wait|actually|i meant?|make (?:it|that)|it'?s|at|on|the))*[ ,.]*$/;
 const CORRECTION_PREPOSITIONS = defineWords('at, on, the, by, for');
 
-const joinList: JoinRule = (first, second, gap) => {
-  if (!LIST_GAP.test(gap)) return null;
+const joinList: JoinRule = (first, second, gap, before) => {
+  if (!LIST_GAP.test(gap) || NEGATION.test(before)) return null;
   if (first.weekdays && second.weekdays && !second.direction) {
     const weekdays = [...new Set([...first.weekdays, ...second.weekdays])];
     return { ...combineFields(first, second), weekdays, requiredNeighbour: undefined };
@@ -53,23 +51,11 @@ const joinComplement: JoinRule = (first, second, gap) => {
   return { ...combineFields(first, second), requiredNeighbour: undefined };
 };
 
-function replaceFields(first: FragmentFields, second: FragmentFields): FragmentFields {
-  const { clocks, dayParts, interval, month } = first;
-  const keptFields = hasDay(second)
-    ? {
-        ...(clocks && { clocks }),
-        ...(dayParts && { dayParts }),
-        ...(interval && { interval }),
-        ...(month && second.dayOfMonth && { month }),
-      }
-    : first;
-  return { ...keptFields, ...second, requiredNeighbour: undefined };
-}
-
 /** "Tuesday, no wait, Wednesday" and "moved from Tuesday to Wednesday" */
 const joinCorrection: JoinRule = (first, second, gap, before) => {
   if (first.requiredNeighbour) return null;
-  if (RANGE_GAP.test(gap) && MOVE_VERB.test(before)) return replaceFields(first, second);
+  const correctedFields = { ...replaceFields(first, second), requiredNeighbour: undefined };
+  if (RANGE_GAP.test(gap) && MOVE_VERB.test(before)) return correctedFields;
   const tokens = tokeniseText(gap);
   const hasMarker = CORRECTION_MARKERS.occursIn(tokens) || /\b(?:no|actually|wait)\b/.test(gap);
   const otherWords = trimStart(
@@ -78,7 +64,7 @@ const joinCorrection: JoinRule = (first, second, gap, before) => {
     CORRECTION_FILLERS,
     CORRECTION_PREPOSITIONS,
   );
-  return hasMarker && otherWords.length === 0 ? replaceFields(first, second) : null;
+  return hasMarker && otherWords.length === 0 ? correctedFields : null;
 };
 
 /** "Monday to Wednesday" and "Monday or Tuesday" */
@@ -91,8 +77,8 @@ const joinRange: JoinRule = (first, second, gap) => {
     : combineFields(first, second);
 };
 
-function applyJoinRule(text: string, candidates: Candidate[], rule: JoinRule): Candidate[] {
-  const joined: Candidate[] = [];
+function applyJoinRule(text: string, candidates: FragmentMatch[], rule: JoinRule): FragmentMatch[] {
+  const joined: FragmentMatch[] = [];
   for (const candidate of candidates) {
     const previous = joined.at(-1);
     const isNear = previous && candidate.start - previous.end <= MAX_GAP_LENGTH;
@@ -111,26 +97,35 @@ function applyJoinRule(text: string, candidates: Candidate[], rule: JoinRule): C
   return joined;
 }
 
+/** In "turn the heating on tomorrow" and "the train gets in Thursday", the word is the verb's. */
+function endsWithParticle(before: string, phrase: string, fields: FragmentFields): boolean {
+  const namesOneDay = Boolean(fields.weekdays ?? fields.dayOfMonth);
+  if (before.endsWith(' in ')) return namesOneDay || !(fields.month ?? fields.window);
+  return before.endsWith(' on ') && (!namesOneDay || /^(?:every|each|this|next) /.test(phrase));
+}
+
 /** Finds each run of words in `source` that states a date, a time or a repeat. */
 export function findTimePhrases(source: string, languageTag: string): TimePhrase[] {
   const { text, sourceOffsets } = normaliseText(source);
-  const fragments = findFragments(text, languageTag).map(
-    ({ index, text: { length }, fields }): Candidate => ({
-      start: index,
-      end: index + length,
-      fields,
-    }),
-  );
+  const fragments = findFragments(text, languageTag);
   return [joinList, joinComplement, joinCorrection, joinRange]
     .reduce((candidates, rule) => applyJoinRule(text, candidates, rule), fragments)
     .flatMap(({ start, end, fields: { requiredNeighbour, ...fields } }) => {
       const { before } = getSurroundings(text, start, end);
       if (requiredNeighbour || NEGATION.test(before)) return [];
-      const [leadIn = '', preposition = ''] = PREPOSITION.exec(before) ?? [];
-      return {
-        start: sourceOffsets[start - leadIn.length] ?? 0,
-        end: sourceOffsets[end] ?? source.length,
+      const [leadIn = '', preposition = ''] = endsWithParticle(
+        before,
+        text.slice(start, end),
         fields,
+      )
+        ? []
+        : (PREPOSITION.exec(before) ?? []);
+      const [correction] = CORRECTION_LEAD_IN.exec(before) ?? [];
+      const isBound = /start|begin|from|til/.test(preposition);
+      return {
+        start: sourceOffsets[start - (correction ?? leadIn).length] ?? 0,
+        end: sourceOffsets[end] ?? source.length,
+        fields: { ...fields, isBound, isCorrection: correction !== undefined },
         preposition: preposition.trim(),
       };
     });

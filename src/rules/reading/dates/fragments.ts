@@ -1,14 +1,18 @@
 import { ParsingResult } from 'chrono-node/en';
 import type { Parser } from 'chrono-node/en';
-import { tokeniseText } from '../tokens';
-import type { Token } from '../tokens';
-import type { TimeFields } from './timeFields';
+import { getSurroundings } from './surroundings';
+import type { Surroundings } from './surroundings';
+import type { TimeFields, TimeMatch } from './timeFields';
 
-export type ParsingContext = Parameters<Parser['pattern']>[0];
+type ParsingContext = Parameters<Parser['pattern']>[0];
 
 export interface FragmentFields extends TimeFields {
   /** Set where the words are a time only beside another fragment, as in "sat 10am". */
   requiredNeighbour?: 'before' | 'either';
+}
+
+export interface FragmentMatch extends TimeMatch {
+  fields: FragmentFields;
 }
 
 /** The smallest unit that a parser finds: one day, one clock time or one interval. */
@@ -19,29 +23,6 @@ export class Fragment extends ParsingResult {
     super(context.reference, index, text);
     this.fields = fields;
   }
-}
-
-/** The text on each side of a match. Its length is bounded, so that reading time stays linear. */
-export interface Surroundings {
-  before: string;
-  after: string;
-}
-
-const SURROUNDING_LENGTH = 40;
-
-export function getSurroundings(text: string, start: number, end: number): Surroundings {
-  return {
-    before: text.slice(Math.max(0, start - SURROUNDING_LENGTH), start),
-    after: text.slice(end, end + SURROUNDING_LENGTH),
-  };
-}
-
-export function getNextTokens({ after }: Surroundings): Token[] {
-  return tokeniseText(after.split(' ', 3).join(' '));
-}
-
-export function getPreviousTokens({ before }: Surroundings): Token[] {
-  return tokeniseText(before.split(' ').slice(-4).join(' '));
 }
 
 /** Defines a chrono parser for whole words of normalised text. Absent groups are empty strings. */

@@ -3,8 +3,11 @@ import type { TimeFields, TimePhrase } from './timeFields';
 
 /** Whether two phrases that stand apart add up to one time, as "tonight" and "at eight" do. */
 export function describesSameTime(first: TimeFields, second: TimeFields): boolean {
+  if (second.isCorrection) return true;
   if (!canCombine(first, second)) return false;
-  if (first.interval || second.interval) return true;
+  if (first.interval && second.interval)
+    return first.interval.unit === second.interval.unit && !(hasDay(first) && hasDay(second));
+  if (first.interval ? second.isBound : first.isBound && second.interval) return true;
   const isWeekdayOfPeriod = (first.period && second.weekdays) || (first.weekdays && second.period);
   const fixesDay = (fields: TimeFields) => hasDay(fields) || fields.elapsedMinutes !== undefined;
   return Boolean(isWeekdayOfPeriod) || !fixesDay(first) || !fixesDay(second);
@@ -21,6 +24,9 @@ export function groupTimePhrases(phrases: readonly TimePhrase[]): TimeFields[] {
       groups.splice(-1, 1, combineFields(previous, fields));
     } else if (previous && fields.clocks && !hasDay(fields)) {
       groups.push({ ...previous, dayParts: undefined, elapsedMinutes: undefined, ...fields });
+    } else if (previous?.dayOfMonth && !previous.month && fields.dayOfMonth) {
+      // In "the 1st and 15th of every month", the ending covers both days.
+      groups.splice(-1, 1, { interval: fields.interval, month: fields.month, ...previous }, fields);
     } else {
       // In "every Tuesday at 5 and Thursday at 6", "every" covers both days.
       groups.push(

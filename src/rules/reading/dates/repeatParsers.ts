@@ -1,7 +1,8 @@
 import { MONTH_NAMES, WEEKDAY_NAMES, WORKING_WEEKDAYS } from '../../vocabulary/calendar';
 import { parseDayPart } from './clockParsers';
-import { isAtPhraseEnd, parseWeekday, WEEKDAY } from './dayParsers';
+import { parseWeekday, WEEKDAY } from './dayParsers';
 import { defineParser } from './fragments';
+import { isAtPhraseEnd } from './surroundings';
 import { ONE_DAY } from './timeFields';
 import type { TimeSpan } from './timeFields';
 import { parseSpan, SPAN, UNIT } from './timeSpans';
@@ -133,8 +134,9 @@ export const REPEAT_PARSERS = [
   defineParser('7 days a week', () => ({ interval: ONE_DAY })),
   defineParser(
     `for (?:the next |another )?(${SPAN})|for the next (${UNIT})|(\\d{1,2})[ -]day course`,
-    ([span, unit, dayCount]) => ({
-      length: parseSpan(span || unit || `${dayCount} days`),
-    }),
+    ([span, unit, dayCount], { before }) =>
+      /(?:timer|alarm|reminder) $/.test(before)
+        ? null
+        : { length: parseSpan(span || unit || `${dayCount} days`) },
   ),
 ];

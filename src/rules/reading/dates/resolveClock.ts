@@ -1,24 +1,28 @@
 import { DAY_PART_TIMES } from '../../../constants/defaults';
 import type { LocalTime } from '../../../types/time';
 import { fromPickerTime } from '../../time/pickerValues';
-import { EVENING_CUES, MORNING_CUES } from '../../vocabulary/calendar';
+import { DAYTIME_CUES, EVENING_CUES, MORNING_CUES } from '../../vocabulary/calendar';
 import type { Token } from '../tokens';
 import type { ClockTime, DayPart, TimeFields } from './timeFields';
 
 const ASSUMED_TIMES: Record<DayPart, LocalTime> = { ...DAY_PART_TIMES, midday: '12:00' };
 const FIRST_MORNING_HOUR = 8;
 const FIRST_WAKING_HOUR = 4;
+const DAYTIME_START = '06:30';
 
-export interface ClockHints {
-  /** The part of the day that the subject suggests, such as the evening for "dinner". */
-  subjectDayPart: DayPart | null;
+/** The hours that a note's subject suggests, such as the evening for "dinner". */
+export type UsualHours = 'morning' | 'daytime' | 'evening' | null;
+
+interface ClockHints {
+  usualHours: UsualHours;
   /** The current time, if the clock time may be today's. */
   currentTime: LocalTime | null;
 }
 
-export function findSubjectDayPart(tokens: readonly Token[]): DayPart | null {
+export function findUsualHours(tokens: readonly Token[]): UsualHours {
   if (MORNING_CUES.occursIn(tokens)) return 'morning';
-  return EVENING_CUES.occursIn(tokens) ? 'evening' : null;
+  if (EVENING_CUES.occursIn(tokens)) return 'evening';
+  return DAYTIME_CUES.occursIn(tokens) ? 'daytime' : null;
 }
 
 /** Returns the one reading of an exact clock time, or the am and pm readings of an ambiguous one. */
@@ -38,12 +42,13 @@ function resolveClock(
   if (statedDayPart === 'evening' && pmTime === '12:00') return '23:59';
   if (statedDayPart === 'morning') return amTime;
   if (statedDayPart && statedDayPart !== 'midday') return pmTime;
-  if (hints.subjectDayPart === 'morning' && hour >= FIRST_WAKING_HOUR) return amTime;
-  if (hints.subjectDayPart === 'evening') return pmTime;
+  if (hints.usualHours === 'morning' && hour >= FIRST_WAKING_HOUR) return amTime;
+  if (hints.usualHours === 'evening') return pmTime;
   if (hints.currentTime && hour >= FIRST_MORNING_HOUR - 1) {
     return hints.currentTime >= amTime && hints.currentTime < pmTime ? pmTime : amTime;
   }
-  return hour >= FIRST_MORNING_HOUR ? amTime : pmTime;
+  const isEarlyStart = hints.usualHours === 'daytime' && amTime > DAYTIME_START;
+  return hour >= FIRST_MORNING_HOUR || isEarlyStart ? amTime : pmTime;
 }
 
 /** Returns the times of day that `fields` state or imply, in order. */

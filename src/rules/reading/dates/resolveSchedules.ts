@@ -10,6 +10,7 @@ import {
 } from '../../time/calendar';
 import { buildRepeat } from './buildRepeat';
 import { resolveTimesOfDay } from './resolveClock';
+import type { UsualHours } from './resolveClock';
 import { createDaySearch, resolveDays } from './resolveDays';
 import type { DayRange, DaySearch } from './resolveDays';
 import { hasDay } from './timeFields';
@@ -35,6 +36,9 @@ const DAY_PART_ENDS: Record<DayPart, LocalTime> = {
   evening: '24:00',
 };
 
+/** An hourly repeat whose start time passed longer ago than this starts tomorrow. */
+const MAX_HOURLY_START_AGE_MINUTES = 10 * 60;
+
 export function addMinutes(time: LocalDateTime, minuteCount: number): LocalDateTime {
   return parseLocalDate(time).add(minuteCount, 'minute').format('YYYY-MM-DDTHH:mm');
 }
@@ -53,9 +57,23 @@ function resolveElapsed(
   };
 }
 
+/** A repeat whose stated first day has passed keeps its rhythm and starts at its next occurrence. */
+function findStatedDays(fields: TimeFields, search: DaySearch): DayRange | null {
+  const { interval, direction } = fields;
+  if (!interval || interval.unit === 'minute') return resolveDays(fields, search);
+  const days = resolveDays(
+    fields,
+    direction === 'this' ? { ...search, start: search.today } : search,
+  );
+  if (!days?.last.isBefore(search.start)) return days;
+  const stepCount = Math.ceil(search.start.diff(days.first, interval.unit, true) / interval.amount);
+  const day = days.first.add(stepCount * interval.amount, interval.unit);
+  return { first: day, last: day };
+}
+
 /** A time with no day is on the first day searched. A longer repeat starts one interval from now. */
 function findDays(fields: TimeFields, search: DaySearch): DayRange | null {
-  if (hasDay(fields)) return resolveDays(fields, search);
+  if (hasDay(fields)) return findStatedDays(fields, search);
   const { interval, fromCompletion, clocks } = fields;
   const startsLater =
     interval &&
@@ -65,10 +83,24 @@ function findDays(fields: TimeFields, search: DaySearch): DayRange | null {
   return { first: day, last: day };
 }
 
+/** "Every 4 hours from 8am", said at 10:00, is next due at 12:00. */
+function advanceHourlyStart(
+  start: LocalDateTime,
+  { interval }: TimeFields,
+  now: LocalDateTime,
+): LocalDateTime {
+  if (interval?.unit !== 'minute' || start > now) return start;
+  const elapsedMinutes = parseLocalDate(now).diff(parseLocalDate(start), 'minute');
+  const stepCount = Math.floor(elapsedMinutes / interval.amount) + 1;
+  return elapsedMinutes < MAX_HOURLY_START_AGE_MINUTES
+    ? addMinutes(start, stepCount * interval.amount)
+    : start;
+}
+
 /** Lists the occurrences on the first matching day from `search.start` that are still to come. */
 function resolveFrom(
   fields: TimeFields,
-  subjectDayPart: DayPart | null,
+  usualHours: UsualHours,
   search: DaySearch,
   now: LocalDateTime,
 ): Schedule[] {
@@ -82,7 +114,7 @@ function resolveFrom(
 
   const isOneOffToday = !fields.interval && (isToday || !hasDay(fields)) && !fields.weekdays;
   const statedTimes = resolveTimesOfDay(fields, {
-    subjectDayPart,
+    usualHours,
     currentTime: isOneOffToday ? currentTime : null,
   });
   const doseTimes = DOSE_TIMES[fields.timesPerDay ?? 0] ?? [];
@@ -109,21 +141,22 @@ function resolveFrom(
       (time) => times !== doseTimes || dayPart !== 'evening' || time >= DAY_PART_TIMES.evening,
     )
     .map((time) => addMinutes(joinDateAndTime(date, time), shiftMinutes))
+    .map((fireAt) => advanceHourlyStart(fireAt, fields, now))
     .filter((fireAt) => fireAt > now || isUnderWay)
     .map((fireAt) => ({ fireAt, date: getDatePart(fireAt), isTimeAssumed, isClear, repeat }));
 }
 
 function resolveNext(
   fields: TimeFields,
-  subjectDayPart: DayPart | null,
+  usualHours: UsualHours,
   context: ReadingContext,
 ): Schedule[] {
   const search = createDaySearch(context);
-  const schedules = resolveFrom(fields, subjectDayPart, search, context.now);
+  const schedules = resolveFrom(fields, usualHours, search, context.now);
   if (schedules.length > 0) return schedules;
   return resolveFrom(
     fields,
-    subjectDayPart,
+    usualHours,
     { ...search, start: search.today.add(1, 'day') },
     context.now,
   );
@@ -132,10 +165,15 @@ function resolveNext(
 /** Returns one schedule for a repeat, one for each other future time, and none for the past. */
 export function resolveSchedules(
   fields: TimeFields,
-  subjectDayPart: DayPart | null,
+  usualHours: UsualHours,
   context: ReadingContext,
 ): Schedule[] {
   const { elapsedMinutes, interval, weekdays, clocks, dayParts } = fields;
+  if (interval?.unit === 'day' && fields.period?.offset === 0 && fields.period.unit !== 'weekend') {
+    // "Every day this week" starts now and ends with the week.
+    const { period, ...otherFields } = fields;
+    return resolveSchedules({ ...otherFields, until: { period } }, usualHours, context);
+  }
   if (elapsedMinutes) return [resolveElapsed(elapsedMinutes, fields, context)];
   const hasStart = hasDay(fields) || Boolean(clocks ?? dayParts);
   if (
@@ -151,7 +189,7 @@ export function resolveSchedules(
 
   const variants = weekdays?.map((weekday) => ({ ...fields, weekdays: [weekday] })) ?? [fields];
   const schedules = variants
-    .flatMap((variant) => resolveNext(variant, subjectDayPart, context))
+    .flatMap((variant) => resolveNext(variant, usualHours, context))
     .sort((first, second) => (first.fireAt < second.fireAt ? -1 : 1));
   const [first] = schedules;
   if (!first?.repeat) return schedules;

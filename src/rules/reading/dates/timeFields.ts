@@ -51,6 +51,10 @@ export interface TimeFields {
   length?: TimeSpan;
   until?: TimeFields;
   isVague?: boolean;
+  /** True after "starting" or "until", which bound a repeat. */
+  isBound?: boolean;
+  /** True after words such as "no wait". */
+  isCorrection?: boolean;
 }
 
 /** A stretch of text that states a time. `end` is exclusive. */
@@ -93,8 +97,18 @@ export function canCombine(first: TimeFields, second: TimeFields): boolean {
   );
 }
 
+/** Applies `correction` to `original`. A new day keeps the clock time, and a new time the day. */
+export function replaceFields(original: TimeFields, correction: TimeFields): TimeFields {
+  const { clocks, dayParts, interval, month } = original;
+  if (!hasDay(correction)) return { ...original, elapsedMinutes: undefined, ...correction };
+  if (correction.month && !correction.dayOfMonth) return { ...original, ...correction };
+  return { clocks, dayParts, interval, month: correction.dayOfMonth && month, ...correction };
+}
+
 export function combineFields(first: TimeFields, second: TimeFields): TimeFields {
-  const combined = { ...second, ...first };
+  if (second.isCorrection) return replaceFields(first, second);
+  const statedEntries = Object.entries(first).filter(([, value]) => value !== undefined);
+  const combined: TimeFields = { ...second, ...Object.fromEntries(statedEntries) };
   // In "on Fridays every other week" the longer interval is the one that is meant.
   const isSecondLonger =
     second.interval && (second.interval.amount > 1 || second.interval.unit === 'month');

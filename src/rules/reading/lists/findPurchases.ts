@@ -11,11 +11,11 @@ import { defineWords } from '../../vocabulary/lexicon';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { PURCHASE_CUES } from '../../vocabulary/requests';
-import { NON_PRODUCTS, SHOPS } from '../../vocabulary/shopping';
+import { COLLECTION_POINTS, NON_PRODUCTS, SHOPS } from '../../vocabulary/shopping';
 import { hasFiniteVerb } from '../clauses/tense';
 import { findPattern, isCapitalised } from '../tokens';
 import type { Token } from '../tokens';
-import { findProducts, isProductPrefix } from './splitDictatedList';
+import { findProducts, isProductPrefix, isQuantity } from './splitDictatedList';
 import { splitList } from './splitList';
 
 const RESTOCK_WORDS = defineWords('new, a new, some, more, replacement, a replacement');
@@ -48,7 +48,11 @@ function isThing(object: readonly Token[], entry: readonly Token[]): boolean {
   const nounPhrase = getNounPhrase(entry);
   const last = nounPhrase.at(-1);
   if (!last || PARTICLES.has(first) || OBJECT_PRONOUNS.has(first)) return false;
-  if (CAUSATIVE_PARTICIPLES.occursIn(nounPhrase)) return false;
+  if (
+    CAUSATIVE_PARTICIPLES.occursIn(entry.slice(1, nounPhrase.length + 1)) &&
+    !PRODUCTS.has(entry.at(-1))
+  )
+    return false;
   if (isProduct(entry)) return true;
   const hasServiceHead = NON_PRODUCT_LEXICONS.some(
     (lexicon) => lexicon.has(last) || lexicon.matchAt(nounPhrase, nounPhrase.length - 2) === 2,
@@ -66,11 +70,15 @@ export function findPurchases(body: readonly Token[], isDelimited = false): Toke
     if (!cue) continue;
     const object = cue.startIndex === 0 ? body.slice(cue.endIndex) : body.slice(0, cue.startIndex);
     const entries = splitList(object, isDelimited);
-    const things = entries.filter((entry) => isThing(object, entry));
+    const isCollection = /^pick/.test(body[0]?.word ?? '');
+    const isErrand =
+      COLLECTION_POINTS.occursIn(object) ||
+      (isCollection && entries.length === 1 && DEFINITE_DETERMINERS.has(object[0]));
+    const things = isErrand ? [] : entries.filter((entry) => isThing(object, entry));
     const isKnown =
       things.some(isProduct) ||
       RESTOCK_WORDS.matchAt(object, 0) > 0 ||
-      (/^pick/.test(body[0]?.word ?? '') && SHOPS.occursIn(object));
+      (isCollection && (SHOPS.occursIn(object) || isQuantity(object[0])));
     const hasEvidence = {
       none: entries.length > 0,
       thing: things.length > 0,

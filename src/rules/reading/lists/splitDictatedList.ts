@@ -1,4 +1,4 @@
-import { PREPOSITIONS } from '../../vocabulary/grammar';
+import { PREPOSITIONS, TRAILING_FILLERS } from '../../vocabulary/grammar';
 import { PRODUCTS } from '../../vocabulary/products';
 import {
   CONTAINERS,
@@ -7,7 +7,7 @@ import {
   PRODUCT_MODIFIERS,
   QUANTITY_WORDS,
 } from '../../vocabulary/shopping';
-import { isNumeric } from '../tokens';
+import { isNumeric, trimEnd } from '../tokens';
 import type { Token, TokenRange } from '../tokens';
 
 export function isQuantity(token: Token | undefined): boolean {
@@ -66,12 +66,38 @@ function findItemStart(tokens: readonly Token[], previous: TokenRange, next: Tok
   return hasClearStart || isPlural(tokens[startIndex - 1]) ? startIndex : previous.endIndex;
 }
 
+/** Finds an unknown thing that its quantity or a plural sets apart at either end of a list. */
+function findOuterItemStarts(tokens: readonly Token[], products: TokenRange[]) {
+  const [firstProduct, lastProduct] = [products[0], products.at(-1)];
+  if (!firstProduct || !lastProduct) return { leading: [], trailing: [] };
+  const wordBefore = tokens[firstProduct.startIndex - 1];
+  const tail = trimEnd(tokens.slice(lastProduct.endIndex), TRAILING_FILLERS);
+  const isTailName =
+    tail.length > 0 &&
+    !isProductPrefix(tail.at(-1)) &&
+    !PREPOSITIONS.occursIn(tail) &&
+    tail.every(({ word }) => /^(?!x|or$|size$)\w/.test(word));
+  const isLongList = products.length > 1;
+  const hasLeading = isLongList && isPlural(wordBefore) && !isProductPrefix(wordBefore);
+  const hasTrailing =
+    isTailName &&
+    (isQuantity(tail[0])
+      ? tail.length > 2
+      : isLongList && isPlural(tokens[lastProduct.endIndex - 1]));
+  return {
+    leading: hasLeading ? [firstProduct.startIndex] : [],
+    trailing: hasTrailing ? [lastProduct.endIndex] : [],
+  };
+}
+
 /** Splits a list that has no separators, such as "eggs cheese orange juice", between products. */
 export function splitDictatedList(tokens: readonly Token[]): Token[][] {
   const products = findProducts(tokens);
-  const startIndexes = products.flatMap((product, index) => {
+  const innerIndexes = products.flatMap((product, index) => {
     const previous = products[index - 1];
     return previous ? (findItemStart(tokens, previous, product) ?? []) : [];
   });
+  const { leading, trailing } = findOuterItemStarts(tokens, products);
+  const startIndexes = [...leading, ...innerIndexes, ...trailing];
   return [0, ...startIndexes].map((start, index) => tokens.slice(start, startIndexes[index]));
 }

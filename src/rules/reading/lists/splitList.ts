@@ -1,7 +1,5 @@
 import {
   CONJUNCTIONS,
-  CORRECTION_FILLERS,
-  CORRECTION_MARKERS,
   DANGLING_WORDS,
   LEADING_FILLERS,
   NEGATIONS,
@@ -13,8 +11,9 @@ import {
 } from '../../vocabulary/grammar';
 import { defineWords } from '../../vocabulary/lexicon';
 import { PRODUCTS } from '../../vocabulary/products';
-import { skipFillers, splitTokens, trimEnd, trimStart } from '../tokens';
+import { splitTokens, trimEnd, trimStart } from '../tokens';
 import type { Token } from '../tokens';
+import { applyListCorrections } from './applyListCorrections';
 import { findProducts, isQuantity, splitDictatedList } from './splitDictatedList';
 
 const SEPARATORS = new Set(',;•·|/');
@@ -64,22 +63,10 @@ function tidyEntry(entry: Token[]): Token[] {
   const content = removeRemark(trimStart(entry, LEADING_FILLERS, ARTICLES));
   const [first, second] = content;
   if (NEGATIONS.has(first) || (SUBORDINATORS.has(first) && first?.word !== 'that')) return [];
-  if (OBJECT_PRONOUNS.has(first) && !second) return [];
+  if ((OBJECT_PRONOUNS.has(first) && !second) || first?.word === 'for') return [];
   const isCounted = isQuantity(second) || content.some(({ word }) => word === 'of');
   const name = isCounted ? content : trimStart(content, INDEFINITE_ARTICLES);
   return trimEnd(name, TRAILING_FILLERS, DANGLING_WORDS);
-}
-
-/** Splits `tokens` into the runs between self-corrections such as "no wait". */
-function splitAtCorrections(tokens: readonly Token[]): Token[][] {
-  const runs: Token[][] = [];
-  let startIndex = 0;
-  for (let index = 0; index < tokens.length; index += 1) {
-    if (index < startIndex || CORRECTION_MARKERS.matchAt(tokens, index) === 0) continue;
-    runs.push(trimEnd(tokens.slice(startIndex, index), CORRECTION_FILLERS));
-    startIndex = skipFillers(tokens, index, CORRECTION_MARKERS, CORRECTION_FILLERS);
-  }
-  return [...runs, tokens.slice(startIndex)];
 }
 
 /**
@@ -88,17 +75,13 @@ function splitAtCorrections(tokens: readonly Token[]): Token[][] {
  */
 export function splitList(tokens: readonly Token[], isDelimited = false): Token[][] {
   const hasSeparators = isDelimited || tokens.some(({ text }) => SEPARATORS.has(text));
-  const entries: Token[][] = [];
-  for (const run of splitAtCorrections(tokens)) {
-    const runEntries = splitAtSeparators(run)
+  return applyListCorrections(tokens, (run) =>
+    splitAtSeparators(run)
       .flatMap((part) => {
         const dictatedEntries = splitDictatedList(removeRemark(trimStart(part, LEADING_FILLERS)));
         return hasSeparators && dictatedEntries.length < 3 ? [part] : dictatedEntries;
       })
       .map(tidyEntry)
-      .filter((entry) => entry.length > 0);
-    // A correction replaces the entry before it.
-    if (runEntries.length > 0) entries.splice(-1, 1, ...runEntries);
-  }
-  return entries;
+      .filter((entry) => entry.length > 0),
+  );
 }

@@ -62,11 +62,19 @@ function scoreTitle(firstLine: NoteToken[], entryCount: number): number {
     : Number(!namesFood || DISHES.occursIn(title));
 }
 
+function isOvenTemperature(tokens: NoteToken[], index: number): boolean {
+  return (
+    /^(?:1[4-9]|[2-4]\d)[05]$/.test(tokens[index]?.word ?? '') && !MEASURES.has(tokens[index + 1])
+  );
+}
+
 function scoreToken(tokens: NoteToken[], index: number): number {
   const token = tokens[index];
   if (!token) return 0;
   if (token.time)
     return hasDay(token.time.fields) ? -2 : Number(token.time.fields.length?.unit === 'minute');
+  if (/^(?:degrees|°|fan)$/.test(token.word) && isOvenTemperature(tokens, index - 1)) return 2;
+  if (isOvenTemperature(tokens, index)) return 2;
   const isMeasured = isQuantity(tokens[index - 1]);
   if (
     (isMeasured && SPOON_MEASURES.has(token)) ||

@@ -9,7 +9,7 @@ import { CONJUNCTIONS, DANGLING_WORDS, PREPOSITIONS } from '../../vocabulary/gra
 import { FOODS } from '../../vocabulary/products';
 import type { NoteToken } from '../clauses/noteTokens';
 import { splitLines, splitSentences } from '../lines';
-import { isQuantity } from '../lists/splitDictatedList';
+import { findProducts, isProductPrefix, isQuantity } from '../lists/splitDictatedList';
 import { isNumeric, joinTokens, tokeniseText, trimEnd, trimStart } from '../tokens';
 import type { Token } from '../tokens';
 import { isErrand, isRecipe, measureTitle } from './detectRecipe';
@@ -24,6 +24,7 @@ export interface Recipe {
 }
 
 const LOOKAHEAD_LENGTH = 3;
+const MAX_QUANTITY_LENGTH = 5;
 
 function findMethodStart(sentence: Token[]): number {
   return sentence.findIndex(
@@ -58,6 +59,17 @@ function splitIngredients(tokens: Token[]): Token[][] {
     ingredients.at(-1)?.push(token);
   });
   return ingredients;
+}
+
+/** Finds "6oz butter" in "melt 6oz butter with the syrup". */
+function findMeasuredFoods(step: Token[]): Token[][] {
+  return findProducts(step).flatMap(({ startIndex, endIndex }) => {
+    let index = startIndex;
+    while (index > startIndex - MAX_QUANTITY_LENGTH && isProductPrefix(step[index - 1])) index -= 1;
+    return isQuantity(step[index]) && FOODS.matchAt(step, startIndex) > 0
+      ? [step.slice(index, endIndex)]
+      : [];
+  });
 }
 
 function formatEntries(entries: Token[][]): string[] {
@@ -102,11 +114,13 @@ export function readRecipe(tokens: NoteToken[]): Recipe | null {
 
   const isOnePerLine =
     otherLines.length > 2 && ingredientRuns.filter((run) => run.length > 0).length > 2;
+  const ingredients = formatEntries(
+    isOnePerLine ? ingredientRuns : ingredientRuns.flatMap(splitIngredients),
+  );
   return {
     name: joinTokens(trimEnd(firstLine.slice(0, titleLength), DANGLING_WORDS)),
-    ingredients: formatEntries(
-      isOnePerLine ? ingredientRuns : ingredientRuns.flatMap(splitIngredients),
-    ),
+    ingredients:
+      ingredients.length > 0 ? ingredients : formatEntries(steps.flatMap(findMeasuredFoods)),
     methodSteps: formatEntries(steps),
     errandTokens,
   };

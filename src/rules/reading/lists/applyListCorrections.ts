@@ -1,0 +1,68 @@
+import { CORRECTION_FILLERS, CORRECTION_MARKERS } from '../../vocabulary/grammar';
+import { defineWords } from '../../vocabulary/lexicon';
+import { isPunctuation, skipFillers, trimEnd, trimStart } from '../tokens';
+import type { Token } from '../tokens';
+import { isQuantity } from './splitDictatedList';
+
+const WITHDRAWALS = defineWords(`
+never mind, not, forget, scratch, scrap, skip, we have, weve got, we already have, i have, ive got, we dont need`);
+const REPEATED_VERBS = defineWords('get, buy, order, grab, need, we need, i need');
+
+function startsCorrection(tokens: readonly Token[], index: number): boolean {
+  if (CORRECTION_MARKERS.matchAt(tokens, index) > 0) return true;
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  const isBetweenQuantities = isQuantity(previous) && isQuantity(next);
+  return (
+    tokens[index]?.word === 'no' &&
+    (isBetweenQuantities || isPunctuation(next) || next?.word === 'not')
+  );
+}
+
+function splitAtCorrections(tokens: readonly Token[]): Token[][] {
+  const runs: Token[][] = [];
+  let startIndex = 0;
+  for (let index = 0; index < tokens.length; index += 1) {
+    if (index < startIndex || !startsCorrection(tokens, index)) continue;
+    runs.push(trimEnd(tokens.slice(startIndex, index), CORRECTION_FILLERS));
+    const wordingIndex = skipFillers(tokens, index, CORRECTION_FILLERS);
+    const isWithdrawal =
+      WITHDRAWALS.matchAt(tokens, wordingIndex) > 0 &&
+      wordingIndex > index &&
+      tokens[wordingIndex + 1]?.word !== 'that';
+    startIndex = isWithdrawal
+      ? wordingIndex
+      : skipFillers(tokens, index, CORRECTION_MARKERS, CORRECTION_FILLERS);
+  }
+  return [...runs, tokens.slice(startIndex)];
+}
+
+/**
+ * Lists the entries that stand after self-corrections. "No wait, pears" replaces the entry before
+ * it, and "no wait, not apples" withdraws the one that it names.
+ */
+export function applyListCorrections(
+  tokens: readonly Token[],
+  splitRun: (run: Token[]) => Token[][],
+): Token[][] {
+  const [firstRun = [], ...corrections] = splitAtCorrections(tokens);
+  const entries = splitRun(firstRun);
+  for (const run of corrections) {
+    const [first, ...others] = splitRun(trimStart(run, WITHDRAWALS, REPEATED_VERBS));
+    if (!first) continue;
+    if (WITHDRAWALS.matchAt(run, 0) > 0) {
+      entries.splice(
+        entries.findIndex((entry) => entry.at(-1)?.word === first.at(-1)?.word),
+        1,
+      );
+    } else {
+      // "Two lemons, make that four" keeps the product.
+      const replacedEntry = entries.pop() ?? [];
+      const keptWords = first.every(isQuantity)
+        ? replacedEntry.filter((token) => !isQuantity(token))
+        : [];
+      entries.push([...first, ...keptWords]);
+    }
+    entries.push(...others);
+  }
+  return entries;
+}
