@@ -15,7 +15,7 @@ import {
   HOME_TERMS,
   UPKEEP_TERMS,
 } from '../vocabulary/household';
-import { defineWords } from '../vocabulary/lexicon';
+import { ATTENDING_VERBS, SEARCH_VERBS, SHOPPING_TOPICS } from '../vocabulary/noteWords';
 import {
   MEDICAL_APPOINTMENTS,
   MEDICAL_LOOKALIKES,
@@ -39,10 +39,7 @@ const CATEGORY_PRECEDENCE: Category[] = [
   'tasks',
   'general',
 ];
-const SHOPPING_TOPICS = defineWords('shopping, groceries, grocery');
-const SEARCH_VERBS = defineWords('look for, find, pick out, choose, compare');
 const MAX_NAME_LENGTH = 4;
-const ATTENDING_VERBS = defineWords('go, meet, attend, visit, see, take, have');
 
 function isMedical(words: readonly Token[]): boolean {
   const suffixCount = words.filter(

@@ -1,7 +1,7 @@
 import type { ReadingContext, ReadReminder } from '../../types/reading';
 import { ZONE_NAMES } from '../vocabulary/calendar';
 import { CORRECTION_MARKERS } from '../vocabulary/grammar';
-import { defineWords } from '../vocabulary/lexicon';
+import { TIME_QUALIFIERS } from '../vocabulary/noteWords';
 import { listTimePhrases, tokeniseNote } from './clauses/noteTokens';
 import { groupTimePhrases } from './dates/groupTimePhrases';
 import type { TimeFields } from './dates/timeFields';
@@ -17,14 +17,11 @@ const ZONE = new RegExp(
   `\\b(?:${ZONE_NAMES})\\b|[ap]m [ecmp]t\\b|(?:\\d|[ap]m) (?:[a-z]+ ){1,2}time\\b|:\\d\\d ?(?:z\\b|\\+\\d)`,
   'i',
 );
-const QUALIFIERS = defineWords(
-  'actually, instead, not, moved, changed, rescheduled, postponed, before, after, earlier, midnight',
-);
 
 /** Returns the note's time if it has exactly one, with no zone, offset or correction. */
 export function findPlainTime(text: string, context: ReadingContext): PlainTime | null {
   const words = tokeniseText(text.replace(/day after tomorrow/gi, ''));
-  if (ZONE.test(text) || CORRECTION_MARKERS.occursIn(words) || QUALIFIERS.occursIn(words))
+  if (ZONE.test(text) || CORRECTION_MARKERS.occursIn(words) || TIME_QUALIFIERS.occursIn(words))
     return null;
   const [fields, ...otherTimes] = groupTimePhrases(
     listTimePhrases(tokeniseNote(text, context.languageTag)),

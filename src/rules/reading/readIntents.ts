@@ -1,3 +1,4 @@
+import { LIST_TITLE_HEADS } from '../vocabulary/listWords';
 import { MESSAGE_CUES, MESSAGE_LEAD_IN, REPLACEMENT_REQUEST } from '../vocabulary/requests';
 import { DISTRIBUTIVE_VERBS } from '../vocabulary/verbs';
 import { isMoment } from './clauses/noteTokens';
@@ -43,7 +44,7 @@ function isUnknownEntry({ kind, isHeading, isDelimited, tokens, subject }: ReadC
     tokens.at(-1)?.text !== ':' &&
     !tokens.some(isMoment) &&
     !hasFiniteVerb(subject.slice(1)) &&
-    !/^(?:list|stuff|things)$/.test(subject.at(-1)?.word ?? '') &&
+    !LIST_TITLE_HEADS.has(subject.at(-1)) &&
     subject[0]?.word !== 'for'
   );
 }

@@ -1,5 +1,5 @@
 import type { ReadingContext } from '../../types/reading';
-import { defineWords } from '../vocabulary/lexicon';
+import { SEQUENCE_WORDS, START_WORDS } from '../vocabulary/noteWords';
 import { OPTIONAL_CUES } from '../vocabulary/requests';
 import { findUsualHours } from './dates/resolveClock';
 import { resolveSchedules } from './dates/resolveSchedules';
@@ -12,13 +12,6 @@ import { selectTimes } from './selectTimes';
 export interface ScheduledClause extends ReadClause {
   schedules: Schedule[];
 }
-
-const START_WORDS = defineWords(
-  'it, its, starts, start, starting, begins, kick off, kickoff, doors, time, arrive, be there, meet at',
-);
-const SEQUENCE_WORDS = defineWords(
-  'then, leave, leaves, leaving, afterwards, the coach, the bus, return, returning',
-);
 
 /** Completes a clock time that has no day from the clause before it. */
 function shareDays(clauses: ReadClause[], timesByClause: TimeFields[][]): TimeFields[][] {
@@ -56,7 +49,8 @@ export function scheduleClauses(clauses: ReadClause[], context: ReadingContext):
   return clauses.map((clause, index) => {
     const times = timesByClause[index] ?? [];
     if (times.length === 0) return { ...clause, schedules: [] };
-    const usualHours = findUsualHours(clause.tokens);
+    const isWakeUpAlarm = clause.isAlarm && clause.subject.length === 0;
+    const usualHours = isWakeUpAlarm ? 'morning' : findUsualHours(clause.tokens);
     const isOptional = OPTIONAL_CUES.occursIn(clause.tokens);
     const schedules = times
       .flatMap((fields) => resolveSchedules(fields, usualHours, context))

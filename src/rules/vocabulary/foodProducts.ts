@@ -45,7 +45,8 @@ string cheese, whipped cream, whipping cream, yoghurt, yogurt, swiss cheese, bab
 chicken nugget, fish finger, fish stick, fish and chips, french fries, fries, gelato, hash brown, ice
 ice cream, icecream, ice cube, ice lolly, ice pop, lolly, nugget, onion ring, oven chip, pea, pizza
 popsicle, potato waffle, quorn, ready meal, scampi, sorbet, spring roll, tater tot, tv dinner, gyoza
-waffle, yorkshire pudding, dumpling, burrito, cheesecake, veggie burger, falafel, samosa, pierogi`,
+waffle, yorkshire pudding, dumpling, burrito, cheesecake, veggie burger, falafel, samosa, pierogi
+ben and jerrys, ben and jerrys ice cream, cool whip, petit pois, pie crust, filo, phyllo, chicken kiev`,
   pantry: `
 allspice, anchovy, apple sauce, applesauce, baked bean, baking powder, baking soda, balsamic, barley
 balsamic vinegar, basmati, basmati rice, bay leaf, bay leaves, bean, bicarb, bicarbonate of soda

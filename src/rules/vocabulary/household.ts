@@ -10,7 +10,9 @@ hedge, fence, decking, plumber, plumbing, electrician, roofer, builder, handyman
 carpenter, joiner, locksmith, gardener, landscaper, landscaping, cleaner, housekeeper, exterminator
 pest control, contractor, laundry, washing, ironing, dishes, cleaning, housework, chore, hoovering, diy
 vacuuming, dusting, mopping, mowing, weeding, gardening, tidying, bin, trash, garbage, rubbish, compost
-recycling, garden waste, yard work, skirting board, baseboard, light bulb, lightbulb, filter, paint`;
+recycling, garden waste, yard work, skirting board, baseboard, light bulb, lightbulb, filter, paint
+cable guy, gas man, gas safety, engineer, technician, repairman, repair man, fitter, installer, tree surgeon
+maintenance, scaffolding, power cut, lawn guy, pool guy, movers, painter, glazier, oil tank, water tank`;
 
 /** Fixtures, trades and chores. Any note that mentions one is about the home. */
 export const UPKEEP_TERMS = defineNouns(UPKEEP_SOURCE);

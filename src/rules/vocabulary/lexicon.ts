@@ -33,8 +33,8 @@ export function createTerm(text: string): Term {
 }
 
 /** Splits a vocabulary's source text, in which commas and line breaks separate entries. */
-function splitEntries(source: string): string[] {
-  return source.replaceAll('\n', ', ').split(', ').filter(Boolean);
+export function splitEntries(source: string): string[] {
+  return source.split(/[,\n]\s*/).filter(Boolean);
 }
 
 /** Maps each entry to true, and each other leading part of an entry to false. */

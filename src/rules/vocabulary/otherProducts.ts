@@ -12,7 +12,11 @@ trimmer, clippers, hairdryer, drill, hammer, screwdriver, wrench, pliers, ladder
 twine, wire, magnets, labels, clips, pins, needles, yarn, wool, thread, fabric, beads, buttons, diary
 planner, puzzle, lego, doll, ball, racket, tent, cooler, suitcase, wallet, handbag, sunglasses, necklace
 earrings, bracelet, apron, robe, blouse, outfit, boxers, knickers, trunks, bags, cups, pods, sticks
-strips, bars, flakes, mix, spread, fillet, slices, pouches, sachets, paper, card, serum, foundation`;
+strips, bars, flakes, mix, spread, fillet, slices, pouches, sachets, paper, card, serum, foundation
+caddy, splitter, extender, hamper, airer, topper, insert, attachment, cutter, slicer, scraper, squeegee
+plunger, sharpener, lighter, matches, lantern, pillowcase, comforter, tablecloth, coaster, cutlery
+chopping board, cutting board, ironing board, insoles, laces, tie, cap, visor, collar, harness, feeder
+repellent, softener, thinner, primer, varnish, adhesive, putty, hinges, washers, fuses, granules, cubes`;
 
 export const OTHER_PRODUCTS = {
   baby: `
@@ -46,7 +50,7 @@ plastic wrap, rinse aid, rubber glove, sandwich bag, saran wrap, scourer, servie
 stain remover, tea light, tea towel, tinfoil, tissue, toilet paper, toilet roll, toilet tissue, tp
 toothpick, trash bag, tupperware, vacuum bag, washing liquid, washing pod, washing powder, windex
 washing up liquid, wax paper, ziploc, ziploc bag, ziplock bag, tide pod, drain unblocker, straws
-surface spray, kitchen spray, clorox, clorox wipes, mouse trap, kindling, firewood, propane`,
+surface spray, kitchen spray, clorox, clorox wipes, mouse trap, arm and hammer, kindling, firewood, propane`,
   pets: `
 bird seed, birdseed, bird food, cat food, cat litter, cat treat, cat biscuit, catnip, chew, chew toy
 dog biscuit, dog food, dog treat, fish food, flea collar, flea treatment, flea and tick, hamster food

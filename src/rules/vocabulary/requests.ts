@@ -76,7 +76,7 @@ export const PURCHASE_CUES = [
   {
     evidence: 'product',
     pattern: new RegExp(
-      `${SHORTAGE_SUBJECT}(?:theres |there is |there are |got )?(?:no|(?:dont|do not|havent) (?:have|got)|used up) `,
+      `${SHORTAGE_SUBJECT}(?:(?:theres|there is|there are|got|have|weve|ive) no|no(?= (?:\\S+ ){1,6}(?:left|in the house) )|(?:dont|do not|havent) (?:have|got)|used up) `,
     ),
   },
   {
@@ -109,7 +109,7 @@ cancelled, canceled, called off, not happening, no longer, no need, dont need, n
 /** Words of a standing fact, in which a day or a time is information and not an appointment. */
 export const FACT_CUES = defineWords(`
 password, passcode, code is, pin, combination, favourite, favorite, opening hours, hours are, is open
-are open, is called, named, usually, normally, tends to, quietest, busiest, cheaper, cheapest, best time
+are open, is called, named, the name of, name is, usually, normally, tends to, quietest, busiest, cheaper, cheapest, best time
 loves, likes, hates, prefers, lasts, ratio, personal best, used to, always, never, sometimes, idea`);
 
 export const HIGH_PRIORITY_CUES = defineWords(`

@@ -1,5 +1,5 @@
 import type { ItemKind } from '../../../types/memory';
-import { defineWords } from '../../vocabulary/lexicon';
+import { HEADING_FILLERS, HEADING_WORDS, SHOPPING_VERBS } from '../../vocabulary/clauseWords';
 import { PRODUCTS } from '../../vocabulary/products';
 import { TASK_HEADINGS } from '../../vocabulary/requests';
 import { SHOPPING_HEADINGS, SHOPS } from '../../vocabulary/shopping';
@@ -18,10 +18,6 @@ interface HeadedLine {
 
 const MAX_HEADING_LENGTH = 8;
 const HEADING_MARKS = new Set(':-–—');
-const HEADING_FILLERS = defineWords(
-  'from, at, for, the, my, our, food, weekly, things, stuff, list, run, order, trip, to buy, to get',
-);
-const SHOPPING_VERBS = defineWords('buy, get, order, pick up, grab, from, for, at');
 
 /** Returns the index of the colon or dash that ends a heading, or -1. */
 export function findHeadingEnd(line: readonly NoteToken[]): number {
@@ -32,12 +28,9 @@ function classifyHeading(heading: NoteToken[]): ItemKind | null {
   const words = removeMoments(heading);
   const { body, isInstruction } = readOpening(words);
   if (TASK_HEADINGS.occursIn(words))
-    return isInstruction && body.length > 1 && body[1]?.word !== 'for' && body[1]?.word !== 'list'
-      ? null
-      : 'task';
+    return isInstruction && body.length > 1 && !HEADING_WORDS.has(body[1]) ? null : 'task';
   // "Buy milk - the blue one" has its product before the dash.
-  if (findPurchases(body) && !/^(?:for|things|stuff|list|these)$/.test(body[1]?.word ?? ''))
-    return null;
+  if (findPurchases(body) && !HEADING_WORDS.has(body[1])) return null;
   if (isInstruction && body.length > 1 && SHOPPING_VERBS.matchAt(body, 0) === 0) return null;
   return SHOPPING_HEADINGS.occursIn(words) || (SHOPS.occursIn(words) && !hasFiniteVerb(words))
     ? 'buy'

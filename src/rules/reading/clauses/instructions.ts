@@ -8,7 +8,12 @@ import {
   SUBORDINATORS,
 } from '../../vocabulary/grammar';
 import { ADMIN_TERMS, EVENT_TERMS, UPKEEP_TERMS } from '../../vocabulary/household';
-import { defineWords } from '../../vocabulary/lexicon';
+import {
+  ADVERBIAL_STARTS,
+  LINKING_VERBS,
+  MAIN_CLAUSE_STARTS,
+  OBLIGATIONS,
+} from '../../vocabulary/clauseWords';
 import { MEDICAL_TERMS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { NON_INSTRUCTIONS, SPEAKER_WORDS, TASK_LEAD_INS, TASK_VERBS } from '../../vocabulary/verbs';
@@ -18,14 +23,6 @@ import { hasFiniteVerb } from './tense';
 
 const NOUN_LEXICONS = [PRODUCTS, EVENT_TERMS, UPKEEP_TERMS, ADMIN_TERMS, MEDICAL_TERMS];
 const OBJECT_STARTS = [DEFINITE_DETERMINERS, OBJECT_PRONOUNS, SUBJECT_PRONOUNS, PARTICLES];
-const LINKING_VERBS = defineWords(
-  'is, are, was, were, has, due, closes, opens, expires, renews, starts, ends, coming, needs, keeps, will',
-);
-const OBLIGATIONS = defineWords('need to, have to, got to, gotta, remember to, forget to, sure to');
-const ADVERBIAL_STARTS = defineWords('for, at, on, from, after, before, when, while, if, next');
-const MAIN_CLAUSE_STARTS = defineWords(
-  'we need, i need, need, buy, get, grab, pick up, call, ring, remember to, dont forget, can you, please',
-);
 const MAX_SUBJECT_LENGTH = 5;
 
 /** Whether the first word is the start of a subject, as in "water bill is due". */

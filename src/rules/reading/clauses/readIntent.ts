@@ -8,7 +8,7 @@ import {
   PREPOSITIONS,
   TRAILING_FILLERS,
 } from '../../vocabulary/grammar';
-import { defineWords } from '../../vocabulary/lexicon';
+import { REFERENCES, STATEMENT_LEAD_INS } from '../../vocabulary/clauseWords';
 import { PRODUCTS } from '../../vocabulary/products';
 import { CANCELLATIONS, FACT_CUES } from '../../vocabulary/requests';
 import {
@@ -38,10 +38,6 @@ export interface Intent {
 /** "The gutters need clearing" and "Sam has to return the form" */
 const NEEDED_ACTION =
   /^(?:\S+ ){1,5}(?:needs? (?:\w+ing|to \w+|an? (?:good )?(?:clean|wash|trim|service|cut))|has to) /;
-const REFERENCES = defineWords('it, that, them, those, these, this, some, more, one');
-const STATEMENT_LEAD_INS = defineWords(
-  'i have, we have, ive got, weve got, there is, theres, note that, dont forget, remember, that, a, an',
-);
 
 function tidyWords(words: readonly Token[]): Token[] {
   return trimEnd(trimStart(words, LEADING_FILLERS), TRAILING_FILLERS, DANGLING_WORDS);

@@ -13,6 +13,8 @@ import type { NoteToken } from './noteTokens';
 export interface Request {
   /** Whether it asks for a reminder or a calendar entry. */
   isRequested: boolean;
+  /** Whether it asks for an alarm, which with no other subject is for waking up. */
+  isAlarm: boolean;
   /** The kind of the list that it names, as in "add milk to my shopping list". */
   listKind: ItemKind | null;
   /** Whether it puts something on a list or in the calendar. */
@@ -62,6 +64,7 @@ export function splitAtRequests(sentence: NoteToken[]): {
     segments: splitTokens(sentence, (token) => requestWords.has(token)),
     request: {
       isRequested: reminderWords.length + calendarWords.length > 0,
+      isAlarm: reminderWords.some(({ word }) => word === 'alarm' || word === 'wake'),
       listKind: listWords.length > 0 ? listKind : null,
       hasDestination: listWords.length + calendarWords.length > 0,
     },

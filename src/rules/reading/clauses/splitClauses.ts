@@ -75,7 +75,12 @@ export function splitClauses(tokens: NoteToken[]): Clause[] {
     const headedLine = readHeading(line, index < lines.length - 1);
     if (headedLine) {
       headingKind = headedLine.listKind;
-      const request = { isRequested: false, hasDestination: false, listKind: headingKind };
+      const request = {
+        isRequested: false,
+        isAlarm: false,
+        hasDestination: false,
+        listKind: headingKind,
+      };
       sentences.push([{ ...request, tokens: headedLine.heading, isHeading: true, isDelimited }]);
     }
     for (const sentence of splitSentences(headedLine?.content ?? line)) {

@@ -13,7 +13,7 @@ import {
   SUBORDINATORS,
 } from '../../vocabulary/grammar';
 import { ADMIN_TERMS, EVENT_TERMS, HOME_TERMS, UPKEEP_TERMS } from '../../vocabulary/household';
-import { defineWords } from '../../vocabulary/lexicon';
+import { BARE_INFINITIVE_VERBS, CONNECTORS, NOUN_LIKE_VERBS } from '../../vocabulary/clauseWords';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { REPLACEMENT_REQUEST } from '../../vocabulary/requests';
@@ -27,7 +27,6 @@ import { isContent, isMoment, removeMoments } from './noteTokens';
 import type { NoteToken } from './noteTokens';
 import { hasFiniteVerb } from './tense';
 
-const CONNECTORS = defineWords('and, &, then, also, so, but, plus');
 const CONNECTING_MARKS = new Set(',;-–—…');
 const SUBJECT_LEXICONS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, UPKEEP_TERMS, ADMIN_TERMS];
 const OBJECT_LEXICONS = [PEOPLE, HOME_TERMS, MEDICAL_APPOINTMENTS, ADMIN_TERMS];
@@ -93,7 +92,9 @@ function isBoundaryAtConnector(current: Run, next: Run): boolean {
     );
   if (current.time && !describesSameTime(current.time.fields, next.time.fields)) return true;
   const hasOwnSubject =
-    !hasProduct && SUBJECT_LEXICONS.some((lexicon) => lexicon.occursIn(next.words));
+    !(hasProduct && (PRODUCTS.has(next.words.at(-1)) || PREPOSITIONS.occursIn(next.words))) &&
+    PRODUCTS.matchAt(next.words, 0) < next.words.length &&
+    SUBJECT_LEXICONS.some((lexicon) => lexicon.occursIn(next.words));
   return hasOwnSubject && (current.isPurchase || !current.isAction || next.words.length === 1);
 }
 
@@ -118,11 +119,10 @@ function isUnmarkedBoundary(current: Run, previous: NoteToken, following: NoteTo
   }
   if (!current.isAction || !isComplete || isProductPrefix(previous) || !startsWithVerb(following))
     return false;
-  if (/^(?:help|let|make|have|watch|see)$/.test(current.body[0]?.word ?? '')) return false;
+  if (BARE_INFINITIVE_VERBS.has(current.body[0])) return false;
   const object = following[PARTICLES.has(following[1]) && !PREPOSITIONS.has(following[1]) ? 2 : 1];
   if (DEFINITE_DETERMINERS.has(object)) return true;
-  const isNounLike =
-    PRODUCTS.has(following[0]) || /^(?:phone|service|repair)$/.test(following[0]?.word ?? '');
+  const isNounLike = PRODUCTS.has(following[0]) || NOUN_LIKE_VERBS.has(following[0]);
   return (
     !isNounLike &&
     !PARTICLES.has(previous) &&

@@ -5,7 +5,7 @@ import {
   PRESENT_VERBS,
 } from '../../vocabulary/grammar';
 import { EVENT_TERMS } from '../../vocabulary/household';
-import { defineWords } from '../../vocabulary/lexicon';
+import { BOOKINGS, PAST_INFINITIVE_VERBS } from '../../vocabulary/clauseWords';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { PRODUCT_MODIFIERS } from '../../vocabulary/shopping';
@@ -14,14 +14,7 @@ import type { Token } from '../tokens';
 
 type Tense = 'past' | 'present';
 
-/** An infinitive after one of these is in the past too: "went to see". */
-const PAST_INFINITIVE_VERBS = defineWords('used, went, came, had, managed, tried');
-
-const ARRANGEMENTS = [
-  EVENT_TERMS,
-  MEDICAL_APPOINTMENTS,
-  defineWords('reservation, reservations, booking, slot, plans'),
-];
+const ARRANGEMENTS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, BOOKINGS];
 
 /** "Tom's got football" and "made an appointment" are past forms that describe a plan. */
 function describesArrangement(tokens: readonly Token[], index: number): boolean {

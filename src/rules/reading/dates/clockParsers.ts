@@ -1,5 +1,5 @@
 // Times as people say them. chrono's own parsers read "3pm", "15:30" and their ranges.
-import { DAY_PART_WORDS } from '../../vocabulary/calendar';
+import { DAY_PART_WORDS, ZONE_NAMES } from '../../vocabulary/calendar';
 import { defineParser } from './fragments';
 import type { FragmentFields } from './fragments';
 import { isAmount, weighBareNumber } from './surroundings';
@@ -73,6 +73,9 @@ const namedClockParser = defineParser('(?:12 )?(noon|midday|midnight)', ([name])
   ],
 }));
 
+/** A time in another zone is not converted, so the user must confirm it. */
+const zoneParser = defineParser(ZONE_NAMES, () => ({ isVague: true, requiredNeighbour: 'before' }));
+
 const dayPartParsers = [
   defineParser(`(?:later )?(?:tonight(?:'?s)?|this (${DAY_PART}))`, ([word = '']) => ({
     fromToday: TODAY,
@@ -117,5 +120,6 @@ export const CLOCK_PARSERS = [
   spokenClockParser,
   bareClockParser,
   namedClockParser,
+  zoneParser,
   ...dayPartParsers,
 ];

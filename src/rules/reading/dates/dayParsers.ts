@@ -16,7 +16,7 @@ import type { Period, TimeFields } from './timeFields';
 export const WEEKDAY = `${WEEKDAY_NAMES}|${WEEKDAY_ABBREVIATIONS}|${AMBIGUOUS_WEEKDAY_ABBREVIATIONS}`;
 const DIRECTION = 'th(?:is|e) (?:up)?coming|this past|this next|this|next|following|last';
 const ORDINAL = '(\\d{1,2})(?:st|nd|rd|th)';
-const EDGE = '(?:the )?(start|beginning|middle|end) of|(early|mid|late)';
+const EDGE = '(?:the )?(start|beginning|middle|end|1st week|last week) of|(early|mid|late)';
 const PERIOD_UNITS = ['weekend', 'week', 'month', 'year'] as const;
 const PERIOD = PERIOD_UNITS.join('|');
 const DAY_OFFSETS: Record<string, number> = { yesterday: -1, today: 0, tomorrow: 1 };
@@ -40,7 +40,7 @@ function parsePeriod(directionWord: string, unitWord: string): Period {
 function parseEdge(word: string): Pick<TimeFields, 'edge'> {
   if (word === '') return {};
   if (word.startsWith('mid')) return { edge: 'middle' };
-  return { edge: /end|late/.test(word) ? 'end' : 'start' };
+  return { edge: /end|late|last/.test(word) ? 'end' : 'start' };
 }
 
 function parseMonth(name: string): number {

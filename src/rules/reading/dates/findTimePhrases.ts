@@ -1,5 +1,5 @@
 import { CORRECTION_FILLERS, CORRECTION_MARKERS } from '../../vocabulary/grammar';
-import { defineWords } from '../../vocabulary/lexicon';
+import { CORRECTION_PREPOSITIONS } from '../../vocabulary/noteWords';
 import { tokeniseText, trimStart } from '../tokens';
 import { findFragments } from './findFragments';
 import type { FragmentFields, FragmentMatch } from './fragments';
@@ -29,7 +29,6 @@ const PREPOSITION =
   /\b((?:starting |beginning )?(?:(?:at|on|by|for|from|before|after|between|until|till|in|during|no later than) )?(?:around |about )?)(?:the )?$/;
 const CORRECTION_LEAD_IN =
   /\b(?:actually,? no|no,? (?:wait|sorry|actually)|wait,? no|i meant?|make that|scratch that|actually,? make it|sorry)\b(?:[ ,.]+(?:no|wait|actually|i meant?|make (?:it|that)|it'?s|at|on|the))*[ ,.]*$/;
-const CORRECTION_PREPOSITIONS = defineWords('at, on, the, by, for');
 
 const joinList: JoinRule = (first, second, gap, before) => {
   if (!LIST_GAP.test(gap) || NEGATION.test(before)) return null;
@@ -45,7 +44,9 @@ const joinList: JoinRule = (first, second, gap, before) => {
 /** "Tuesday" + "9 February" + "at 3" */
 const joinComplement: JoinRule = (first, second, gap) => {
   if (!COMPLEMENT_GAP.test(gap) || !canCombine(first, second)) return null;
-  if (first.requiredNeighbour === 'before') return null;
+  const isNumberAfterPreposition =
+    second.requiredNeighbour && second.clocks && /\b(?:on|of|in|the) $/.test(gap);
+  if (first.requiredNeighbour === 'before' || isNumberAfterPreposition) return null;
   if ((first.length || second.length) && !first.interval && !second.interval) return null;
   if (first.requiredNeighbour && second.requiredNeighbour && !first.weekdays) return null;
   return { ...combineFields(first, second), requiredNeighbour: undefined };

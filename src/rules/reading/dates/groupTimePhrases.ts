@@ -1,4 +1,4 @@
-import { canCombine, combineFields, hasDay } from './timeFields';
+import { canCombine, combineFields, hasDay, ONE_DAY } from './timeFields';
 import type { TimeFields, TimePhrase } from './timeFields';
 
 /** Whether two phrases that stand apart add up to one time, as "tonight" and "at eight" do. */
@@ -13,6 +13,13 @@ export function describesSameTime(first: TimeFields, second: TimeFields): boolea
   return Boolean(isWeekdayOfPeriod) || !fixesDay(first) || !fixesDay(second);
 }
 
+/** "At 8am and 8pm for five days" repeats daily without saying so. */
+function inferDailyCourse(fields: TimeFields): TimeFields {
+  const lastsDays = fields.length !== undefined && fields.length.unit !== 'minute';
+  const isCourse = lastsDays && !hasDay(fields) && Boolean(fields.clocks ?? fields.dayParts);
+  return isCourse ? { ...fields, interval: fields.interval ?? ONE_DAY } : fields;
+}
+
 /** Combines the phrases of one clause into one set of fields for each distinct time. */
 export function groupTimePhrases(phrases: readonly TimePhrase[]): TimeFields[] {
   const groups: TimeFields[] = [];
@@ -24,15 +31,20 @@ export function groupTimePhrases(phrases: readonly TimePhrase[]): TimeFields[] {
       groups.splice(-1, 1, combineFields(previous, fields));
     } else if (previous && fields.clocks && !hasDay(fields)) {
       groups.push({ ...previous, dayParts: undefined, elapsedMinutes: undefined, ...fields });
+    } else if (previous?.weekdays && fields.weekdays) {
+      // In "every Tuesday at 5 and Thursday at 6", "every" covers both days.
+      groups.splice(
+        -1,
+        1,
+        { interval: fields.interval, ...previous },
+        { interval: previous.interval, ...fields },
+      );
     } else if (previous?.dayOfMonth && !previous.month && fields.dayOfMonth) {
       // In "the 1st and 15th of every month", the ending covers both days.
       groups.splice(-1, 1, { interval: fields.interval, month: fields.month, ...previous }, fields);
     } else {
-      // In "every Tuesday at 5 and Thursday at 6", "every" covers both days.
-      groups.push(
-        previous?.weekdays && fields.weekdays ? { interval: previous.interval, ...fields } : fields,
-      );
+      groups.push(fields);
     }
   }
-  return groups;
+  return groups.map(inferDailyCourse);
 }

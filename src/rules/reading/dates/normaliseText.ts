@@ -25,7 +25,9 @@ function convertNumberWords(numberWords: string): string {
       : Math.max(0, CARDINAL_WORDS.indexOf(word), ORDINAL_WORDS.indexOf(word)),
   );
   const prefix = words[0] === 'oh' ? '0' : '';
-  const suffix = words.some((word) => ORDINAL_WORDS.includes(word)) ? 'th' : '';
+  const isOrdinal = words.some((word) => ORDINAL_WORDS.includes(word));
+  // "first" ends as "1st" does.
+  const suffix = isOrdinal ? numberWords.slice(-2) : '';
   return `${prefix}${values.reduce((sum, value) => sum + value)}${suffix}`;
 }
 
@@ -43,6 +45,7 @@ const REWRITES: [pattern: string, rewrite: (match: string) => string][] = [
     `\\b(?:(?:${TENS_WORDS.join('|')})(?:[ -](?:${DIGIT_WORDS}))?|oh (?:${DIGIT_WORDS})|${SMALL_NUMBERS})\\b`,
     convertNumberWords,
   ],
+  ['https?://\\S+', () => 'link'],
   ['[–—]', () => '-'],
   ['’', () => "'"],
   ['@ ?(?=\\d)', () => 'at '],

@@ -114,7 +114,7 @@ function resolveFrom(
 
   const isOneOffToday = !fields.interval && (isToday || !hasDay(fields)) && !fields.weekdays;
   const statedTimes = resolveTimesOfDay(fields, {
-    usualHours,
+    usualHours: isToday && fields.fromToday && usualHours === 'morning' ? null : usualHours,
     currentTime: isOneOffToday ? currentTime : null,
   });
   const doseTimes = DOSE_TIMES[fields.timesPerDay ?? 0] ?? [];

@@ -1,12 +1,8 @@
 import { CORRECTION_FILLERS, CORRECTION_MARKERS } from '../../vocabulary/grammar';
-import { defineWords } from '../../vocabulary/lexicon';
+import { REPEATED_VERBS, WITHDRAWALS } from '../../vocabulary/listWords';
 import { isPunctuation, skipFillers, trimEnd, trimStart } from '../tokens';
 import type { Token } from '../tokens';
 import { isQuantity } from './splitDictatedList';
-
-const WITHDRAWALS = defineWords(`
-never mind, not, forget, scratch, scrap, skip, we have, weve got, we already have, i have, ive got, we dont need`);
-const REPEATED_VERBS = defineWords('get, buy, order, grab, need, we need, i need');
 
 function startsCorrection(tokens: readonly Token[], index: number): boolean {
   if (CORRECTION_MARKERS.matchAt(tokens, index) > 0) return true;

@@ -7,7 +7,7 @@ import {
   SUBJECT_PRONOUNS,
 } from '../../vocabulary/grammar';
 import { ADMIN_TERMS, EVENT_TERMS } from '../../vocabulary/household';
-import { defineWords } from '../../vocabulary/lexicon';
+import { CAUSATIVE_PARTICIPLES, RESTOCK_WORDS } from '../../vocabulary/listWords';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { PURCHASE_CUES } from '../../vocabulary/requests';
@@ -18,10 +18,6 @@ import type { Token } from '../tokens';
 import { findProducts, isProductPrefix, isQuantity } from './splitDictatedList';
 import { splitList } from './splitList';
 
-const RESTOCK_WORDS = defineWords('new, a new, some, more, replacement, a replacement');
-const CAUSATIVE_PARTICIPLES = defineWords(
-  'done, cut, ready, out, back, sent, made, taken, put, off',
-);
 const NON_PRODUCT_LEXICONS = [NON_PRODUCTS, MEDICAL_APPOINTMENTS, ADMIN_TERMS, PEOPLE];
 
 /** Returns the words of `entry` before its first preposition or bracket. */
@@ -70,7 +66,7 @@ export function findPurchases(body: readonly Token[], isDelimited = false): Toke
     if (!cue) continue;
     const object = cue.startIndex === 0 ? body.slice(cue.endIndex) : body.slice(0, cue.startIndex);
     const entries = splitList(object, isDelimited);
-    const isCollection = /^pick/.test(body[0]?.word ?? '');
+    const isCollection = body[0]?.word.startsWith('pick') ?? false;
     const isErrand =
       COLLECTION_POINTS.occursIn(object) ||
       (isCollection && entries.length === 1 && DEFINITE_DETERMINERS.has(object[0]));
@@ -104,11 +100,13 @@ export function findBareProducts(words: readonly Token[], isDelimited: boolean):
   if (!firstEntry) return null;
   if (entries.length > 1)
     return entries.filter(isProduct).length * 2 >= entries.length ? entries : null;
-  // "Batteries in the top drawer" says where a thing is kept.
+  // "Batteries in the top drawer" and "shoe size 4" record a fact about a thing.
   const isPlaced = words.some(
     (token) => PREPOSITIONS.has(token) && !/^f(?:or|rom)$/.test(token.word),
   );
-  if (colonIndex >= 0 || (isPlaced && !SHOPS.occursIn(words))) return null;
+  const isRecord =
+    words.some(({ word }) => /^(?:size|\d{3,})$/.test(word)) && !PRODUCTS.has(words.at(-1));
+  if (colonIndex >= 0 || isRecord || (isPlaced && !SHOPS.occursIn(words))) return null;
   const isNewThing =
     isRestock &&
     isThing(words, firstEntry) &&

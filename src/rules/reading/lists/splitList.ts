@@ -9,20 +9,34 @@ import {
   SUBORDINATORS,
   TRAILING_FILLERS,
 } from '../../vocabulary/grammar';
-import { defineWords } from '../../vocabulary/lexicon';
+import {
+  ARTICLES,
+  DETAIL_HEADS,
+  INDEFINITE_ARTICLES,
+  REMARK_STARTS,
+} from '../../vocabulary/listWords';
 import { PRODUCTS } from '../../vocabulary/products';
 import { splitTokens, trimEnd, trimStart } from '../tokens';
 import type { Token } from '../tokens';
 import { applyListCorrections } from './applyListCorrections';
-import { findProducts, isQuantity, splitDictatedList } from './splitDictatedList';
+import { findProducts, isProductPrefix, isQuantity, splitDictatedList } from './splitDictatedList';
 
 const SEPARATORS = new Set(',;•·|/');
-const ARTICLES = defineWords('some, more, any, the, another');
-const INDEFINITE_ARTICLES = defineWords('a, an');
-const REMARK_STARTS = defineWords(
-  'from, at, on, after, before, to, left, during, next time, in the, for when',
-);
 const LOOKAHEAD_LENGTH = 3;
+const MAX_DETAIL_LENGTH = 8;
+
+/** After a comma, "free range" and "the blue one" describe the entry before them. */
+function startsWithDetail(tokens: readonly Token[]): boolean {
+  const [part = []] = splitTokens(
+    tokens,
+    (token) => SEPARATORS.has(token.text) || CONJUNCTIONS.has(token),
+  );
+  return (
+    part.length > 0 &&
+    !PRODUCTS.occursIn(part) &&
+    (part.every(isProductPrefix) || DETAIL_HEADS.has(part.at(-1)))
+  );
+}
 
 /** Splits at separators and conjunctions, except inside brackets, a product name or "for A and B". */
 function splitAtSeparators(tokens: readonly Token[]): Token[][] {
@@ -41,7 +55,10 @@ function splitAtSeparators(tokens: readonly Token[]): Token[][] {
       if (isInQualifier && !isQuantity(following[0]) && !PRODUCTS.occursIn(following)) return false;
     }
     isInQualifier = false;
-    return true;
+    return (
+      token.text !== ',' ||
+      !startsWithDetail(tokens.slice(index + 1, index + 1 + MAX_DETAIL_LENGTH))
+    );
   });
 }
 

@@ -52,11 +52,12 @@ export function measureTitle(firstLine: NoteToken[]): number {
 /** A dish before a colon is strong evidence. On a line of its own it may be one more thing to buy. */
 function scoreTitle(firstLine: NoteToken[], entryCount: number): number {
   const title = firstLine.slice(0, measureTitle(firstLine));
+  if (title.at(-1)?.word === 'list') return -Infinity;
   if (title.length === 0 || entryCount < 3 || title[0]?.word === 'for') return 0;
   if (title.some(({ word }) => word === 'recipe')) return RECIPE_THRESHOLD;
   const namesFood = DISHES.occursIn(title) || FOODS.occursIn(title);
   if (findHeadingEnd(firstLine) > 0)
-    return namesFood && !/night|stuff|list/.test(title.at(-1)?.word ?? '') ? RECIPE_THRESHOLD : 2;
+    return namesFood && !/night|stuff/.test(title.at(-1)?.word ?? '') ? RECIPE_THRESHOLD : 2;
   return DISHES.occursIn(title) && PRODUCTS.matchAt(title, 0) < title.length
     ? 3
     : Number(!namesFood || DISHES.occursIn(title));
@@ -93,14 +94,19 @@ export function isRecipe(lines: NoteToken[][]): boolean {
   const [firstLine = []] = lines;
   const tokens = lines.flat();
   const foodCount = FOODS.countMatches(tokens);
-  if (foodCount === 0 && !TECHNIQUE_VERBS.occursIn(tokens)) return false;
+  if (foodCount === 0 && !DISHES.occursIn(tokens) && !TECHNIQUE_VERBS.occursIn(tokens))
+    return false;
   const hasIngredientHeading = lines.some(
     (line) => line[0]?.word === 'ingredients' && line[1]?.word !== 'for',
   );
   const headingScore = hasIngredientHeading ? RECIPE_THRESHOLD : scoreTitle(firstLine, foodCount);
   const score = tokens.reduce((sum, _, index) => sum + scoreToken(tokens, index), headingScore);
-  if (score < RECIPE_THRESHOLD) return false;
-  const [firstSentence = []] = splitSentences(firstLine);
+  const sentences = lines.flatMap(splitSentences);
+  const stepCount = sentences.filter(
+    (sentence) => METHOD_VERBS.has(sentence[0]) && FOODS.occursIn(sentence.slice(2)),
+  ).length;
+  if (score + stepCount < RECIPE_THRESHOLD) return false;
+  const [firstSentence = []] = sentences;
   const isQuestion =
     QUESTION_STARTS.matchAt(tokens, 0) > 0 &&
     tokens.length <= firstSentence.length + 1 &&

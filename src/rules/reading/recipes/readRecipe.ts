@@ -15,7 +15,6 @@ import type { Token } from '../tokens';
 import { isErrand, isRecipe, measureTitle } from './detectRecipe';
 
 export interface Recipe {
-  /** Empty if the note names no dish. */
   name: string;
   ingredients: string[];
   methodSteps: string[];
@@ -72,6 +71,15 @@ function findMeasuredFoods(step: Token[]): Token[][] {
   });
 }
 
+function describeByFoods(tokens: Token[]): string {
+  const names = findProducts(tokens)
+    .filter(({ startIndex }) => FOODS.matchAt(tokens, startIndex) > 0)
+    .map(({ startIndex, endIndex }) =>
+      joinTokens(tokens.slice(startIndex, endIndex)).toLowerCase(),
+    );
+  return names.length > 0 ? `Recipe with ${[...new Set(names)].slice(0, 2).join(' and ')}` : '';
+}
+
 function formatEntries(entries: Token[][]): string[] {
   return entries
     .map((entry) => joinTokens(trimEnd(trimStart(entry, CONJUNCTIONS), CONJUNCTIONS)))
@@ -118,7 +126,9 @@ export function readRecipe(tokens: NoteToken[]): Recipe | null {
     isOnePerLine ? ingredientRuns : ingredientRuns.flatMap(splitIngredients),
   );
   return {
-    name: joinTokens(trimEnd(firstLine.slice(0, titleLength), DANGLING_WORDS)),
+    name:
+      joinTokens(trimEnd(firstLine.slice(0, titleLength), DANGLING_WORDS)) ||
+      describeByFoods(tokens),
     ingredients:
       ingredients.length > 0 ? ingredients : formatEntries(steps.flatMap(findMeasuredFoods)),
     methodSteps: formatEntries(steps),
