@@ -56,14 +56,14 @@ function correctFireAt(proposal: ProposedReminder, plainTime: PlainTime, now: st
 
   const [clock] = fields.clocks ?? [];
   const isTimeFair = !clock || listClockReadings(clock).includes(proposedTime);
-  // With no day in the note, the reply's day stands if it is the next one on which that time comes.
-  const nextDate = addDays(getDatePart(now), proposedTime > getTimePart(now) ? 0 : 1);
-  const fairDates =
-    hasDay(fields) || !isTimeFair ? listFairDates(plainTime, getDatePart(now)) : [nextDate];
-  const date =
-    fairDates.find((fairDate) => fairDate === proposedDate) ?? fairDates[0] ?? proposedDate;
-  if (!clock || (isTimeFair && !hasOffset)) return date + proposal.fireAt.slice(date.length);
-  return joinDateAndTime(date, isTimeFair ? proposedTime : getClockTime(reminder));
+  const time = isTimeFair ? proposedTime : getClockTime(reminder);
+  // Where the reader found no day, the AI may know one, as in "on Pancake Day at 3pm".
+  const isDateFair = hasDay(fields)
+    ? listFairDates(plainTime, getDatePart(now)).includes(proposedDate)
+    : joinDateAndTime(proposedDate, time) > now;
+  const date = isDateFair ? proposedDate : getDatePart(reminder.fireAt);
+  const keepsOwnTime = !clock || (isTimeFair && !hasOffset);
+  return keepsOwnTime ? date + proposal.fireAt.slice(date.length) : joinDateAndTime(date, time);
 }
 
 /** Finds the reminder for the note's own time. Any others are advance notices that the AI added. */

@@ -39,6 +39,9 @@ const CATEGORY_PRECEDENCE: Category[] = [
   'tasks',
   'general',
 ];
+const SPECIFIC_WEIGHT = 1.5;
+const INACTIVE_WEIGHT = 0.75;
+const SENDER_WEIGHT = 2;
 const MAX_NAME_LENGTH = 4;
 
 function isMedical(words: readonly Token[]): boolean {
@@ -104,10 +107,15 @@ export function chooseCategory(clauses: readonly ScheduledClause[]): Category {
     const category = classifyClause(clause);
     const isActive = clause.kind !== null || clause.schedules.length > 0;
     if (category === 'general' && !isActive) continue;
-    const weight = (category === 'tasks' || category === 'general' ? 2 : 3) * (isActive ? 4 : 3);
+    const isSpecific = category !== 'tasks' && category !== 'general';
+    const namesSender = clause.isInMessage && clause === clauses[0];
+    const weight =
+      (isSpecific ? SPECIFIC_WEIGHT : 1) *
+      (isActive ? 1 : INACTIVE_WEIGHT) *
+      (namesSender && isSpecific ? SENDER_WEIGHT : 1);
     weights.set(category, (weights.get(category) ?? 0) + weight);
   }
-  const maxWeight = Math.max(...weights.values(), 1);
+  const maxWeight = Math.max(...weights.values(), INACTIVE_WEIGHT);
   return CATEGORY_PRECEDENCE.find((category) => weights.get(category) === maxWeight) ?? 'general';
 }
 

@@ -19,13 +19,16 @@ export interface DateSpan {
  */
 export function findDateSpan(text: string, context: ReadingContext): DateSpan | null {
   const tokens = tokeniseNote(text, context.languageTag);
-  const timeIndex = tokens.findIndex(({ time }) => time && hasDay(time.fields));
+  const timeIndex = tokens.findIndex(
+    ({ time, text: phrase }) =>
+      time && (hasDay(time.fields) || (time.fields.length && / next /i.test(phrase))),
+  );
   const time = tokens[timeIndex]?.time;
   if (!time) return null;
 
   const isPast = listGoverningTenses(tokens)[timeIndex] === 'past' && time.preposition !== 'for';
   const search = createDaySearch(context, isPast ? -1 : 1);
-  const days = resolveDays(time.fields, search);
+  const days = resolveDays({ window: time.fields.length, ...time.fields }, search);
   if (!days) return null;
   const endDays =
     time.fields.until && resolveDays(time.fields.until, { ...search, start: days.first, step: 1 });

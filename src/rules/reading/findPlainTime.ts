@@ -36,7 +36,9 @@ export function findPlainTime(text: string, context: ReadingContext): PlainTime 
   )
     return null;
   const [reminder, ...otherReminders] = readNote(text, context)?.reminders ?? [];
-  return reminder?.isClear && otherReminders.length === 0 ? { fields, reminder } : null;
+  if (!reminder?.isClear || otherReminders.length > 0) return null;
+  const wasClockIgnored = fields.clocks !== undefined && reminder.isTimeAssumed;
+  return wasClockIgnored ? null : { fields, reminder };
 }
 
 /** Whether `text` names a part of the day and no clock time, so that any clock time is a default. */

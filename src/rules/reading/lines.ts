@@ -4,6 +4,7 @@ import type { Token } from './tokens';
 
 const LIST_MARKER = /^(?:(?:step )?\(? ?\d{1,2} [.):] |[a-z] \) |\[ (?:x )?\] )/;
 const MAX_MARKER_LENGTH = 3;
+const MIN_WRAP_WIDTH = 60;
 const SENTENCE_ENDS = new Set('.!?');
 
 function removeListMarker<T extends Token>(line: T[]): T[] {
@@ -27,4 +28,32 @@ export function splitSentences<T extends Token>(line: readonly T[]): T[][] {
     const isMeridiem = /[ap]\.m$/i.test(previous?.text ?? '') && !isCapitalised(line[index + 1]);
     return text !== '.' || !(ABBREVIATIONS.has(previous) || isInitial || isMeridiem);
   });
+}
+
+/** Rejoins the sentences of a pasted email that its sender's program broke at a fixed width. */
+export function unwrapLines(text: string): string {
+  return text
+    .split(/\r?\n/)
+    .map((line, index, lines) => {
+      const nextLine = lines[index + 1];
+      if (nextLine === undefined) return line;
+      const isLongProse =
+        line.length >= MIN_WRAP_WIDTH &&
+        /[\w,]$/.test(line) &&
+        /\w\.(?: |$)/.test(nextLine.slice(2));
+      const continues =
+        /^[a-z]/.test(nextLine) ||
+        (/^\w/.test(nextLine) && /(?:\d|day| (?:on|by|at|the))$/.test(line));
+      return line + (isLongProse && continues ? ' ' : '\n');
+    })
+    .join('');
+}
+
+/** Whether a first line with no bullet or number stands above a line that has one. */
+export function hasTitleLine(tokens: readonly Token[]): boolean {
+  const [first = [], second = []] = splitTokens(tokens, ({ text }) => text === '\n');
+  return (
+    removeListMarker(first).length === first.length &&
+    removeListMarker(second).length < second.length
+  );
 }

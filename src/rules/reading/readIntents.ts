@@ -10,12 +10,15 @@ import { hasDay } from './dates/timeFields';
 import { findProducts } from './lists/splitDictatedList';
 import { findPattern } from './tokens';
 
-export type ReadClause = Clause & Intent;
+export interface ReadClause extends Clause, Intent {
+  /** Whether the note is a letter or a text message that someone else wrote. */
+  isInMessage: boolean;
+}
 
 const MIN_MESSAGE_TOKEN_COUNT = 30;
 const MAX_ENTRY_LENGTH = 5;
 
-function isPastedMessage(clauses: ReadClause[]): boolean {
+function isPastedMessage(clauses: Clause[]): boolean {
   const tokens = clauses.flatMap((clause) => clause.tokens);
   return tokens.length >= MIN_MESSAGE_TOKEN_COUNT && MESSAGE_CUES.countMatches(tokens) > 1;
 }
@@ -52,7 +55,8 @@ function isUnknownEntry({ kind, isHeading, isDelimited, tokens, subject }: ReadC
 /** In a list of lines that are mostly products, a line with an unknown noun is one more. */
 function completeShoppingList(clauses: ReadClause[]): ReadClause[] {
   const purchaseCount = clauses.filter(({ kind }) => kind === 'buy').length;
-  if (purchaseCount < 2 || purchaseCount * 2 < clauses.length) return clauses;
+  const entryCount = clauses.filter(({ isHeading }) => !isHeading).length;
+  if (purchaseCount < 2 || purchaseCount * 2 < entryCount) return clauses;
   return clauses.map((clause) =>
     isUnknownEntry(clause) ? { ...clause, kind: 'buy', entries: [clause.subject] } : clause,
   );
@@ -74,10 +78,9 @@ function resolveReplacement(clause: ReadClause, previous: ReadClause | undefined
 
 /** Reads each clause alone, and then in the light of the whole note. */
 export function readIntents(clauses: Clause[]): ReadClause[] {
+  const isInMessage = isPastedMessage(clauses);
   const readClauses = clauses
-    .map((clause) => ({ ...clause, ...readIntent(clause) }))
+    .map((clause) => ({ ...clause, ...readIntent(clause), isInMessage }))
     .map((clause, index, all) => resolveReplacement(clause, all[index - 1]));
-  return isPastedMessage(readClauses)
-    ? readClauses.map(dropCourtesyInstruction)
-    : completeShoppingList(readClauses);
+  return isInMessage ? readClauses.map(dropCourtesyInstruction) : completeShoppingList(readClauses);
 }

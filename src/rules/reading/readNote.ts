@@ -7,6 +7,7 @@ import { tokeniseNote } from './clauses/noteTokens';
 import { splitClauses } from './clauses/splitClauses';
 import { chooseTitle, formatItemText, formatLabel, writeSummary } from './describeNote';
 import { isEnglish } from './isEnglish';
+import { unwrapLines } from './lines';
 import { readIntents } from './readIntents';
 import { readRecipe } from './recipes/readRecipe';
 import { scheduleClauses } from './scheduleClauses';
@@ -34,7 +35,7 @@ function listReminders(clause: ScheduledClause, title: string): ReadReminder[] {
 
 /** Organises a note on the device. Returns null if `text` is clearly not English. */
 export function readNote(text: string, context: ReadingContext): NoteReading | null {
-  const tokens = tokeniseNote(text, context.languageTag);
+  const tokens = tokeniseNote(unwrapLines(text), context.languageTag);
   if (!isEnglish(tokens)) return null;
 
   const recipe = readRecipe(tokens);

@@ -1,6 +1,6 @@
 import type { ReadingContext } from '../../types/reading';
 import { OPENING_WORDS } from '../vocabulary/calendar';
-import { STATE_VERBS } from '../vocabulary/grammar';
+import { HABIT_VERBS, STATE_VERBS } from '../vocabulary/grammar';
 import {
   ADMIN_TERMS,
   ANNUAL_EVENTS,
@@ -22,6 +22,8 @@ import type { ReadClause } from './readIntents';
 const UPCOMING_DAY_COUNT = 60;
 /** A date that passed within this many days means the past, and not the same date next year. */
 const RECENT_DAY_COUNT = 31;
+/** The same for a task, which is then overdue. */
+const OVERDUE_DAY_COUNT = 14;
 const PLANNED_SUBJECTS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, ADMIN_TERMS];
 const ROUTINE_SUBJECTS = [MEDICINES, UPKEEP_TERMS];
 const FORWARD_PREPOSITIONS = /\b(?:for|by|starting)\b/;
@@ -37,11 +39,14 @@ function isCertainlyFuture({ fields, preposition }: TimePhrase): boolean {
   );
 }
 
-function describeStatement({ tokens }: ReadClause) {
+function describeStatement({ tokens, subject }: ReadClause) {
   return {
     isPlanned: PLANNED_SUBJECTS.some((lexicon) => lexicon.occursIn(tokens)),
     isRoutine: ROUTINE_SUBJECTS.some((lexicon) => lexicon.occursIn(tokens)),
     describesState: STATE_VERBS.occursIn(tokens),
+    describesHabit: HABIT_VERBS.occursIn(tokens),
+    // "Cream on Ola's arm" has no word that could be a verb such as "barks".
+    isTerse: !subject.slice(1).some(({ text }) => /[^'’s]s$/.test(text)) || subject.length <= 2,
     mentionsOpening: OPENING_WORDS.occursIn(tokens),
   };
 }
@@ -51,11 +56,16 @@ function isPassingMention(
   statement: ReturnType<typeof describeStatement>,
   fields: TimeFields,
 ): boolean {
-  const { isPlanned, isRoutine, describesState, mentionsOpening } = statement;
+  const { isPlanned, isRoutine, describesState, describesHabit, mentionsOpening, isTerse } =
+    statement;
   const { interval, period, weekdays } = fields;
   if (mentionsOpening && !isPlanned && (interval || !hasDay(fields))) return true;
-  if (fields.clocks || isPlanned) return false;
-  if ((interval || isRoutine) && !describesState) return false;
+  if (isPlanned) return false;
+  if (fields.clocks) return describesHabit && !hasDay(fields) && !(interval && isRoutine);
+  if (fields.isAttributive && !interval) return true;
+  const isObservedHabit =
+    interval && fields.dayParts && !hasDay(fields) && !fields.length && !isTerse;
+  if ((isRoutine || (interval && !isObservedHabit)) && !describesState) return false;
   const isCurrent =
     (fields.fromToday?.amount === 0 && !fields.shift) ||
     (period?.offset === 0 && !fields.edge && !weekdays);
@@ -106,5 +116,9 @@ export function selectTimes(clause: ReadClause, context: ReadingContext): TimeFi
   return groupTimePhrases(phrases)
     .map((fields) => addYearlyRepeat(clause, fields))
     .filter((fields) => !(statement && isPassingMention(statement, fields)))
-    .filter((fields) => isRequested || !isDateWithin(fields, -RECENT_DAY_COUNT, context));
+    .filter(
+      (fields) =>
+        isRequested ||
+        !isDateWithin(fields, kind ? -OVERDUE_DAY_COUNT : -RECENT_DAY_COUNT, context),
+    );
 }

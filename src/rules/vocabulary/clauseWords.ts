@@ -45,3 +45,5 @@ export const NOUN_LIKE_VERBS = defineWords('phone, service, repair');
 
 /** After a verb, these make a heading and not an instruction: "buy for the party". */
 export const HEADING_WORDS = defineWords('for, things, stuff, list, these');
+
+export const FIRST_OCCURRENCE_WORDS = defineWords('due, next, one, starts, start, begins');

@@ -26,9 +26,10 @@ recipe, ingredient, method, serves, servings, bowl, pan, saucepan, skillet, wok,
 baking sheet, blender, food processor, slow cooker, air fryer, batter, dough, mixture, marinade, gas mark
 to taste, until golden, until soft, until tender, until smooth, medium heat, low heat, high heat, finely
 thinly, al dente, set aside, each side, chopped, diced, minced, melted, beaten, softened, optional
-minutes, mins, min, boiling, mixing, stirring, bite sized, on low, on high, lid, zest, yolk, clove
+minutes, mins, min, hours, hrs, boiling, mixing, stirring, bite sized, on low, on high, lid, zest, yolk, clove
 equal amounts, equal parts, hot oil, hot fat, rise, crockpot, crock pot, instant pot, stovetop, griddle
-covered, uncovered, browned, thickens, thickened, tender, translucent, bubbling, ratio, lukewarm, chunks`);
+covered, uncovered, browned, thickens, thickened, tender, translucent, bubbling, ratio, lukewarm, chunks
+baked, roasted, grilled, fried, boiled, poached, scrambled, steamed, mashed, stuffed, slow cooked`);
 
 export const INGREDIENT_HEADINGS = defineWords('ingredients, you will need, youll need, you need');
 export const METHOD_HEADINGS = defineWords('method, directions, instructions, steps, preparation');

@@ -38,7 +38,7 @@ asap, as always, alexa, siri, olly, ok google, hey google, i said, i think, i gu
 export const TRAILING_FILLERS = defineWords(`
 please, pls, thanks, thank you, too, as well, again, okay, ok, also, asap, urgently, urgent, right away
 i think, i guess, etc, um, uh, er, erm, for me, sometime, later, though, or something, at some point
-instead, already, no rush, no hurry, not urgent`);
+oh, instead, already, no rush, no hurry, not urgent`);
 
 /** Words left hanging at the end of a clause once its date is removed. */
 export const DANGLING_WORDS = defineWords(`
@@ -96,4 +96,11 @@ lets, say, maybe, better, nope, i think, well, hmm, or`);
 /** Verbs that describe how things are, and not what will happen. */
 export const STATE_VERBS = defineWords(`
 is, are, am, im, its, hes, shes, theyre, isnt, arent, has, have, seems, looks, feels, feel, feeling
-gets, keeps, takes, sleeps, wakes, can, cant, doesnt, dont, flowers, blooms, worse, better, best`);
+gets, keeps, takes, sleeps, wakes, can, cant, doesnt, dont, flowers, blooms, worse, better, best
+lovely, beautiful, gorgeous, nice, great, good, amazing, awful, terrible, rough, tired, exhausted, proud`);
+
+/** Wording for what tends to happen at some hour, which needs no reminder. */
+export const HABIT_VERBS = defineWords(`
+keeps, sleeps, wakes, naps, seems, gets really, gets very, gets too, gets so, gets hot, gets dark, best
+gets busy, gets the sun, comes on, turns on, turns off, kicks in, is set, worse, worst, quiet, busy, reads
+come on, kick in, switches on, switches off, sunrise, sunset`);

@@ -12,7 +12,8 @@ pest control, contractor, laundry, washing, ironing, dishes, cleaning, housework
 vacuuming, dusting, mopping, mowing, weeding, gardening, tidying, bin, trash, garbage, rubbish, compost
 recycling, garden waste, yard work, skirting board, baseboard, light bulb, lightbulb, filter, paint
 cable guy, gas man, gas safety, engineer, technician, repairman, repair man, fitter, installer, tree surgeon
-maintenance, scaffolding, power cut, lawn guy, pool guy, movers, painter, glazier, oil tank, water tank`;
+maintenance, scaffolding, power cut, lawn guy, pool guy, movers, painter, glazier, oil tank, water tank
+draining, plughole, shower door, shower screen, shower drain, hot water, pilot light, woodworm, flashing`;
 
 /** Fixtures, trades and chores. Any note that mentions one is about the home. */
 export const UPKEEP_TERMS = defineNouns(UPKEEP_SOURCE);
@@ -70,4 +71,4 @@ export const ONE_OFF_TERMS = defineNouns(
 export const FAULT_TERMS = defineNouns(`
 broken, broke, cracked, loose, stuck, sticking, sticks, jammed, squeaks, squeaky, squeaking, rattling
 wobbly, blocked, clogged, dirty, filthy, dusty, mess, messy, smell, stinks, stain, rusty, peeling, noise
-overgrown, flickering, blown, not working, stopped working, wont, needs, keeps, could do with, full, fell`);
+overgrown, flickering, blown, not working, stopped working, wont, needs, keeps, could do with, full`);

@@ -30,3 +30,7 @@ export const SHOPPING_LEAD_INS = defineWords(
 export const DETAIL_HEADS = defineWords('one, ones, kind, sort, type, brand, stuff');
 
 export const LIST_TITLE_HEADS = defineWords('list, stuff, things');
+
+export const COLOURS = defineWords(
+  'black, white, red, green, blue, yellow, pink, brown, gold, silver',
+);

@@ -9,7 +9,8 @@ acupuncture, hospital, clinic, surgery, urgent care, a&e, checkup, check up, phy
 well child, blood test, bloodtest, blood work, bloodwork, blood draw, bloods, lab work, labs, x ray, xray
 mri, ct scan, week scan, ultrasound, sonogram, mammogram, smear, pap, biopsy, ecg, ekg, screening, chemo
 dialysis, infusion, jab, vaccine, vaccination, immunisation, immunization, flu shot, allergy shot, rehab
-root canal, operation, pre op, post op, antenatal, prenatal, postnatal, allergist, veterinarian, pt`;
+root canal, operation, pre op, post op, antenatal, prenatal, postnatal, allergist, veterinarian, pt
+imaging, outpatient, phlebotomy, pathology, maternity, hospice, dexa, echocardiogram, eeg, bone scan`;
 
 const MEDICINE_SOURCE = `
 medicine, medication, meds, pill, tablet, capsule, dose, dosage, mg, mcg, prescription, rx, antibiotic

@@ -1,5 +1,6 @@
 // Patterns over folded words, each followed by one space. See `findPattern`.
-import { defineWords } from './lexicon';
+import { defineWords, splitEntries } from './lexicon';
+import { SHOP_NAMES } from './shopping';
 
 const COURTESY =
   '(?:(?:hey|hi|please|can|could|would|will|you|u|we|i|id|just|also|like|want|needs?|to|be|make sure|sure|remember|dont forget|kindly|must|help me) ){0,8}';
@@ -45,6 +46,9 @@ export const TASK_HEADINGS = defineWords(
   'to do, todo, to dos, todos, task, tasks, job, jobs, chore, chores, errands, admin, checklist, packing, pack, reminders',
 );
 
+/** "No nuts" is a rule and not a shortage. */
+const FORBIDDEN_THINGS =
+  'nuts|peanuts|sweets|candy|fizzy|food|drinks|snacks|gifts|presents|toys|water|meat';
 const SHORTAGE_SUBJECT =
   '^(?:(?:i|we|im|were|weve|ive|am|are|have|all|almost|nearly|completely|totally|currently|just|about|also|now|getting|running|run|ran|looks like|think) ){0,5}';
 
@@ -76,7 +80,7 @@ export const PURCHASE_CUES = [
   {
     evidence: 'product',
     pattern: new RegExp(
-      `${SHORTAGE_SUBJECT}(?:(?:theres|there is|there are|got|have|weve|ive) no|no(?= (?:\\S+ ){1,6}(?:left|in the house) )|(?:dont|do not|havent) (?:have|got)|used up) `,
+      `${SHORTAGE_SUBJECT}(?:(?:theres |there is |there are |got )?no(?! (?:${FORBIDDEN_THINGS}) (?!left))|(?:dont|do not|havent) (?:have|got)|used up) `,
     ),
   },
   {
@@ -89,6 +93,11 @@ export const PURCHASE_CUES = [
     evidence: 'product',
     pattern:
       /^(?:\S+ ){1,3}(?:grown out of|grew out of|outgrown|outgrew) (?:his |her |their |my )?/,
+  },
+  { evidence: 'product', pattern: /^(?:\S+ ){0,3}(?:ate|eaten|drank|drunk|used) all (?:of )?the / },
+  {
+    evidence: 'product',
+    pattern: new RegExp(`^(?:the )?(?:${splitEntries(SHOP_NAMES).join('|')})s? for `),
   },
   { evidence: 'thing', pattern: /^(?:need|could do with|could use) / },
   {

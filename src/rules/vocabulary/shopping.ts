@@ -26,7 +26,8 @@ skimmed, full, fat, low, free, range, gluten, dairy, lactose, organic, vegan, pl
 all, purpose, red, green, yellow, white, brown, black, blue, pink, dark, light, diet, sweet, hot, mild
 mature, strong, greek, natural, italian, french, sparkling, still, instant, soft, streaky, lean
 boneless, skinless, virgin, crunchy, smooth, unsweetened, kids, school, aa, aaa, percent, %, size, good
-nice, cheap, decent, rotisserie, deli, roast, sea, spring, granulated, powdered, seeded, dog, cat`);
+nice, cheap, decent, rotisserie, deli, roast, sea, spring, granulated, powdered, seeded, dog, cat
+mixed, bottled, pickled, flavoured, flavored, coloured, colored, scented, unscented, lined, plastic, wet`);
 
 /** Adjacent products that name one thing: any of `modifiers`, then any of `heads`. */
 export const PRODUCT_COMPOUNDS = [
@@ -65,13 +66,15 @@ juice, jam, jelly, cake, pie, tart, soup, sauce, oil, powder, paste, puree, stoc
 seasoning, dressing, syrup, vinegar, chutney, dip, seeds, salad, sandwich, roll, pudding, smoothie
 cleaner, cartridge, cable, charger, adapter, adaptor, ingredients, supplies, food, treats, pads, snack`);
 
-export const SHOPS = defineNouns(`
+export const SHOP_NAMES = `
 aldi, amazon, argos, asda, b&q, b&m, best buy, big shop, butcher, co op, coop, corner shop, costco, cvs
 dollar store, dollar tree, drugstore, farmers market, food shop, garden centre, garden center, grocery
 greengrocer, grocery store, hardware store, heb, home depot, homebase, iceland, ikea, kroger, lidl
 lowes, m&s, market, morrisons, ocado, petco, petsmart, pet shop, pet store, poundland, primark, publix
 safeway, sainsburys, sams club, screwfix, shop, shopping, store, superdrug, supermarket, target, tesco
-trader joes, waitrose, walgreens, walmart, wegmans, whole foods, wickes, wilko, chemist, bakery, deli`);
+trader joes, waitrose, walgreens, walmart, wegmans, whole foods, wickes, wilko, chemist, bakery, deli`;
+
+export const SHOPS = defineNouns(SHOP_NAMES);
 
 /** Things that people get, need or order and that go on no shopping list. */
 export const NON_PRODUCTS = defineNouns(`
@@ -83,7 +86,7 @@ check up, results, oil change, service, mot, inspection, recipe, number, address
 parcel, package, dry cleaning, laundry, washing, plumber, electrician, babysitter, sitter, reminder
 alarm, alert, time, idea, plan, shower, exercise, work, homework, update, insurance, form, photo, report
 instructions, directions, information, info, keys, car wash, tattoo, chance, point, touch, shape, dressed
-breakfast, lunch, dinner, bite, coffee with`);
+breakfast, lunch, dinner, bite, coffee with, change, coins, id, proof, packed lunch, volunteers, pe kit`);
 
 export const SHOPPING_HEADINGS = defineNouns(
   'buy, to get, to order, to pick up, need, needed, supplies, bits, groceries, essentials, boots, pharmacy',

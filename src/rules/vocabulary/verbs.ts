@@ -5,7 +5,8 @@ clean, deep clean, wash, wash up, tidy, hoover, vacuum, vaccum, mop, sweep, dust
 iron, fold, mow, weed, rake, prune, strim, repot, plant, sow, dig, fertilise, fertilize, mulch, shovel
 declutter, descale, defrost, thaw, unblock, unclog, bleach, disinfect, sanitize, rinse, repaint, sand
 varnish, regrout, grout, caulk, recaulk, reseal, bleed, mend, tighten, assemble, unload, empty, hang
-pressure wash, power wash, jet wash, straighten up, clear out, winterize, degrease, launder, deadhead`;
+pressure wash, power wash, jet wash, straighten up, clear out, winterize, degrease, launder, deadhead
+re seal, re grout, re paint, re caulk, re pot, re hang, touch up, rewire, insulate, babyproof, wallpaper`;
 
 export const CHORE_VERBS = defineWords(
   `${CHORE_VERB_SOURCE}, water, paint, fix, repair, feed, cook`,

@@ -6,13 +6,14 @@ import { SHOPPING_HEADINGS, SHOPS } from '../../vocabulary/shopping';
 import { findPurchases } from '../lists/findPurchases';
 import { skipFillers } from '../tokens';
 import { readOpening, startsWithVerb } from './instructions';
-import { removeMoments } from './noteTokens';
+import { isMoment, removeMoments } from './noteTokens';
 import type { NoteToken } from './noteTokens';
 import { hasFiniteVerb } from './tense';
 
 interface HeadedLine {
   heading: NoteToken[];
-  listKind: ItemKind;
+  /** Null where only the entries can tell. */
+  listKind: ItemKind | null;
   content: NoteToken[];
 }
 
@@ -62,4 +63,14 @@ export function readHeading(line: NoteToken[], hasFollowingLines: boolean): Head
   const isProduct = PRODUCTS.has(line.at(-1)) && !SHOPPING_HEADINGS.has(line.at(-1));
   const lineKind = isOwnLine && !isProduct ? classifyHeading(line) : null;
   return lineKind && { heading: line, listKind: lineKind, content: [] };
+}
+
+/** Takes a line such as "Christmas food" as the heading of the bullets below it. */
+export function readTitle(line: NoteToken[]): HeadedLine | null {
+  const isName =
+    line.length <= MAX_HEADING_LENGTH &&
+    !line.some(isMoment) &&
+    !readOpening(line).isInstruction &&
+    !findPurchases(line);
+  return isName ? { heading: line, listKind: null, content: [] } : null;
 }

@@ -2,9 +2,9 @@ import type { ItemKind } from '../../../types/memory';
 import { DANGLING_WORDS, LEADING_FILLERS, TRAILING_FILLERS } from '../../vocabulary/grammar';
 import { LIST_ADDITION_VERBS, TASK_LEAD_INS } from '../../vocabulary/verbs';
 import { describesSameTime } from '../dates/groupTimePhrases';
-import { splitLines, splitSentences } from '../lines';
+import { hasTitleLine, splitLines, splitSentences } from '../lines';
 import { trimStart } from '../tokens';
-import { readHeading } from './headings';
+import { readHeading, readTitle } from './headings';
 import { isContent, isMoment } from './noteTokens';
 import type { NoteToken } from './noteTokens';
 import { splitAtRequests } from './splitAtRequests';
@@ -72,7 +72,9 @@ export function splitClauses(tokens: NoteToken[]): Clause[] {
   let headingKind: ItemKind | null = null;
 
   for (const [index, line] of lines.entries()) {
-    const headedLine = readHeading(line, index < lines.length - 1);
+    const headedLine =
+      readHeading(line, index < lines.length - 1) ??
+      (index === 0 && hasTitleLine(tokens) ? readTitle(line) : null);
     if (headedLine) {
       headingKind = headedLine.listKind;
       const request = {

@@ -27,6 +27,7 @@ function describesArrangement(tokens: readonly Token[], index: number): boolean 
 function getTenseAt(tokens: readonly Token[], index: number): Tense | null {
   const token = tokens[index];
   if (!token) return null;
+  if (tokens[index + 1]?.word === 'of' || PRODUCTS.matchAt(tokens, index - 1) > 1) return null;
   if (/^we['’]re$/i.test(token.text) || PRESENT_VERBS.has(token)) return 'present';
   if (describesArrangement(tokens, index)) return 'present';
   const isRegularPast = /[^e]ed$/.test(token.word) && !PRODUCT_MODIFIERS.has(token);

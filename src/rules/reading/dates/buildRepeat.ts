@@ -1,6 +1,7 @@
 import type { Dayjs } from 'dayjs';
 import type { Repeat } from '../../../types/reminder';
 import type { LocalTime } from '../../../types/time';
+import { REPEAT_LIMITS } from '../../reminders/repeatPattern';
 import { WEEKDAY_PREFIXES } from '../../vocabulary/calendar';
 import { resolveDays } from './resolveDays';
 import type { DaySearch } from './resolveDays';
@@ -32,12 +33,15 @@ function formatEnd(fields: TimeFields, interval: TimeSpan, timeCount: number, se
     return days ? formatUntil(days.last) : null;
   }
   const end = start.add(fields.length.amount, fields.length.unit);
+  const lastDayPart = formatUntil(end.subtract(1, 'day'));
+  const formatCount = (count: number) =>
+    count <= REPEAT_LIMITS.count ? `COUNT=${Math.max(1, count)}` : lastDayPart;
   if (interval.unit === 'minute')
-    return `COUNT=${Math.max(1, Math.floor(end.diff(start, 'minute') / interval.amount))}`;
+    return formatCount(Math.floor(end.diff(start, 'minute') / interval.amount));
   // In "daily for 20 minutes" the length is that of each occurrence.
   if (fields.length.unit === 'minute') return null;
-  if (interval.unit !== 'day') return formatUntil(end.subtract(1, 'day'));
-  return `COUNT=${Math.ceil(end.diff(start, 'day') / interval.amount) * Math.max(1, timeCount)}`;
+  if (interval.unit !== 'day') return lastDayPart;
+  return formatCount(Math.ceil(end.diff(start, 'day') / interval.amount) * Math.max(1, timeCount));
 }
 
 /**
@@ -53,7 +57,7 @@ export function buildRepeat(
   if (!interval) return null;
   const stepCount =
     interval.unit === 'minute' ? interval.amount / MINUTES_PER_HOUR : interval.amount;
-  if (!Number.isInteger(stepCount)) return null;
+  if (!Number.isInteger(stepCount) || stepCount > REPEAT_LIMITS.interval) return null;
   const parts = [
     `FREQ=${FREQUENCIES[interval.unit]}`,
     stepCount > 1 && `INTERVAL=${stepCount}`,

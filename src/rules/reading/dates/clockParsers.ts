@@ -1,5 +1,5 @@
 // Times as people say them. chrono's own parsers read "3pm", "15:30" and their ranges.
-import { DAY_PART_WORDS, ZONE_NAMES } from '../../vocabulary/calendar';
+import { DAY_PART_WORDS, MONTH_NAMES, ZONE_NAMES } from '../../vocabulary/calendar';
 import { defineParser } from './fragments';
 import type { FragmentFields } from './fragments';
 import { isAmount, weighBareNumber } from './surroundings';
@@ -9,6 +9,9 @@ import type { DayPart } from './timeFields';
 const DAY_PARTS = Object.keys(DAY_PART_WORDS) as DayPart[];
 const DAY_PART = 'morning|afternoon|evening|night|lunchtime|arvo';
 const MERIDIEM = '(?: ?([ap])m)?';
+const MONTH_PREFIXES = MONTH_NAMES.replace(/(\w{3})\w*/g, '$1');
+/** The "to 5" of "9 to 5", unless that number starts a date or has its own am or pm. */
+const RANGE_END = `(?: ?- ?| (?:to|till|til|until|and|or) )\\d{1,2}(?:[.:][0-5]\\d)?(?![:./]?\\d| ?[ap]m| (?:${MONTH_PREFIXES}))`;
 
 export function parseDayPart(word: string): DayPart {
   return DAY_PARTS.find((part) => DAY_PART_WORDS[part].split('|').includes(word)) ?? 'evening';
@@ -49,7 +52,7 @@ const spokenClockParser = defineParser(
 
 /** "at 3", "at 9 30", "at 415", "5.20" and the start of a range such as "from 9 to 5". */
 const bareClockParser = defineParser(
-  `(\\d{1,2})(?:([ .:]?)([0-5]\\d))?(?: ?(oclock|ish|hrs))?${MERIDIEM}((?: ?- ?| (?:to|till|til|until|and|or) )\\d{1,2}(?:[.:][0-5]\\d)?(?![\\d:./]| ?[ap]m))?`,
+  `(\\d{1,2})(?:([ .:]?)([0-5]\\d))?(?: ?(oclock|ish|hrs))?${MERIDIEM}(${RANGE_END})?`,
   ([hour = '', separator, minute, suffix, meridiem, rangeEnd = ''], surroundings) => {
     const clock = createClock(hour, Number(minute), meridiem);
     if (!clock || (suffix === 'hrs' && !minute)) return null;

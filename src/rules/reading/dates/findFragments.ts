@@ -48,6 +48,22 @@ function readLibraryClock({ start, text }: ParsedResult): FragmentFields | null 
   return { clocks: [{ ...clock, isAmbiguous: !start.isCertain('meridiem') && clock.hour <= 12 }] };
 }
 
+/** Returns the part of a chrono result that is trusted, with its fields. */
+function readLibraryResult(result: ParsedResult, surroundings: Surroundings) {
+  const text = result.text.trimEnd();
+  if (!result.start.isCertain('day')) {
+    // In "5pm until 20 January", chrono takes the day for the end of a range.
+    const clockText = isAtPhraseEnd(surroundings)
+      ? text
+      : text.replace(/([ap]m) \D*\d{1,2}$/, '$1');
+    return { text: clockText, fields: readLibraryClock(result) };
+  }
+  const fields = readLibraryDate(result, surroundings);
+  // In "3 May 10 am" and "May 3, 10.30", chrono takes the hour for a year.
+  const dateText = fields?.year ? text.replace(/,? \d{1,3}$/, '') : text;
+  return { text: dateText, fields: dateText === text ? fields : { ...fields, year: undefined } };
+}
+
 /**
  * Converts the results of chrono's own parsers. Only components that the text states are used,
  * because chrono computes the implied ones in the time zone of the process.
@@ -56,22 +72,15 @@ const libraryResultRefiner: Refiner = {
   refine: (context, results) =>
     results.flatMap((result) => {
       if (result instanceof Fragment) return result;
-      if (result.tags().has('result/relativeDate')) return [];
-      const { index, text, start } = result;
-      const surroundings = getSurroundings(context.text, index, index + text.length);
-      if (/(?:[£$€#]|\d[:.]?)$/.test(surroundings.before)) return [];
-      const fields = start.isCertain('day')
-        ? readLibraryDate(result, surroundings)
-        : readLibraryClock(result);
-      // In "3 May 10 am" and "May 3, 10.30", chrono takes the hour for a year.
-      const hourAsYear = /[a-z.\d],? (\d{1,2}|\d{3})$/.exec(text);
-      if (!fields?.year || !hourAsYear)
-        return fields ? new Fragment(context, index, text.trimEnd(), fields) : [];
-      const { dayOfMonth, month } = fields;
-      return new Fragment(context, index, text.slice(0, hourAsYear.index + 1), {
-        dayOfMonth,
-        month,
-      });
+      const surroundings = getSurroundings(
+        context.text,
+        result.index,
+        result.index + result.text.length,
+      );
+      const isInsideNumber = /(?:[£$€#]|\d[:.]?)$/.test(surroundings.before);
+      if (isInsideNumber || result.tags().has('result/relativeDate')) return [];
+      const { text, fields } = readLibraryResult(result, surroundings);
+      return fields ? new Fragment(context, result.index, text, fields) : [];
     }),
 };
 

@@ -63,7 +63,7 @@ const adverbParser = defineParser(
 );
 
 const everyWeekdayParser = defineParser(
-  `(?:${EVERY} (?:(other|2nd)|([134])(?:st|rd|th)|(last))? ?|(alternate) )(${WEEKDAY})s?|(${WEEKDAY_NAMES})s`,
+  `(?:${EVERY} (?:(other|2nd)|([134])(?:st|rd|th)|(last))? ?|(alternate) )(${WEEKDAY})s?|(${WEEKDAY_NAMES})(?:s|(?= (?:morning|afternoon|evening|night)s))`,
   ([second = '', position, last, alternate, name = '', pluralName = ''], { after }) => {
     const weekdays = [parseWeekday(name + pluralName)];
     if (position || last || (second && /^(?: \w+)? (?:of|in) \w+ month/.test(after))) {

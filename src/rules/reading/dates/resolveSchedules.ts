@@ -9,10 +9,11 @@ import {
   parseLocalDate,
 } from '../../time/calendar';
 import { buildRepeat } from './buildRepeat';
+import { findStartDays } from './findStartDays';
 import { resolveTimesOfDay } from './resolveClock';
 import type { UsualHours } from './resolveClock';
 import { createDaySearch, resolveDays } from './resolveDays';
-import type { DayRange, DaySearch } from './resolveDays';
+import type { DaySearch } from './resolveDays';
 import { hasDay } from './timeFields';
 import type { DayPart, TimeFields } from './timeFields';
 
@@ -57,32 +58,6 @@ function resolveElapsed(
   };
 }
 
-/** A repeat whose stated first day has passed keeps its rhythm and starts at its next occurrence. */
-function findStatedDays(fields: TimeFields, search: DaySearch): DayRange | null {
-  const { interval, direction } = fields;
-  if (!interval || interval.unit === 'minute') return resolveDays(fields, search);
-  const days = resolveDays(
-    fields,
-    direction === 'this' ? { ...search, start: search.today } : search,
-  );
-  if (!days?.last.isBefore(search.start)) return days;
-  const stepCount = Math.ceil(search.start.diff(days.first, interval.unit, true) / interval.amount);
-  const day = days.first.add(stepCount * interval.amount, interval.unit);
-  return { first: day, last: day };
-}
-
-/** A time with no day is on the first day searched. A longer repeat starts one interval from now. */
-function findDays(fields: TimeFields, search: DaySearch): DayRange | null {
-  if (hasDay(fields)) return findStatedDays(fields, search);
-  const { interval, fromCompletion, clocks } = fields;
-  const startsLater =
-    interval &&
-    interval.unit !== 'minute' &&
-    (fromCompletion || (interval.unit !== 'day' && !clocks));
-  const day = startsLater ? search.today.add(interval.amount, interval.unit) : search.start;
-  return { first: day, last: day };
-}
-
 /** "Every 4 hours from 8am", said at 10:00, is next due at 12:00. */
 function advanceHourlyStart(
   start: LocalDateTime,
@@ -104,7 +79,7 @@ function resolveFrom(
   search: DaySearch,
   now: LocalDateTime,
 ): Schedule[] {
-  const days = findDays(fields, search);
+  const days = findStartDays(fields, search);
   if (!days?.last.isValid() || days.last.isBefore(search.today)) return [];
   const hasBegun = !days.first.isAfter(search.today);
   const day = hasBegun ? days.last : days.first;

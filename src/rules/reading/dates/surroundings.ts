@@ -1,5 +1,7 @@
 // What the words around a match say about whether it is a time at all.
 import { COUNTED_NOUNS, HOUR_FOLLOWERS, NUMBER_LABELS } from '../../vocabulary/calendar';
+import { EVENT_TERMS } from '../../vocabulary/household';
+import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { MEASURES } from '../../vocabulary/shopping';
 import { TASK_VERBS } from '../../vocabulary/verbs';
 import { tokeniseText } from '../tokens';
@@ -73,7 +75,8 @@ export function weighBareNumber(
 ): 'sufficient' | 'either' | 'before' | null {
   const { before, after } = surroundings;
   const isOvenSetting =
-    /^\d{3}$/.test(numberText) && /\b(?:bake|oven|roast|cook|fry|preheat)/.test(before);
+    /^\d{3}$/.test(numberText) &&
+    /\b(?:bake|oven|roast|cook|fry|preheat)|\d ?(?:min|hour|hr)\w* at $/.test(before);
   if (
     isAmount(surroundings) ||
     isOvenSetting ||
@@ -86,12 +89,16 @@ export function weighBareNumber(
   if (numberText.includes(':') || (!isAge && /\bat (?:about |around |like )?$/.test(before)))
     return 'sufficient';
 
+  const previous = getPreviousTokens(surroundings).at(-1);
+  const followsOccasion = MEDICAL_APPOINTMENTS.has(previous) || EVENT_TERMS.has(previous);
+  if (followsOccasion && /[. ]\d[05]$/.test(numberText)) return 'sufficient';
+
   const isYear = /^(?:19|20)\d\d/.test(numberText);
   if (isYear || !(hasMinutes || isAtPhraseEnd(surroundings) || /^ \w+day\b/.test(after)))
     return null;
   if (
     !isAge &&
-    /\b(?:by|before|until|till|(?:alarm|reminder|alert|taxi|cab|meeting|appointment) for) $/.test(
+    /\b(?:by|before|until|till|(?:com|arriv|leav)(?:ing|es?) (?:between|around|after)|(?:moved|changed|pushed) to|(?:alarm|reminder|alert|taxi|cab|meeting|appointment) for) $/.test(
       before,
     )
   )

@@ -51,6 +51,8 @@ export interface TimeFields {
   length?: TimeSpan;
   until?: TimeFields;
   isVague?: boolean;
+  /** True where a weekday describes a noun: "the Friday bus", "leftovers from Sunday". */
+  isAttributive?: boolean;
   /** True after "starting" or "until", which bound a repeat. */
   isBound?: boolean;
   /** True after words such as "no wait". */

@@ -7,7 +7,11 @@ import {
   SUBJECT_PRONOUNS,
 } from '../../vocabulary/grammar';
 import { ADMIN_TERMS, EVENT_TERMS } from '../../vocabulary/household';
-import { CAUSATIVE_PARTICIPLES, RESTOCK_WORDS } from '../../vocabulary/listWords';
+import {
+  CAUSATIVE_PARTICIPLES,
+  INDEFINITE_ARTICLES,
+  RESTOCK_WORDS,
+} from '../../vocabulary/listWords';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { PURCHASE_CUES } from '../../vocabulary/requests';
@@ -59,12 +63,25 @@ function isThing(object: readonly Token[], entry: readonly Token[]): boolean {
   );
 }
 
+/** Removes "Dad" from "Dad some slippers". */
+function removeRecipient(object: Token[]): Token[] {
+  const [first, second] = object;
+  const isPerson =
+    PEOPLE.has(first) || (isCapitalised(first) && !PRODUCTS.has(first) && !isQuantity(first));
+  return isPerson && (RESTOCK_WORDS.has(second) || INDEFINITE_ARTICLES.has(second))
+    ? object.slice(1)
+    : object;
+}
+
 /** Returns the things that `body` says to buy, or null if it has no wording for a purchase. */
 export function findPurchases(body: readonly Token[], isDelimited = false): Token[][] | null {
   for (const { pattern, evidence } of PURCHASE_CUES) {
     const cue = findPattern(body, pattern);
     if (!cue) continue;
-    const object = cue.startIndex === 0 ? body.slice(cue.endIndex) : body.slice(0, cue.startIndex);
+    const object =
+      cue.startIndex === 0
+        ? removeRecipient(body.slice(cue.endIndex))
+        : body.slice(0, cue.startIndex);
     const entries = splitList(object, isDelimited);
     const isCollection = body[0]?.word.startsWith('pick') ?? false;
     const isErrand =
@@ -88,16 +105,19 @@ export function findPurchases(body: readonly Token[], isDelimited = false): Toke
 /** Returns the entries of a list of products that has no verb, such as "milk, eggs, kitchen roll". */
 export function findBareProducts(words: readonly Token[], isDelimited: boolean): Token[][] | null {
   const isRestock = RESTOCK_WORDS.matchAt(words, 0) > 0;
-  if (
-    (!isRestock && !PRODUCTS.occursIn(words)) ||
-    hasFiniteVerb(words) ||
-    SUBJECT_PRONOUNS.has(words[0])
-  )
-    return null;
+  if ((!isRestock && !PRODUCTS.occursIn(words)) || SUBJECT_PRONOUNS.has(words[0])) return null;
   const colonIndex = words.findIndex(({ text }) => text === ':');
   const entries = splitList(words.slice(colonIndex + 1), isDelimited);
   const [firstEntry] = entries;
-  if (!firstEntry) return null;
+  // Further into a long list, a word such as "whipped" or "can" is no verb.
+  const isLongList = entries.length > 2 && (colonIndex >= 0 || isProduct(firstEntry ?? []));
+  const opening = isLongList
+    ? words.slice(
+        colonIndex + 1,
+        words.findIndex((token) => token === entries[1]?.[0]),
+      )
+    : words;
+  if (!firstEntry || hasFiniteVerb(opening)) return null;
   if (entries.length > 1)
     return entries.filter(isProduct).length * 2 >= entries.length ? entries : null;
   // "Batteries in the top drawer" and "shoe size 4" record a fact about a thing.

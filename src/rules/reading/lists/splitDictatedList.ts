@@ -1,5 +1,6 @@
 import { PREPOSITIONS, TRAILING_FILLERS } from '../../vocabulary/grammar';
-import { PRODUCTS } from '../../vocabulary/products';
+import { INDEFINITE_ARTICLES } from '../../vocabulary/listWords';
+import { FOODS, PRODUCTS } from '../../vocabulary/products';
 import {
   CONTAINERS,
   GENERIC_HEADS,
@@ -9,6 +10,8 @@ import {
 } from '../../vocabulary/shopping';
 import { isNumeric, trimEnd } from '../tokens';
 import type { Token, TokenRange } from '../tokens';
+
+const MAX_NAME_LENGTH = 4;
 
 export function isQuantity(token: Token | undefined): boolean {
   return isNumeric(token) || QUANTITY_WORDS.has(token);
@@ -34,11 +37,18 @@ export function findProducts(tokens: readonly Token[]): TokenRange[] {
   return products;
 }
 
+/** "A dress shirt" is one thing. Foods are exempt, because many take no article: "a lemon rice". */
+function namesOneThing(words: readonly Token[]): boolean {
+  return INDEFINITE_ARTICLES.has(words[0]) && !isPlural(words.at(-1)) && !FOODS.occursIn(words);
+}
+
 function isCompound(tokens: readonly Token[], head: TokenRange): boolean {
   const modifier = tokens[head.startIndex - 1];
   const headLength = head.endIndex - head.startIndex;
   if (CONTAINERS.has(modifier) && isQuantity(tokens[head.startIndex - 2])) return true;
   if (isPlural(modifier)) return false;
+  if (head.endIndex <= MAX_NAME_LENGTH && namesOneThing(tokens.slice(0, head.endIndex)))
+    return true;
   return (
     GENERIC_HEADS.matchAt(tokens, head.startIndex) === headLength ||
     PRODUCT_COMPOUNDS.some(

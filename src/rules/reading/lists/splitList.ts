@@ -11,6 +11,7 @@ import {
 } from '../../vocabulary/grammar';
 import {
   ARTICLES,
+  COLOURS,
   DETAIL_HEADS,
   INDEFINITE_ARTICLES,
   REMARK_STARTS,
@@ -52,6 +53,8 @@ function splitAtSeparators(tokens: readonly Token[]): Token[][] {
     if (!SEPARATORS.has(token.text)) {
       if (!CONJUNCTIONS.has(token)) return false;
       const following = tokens.slice(index + 1, index + 1 + LOOKAHEAD_LENGTH);
+      const joinsModifiers = COLOURS.has(tokens[index - 1]) && COLOURS.has(following[0]);
+      if (joinsModifiers) return false;
       if (isInQualifier && !isQuantity(following[0]) && !PRODUCTS.occursIn(following)) return false;
     }
     isInQualifier = false;

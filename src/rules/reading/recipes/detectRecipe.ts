@@ -53,11 +53,13 @@ export function measureTitle(firstLine: NoteToken[]): number {
 function scoreTitle(firstLine: NoteToken[], entryCount: number): number {
   const title = firstLine.slice(0, measureTitle(firstLine));
   if (title.at(-1)?.word === 'list') return -Infinity;
-  if (title.length === 0 || entryCount < 3 || title[0]?.word === 'for') return 0;
+  if (title.length === 0 || entryCount < 2 || title[0]?.word === 'for') return 0;
   if (title.some(({ word }) => word === 'recipe')) return RECIPE_THRESHOLD;
   const namesFood = DISHES.occursIn(title) || FOODS.occursIn(title);
   if (findHeadingEnd(firstLine) > 0)
-    return namesFood && !/night|stuff/.test(title.at(-1)?.word ?? '') ? RECIPE_THRESHOLD : 2;
+    return namesFood && entryCount > 2 && !/night|stuff/.test(title.at(-1)?.word ?? '')
+      ? RECIPE_THRESHOLD
+      : 2;
   return DISHES.occursIn(title) && PRODUCTS.matchAt(title, 0) < title.length
     ? 3
     : Number(!namesFood || DISHES.occursIn(title));
