@@ -1,5 +1,10 @@
 import { LIST_TITLE_HEADS } from '../vocabulary/listWords';
-import { MESSAGE_CUES, MESSAGE_LEAD_IN, REPLACEMENT_REQUEST } from '../vocabulary/requests';
+import {
+  MESSAGE_CUES,
+  MESSAGE_LEAD_IN,
+  PROHIBITION,
+  REPLACEMENT_REQUEST,
+} from '../vocabulary/requests';
 import { DISTRIBUTIVE_VERBS } from '../vocabulary/verbs';
 import { isMoment } from './clauses/noteTokens';
 import { readIntent } from './clauses/readIntent';
@@ -15,7 +20,7 @@ export interface ReadClause extends Clause, Intent {
   isInMessage: boolean;
 }
 
-const MIN_MESSAGE_TOKEN_COUNT = 30;
+const MIN_MESSAGE_TOKEN_COUNT = 25;
 const MAX_ENTRY_LENGTH = 5;
 
 function isPastedMessage(clauses: Clause[]): boolean {
@@ -76,11 +81,23 @@ function resolveReplacement(clause: ReadClause, previous: ReadClause | undefined
     : clause;
 }
 
+/** After an appointment, "no nuts" is a rule and not a shortage. */
+function dropProhibitions(clauses: ReadClause[]): ReadClause[] {
+  const eventIndex = clauses.findIndex(({ kind, tokens }) => !kind && tokens.some(isMoment));
+  return clauses.map((clause, index) =>
+    eventIndex >= 0 && index > eventIndex && findPattern(clause.subject, PROHIBITION)
+      ? { ...clause, kind: null, entries: [] }
+      : clause,
+  );
+}
+
 /** Reads each clause alone, and then in the light of the whole note. */
 export function readIntents(clauses: Clause[]): ReadClause[] {
   const isInMessage = isPastedMessage(clauses);
   const readClauses = clauses
     .map((clause) => ({ ...clause, ...readIntent(clause), isInMessage }))
     .map((clause, index, all) => resolveReplacement(clause, all[index - 1]));
-  return isInMessage ? readClauses.map(dropCourtesyInstruction) : completeShoppingList(readClauses);
+  return isInMessage
+    ? readClauses.map(dropCourtesyInstruction)
+    : completeShoppingList(dropProhibitions(readClauses));
 }

@@ -23,7 +23,7 @@ const UPCOMING_DAY_COUNT = 60;
 /** A date that passed within this many days means the past, and not the same date next year. */
 const RECENT_DAY_COUNT = 31;
 /** The same for a task, which is then overdue. */
-const OVERDUE_DAY_COUNT = 14;
+const OVERDUE_DAY_COUNT = 7;
 const PLANNED_SUBJECTS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, ADMIN_TERMS];
 const ROUTINE_SUBJECTS = [MEDICINES, UPKEEP_TERMS];
 const FORWARD_PREPOSITIONS = /\b(?:for|by|starting)\b/;

@@ -11,6 +11,8 @@ export const DEFINITE_DETERMINERS = defineWords(
   'the, my, our, his, her, their, your, that, those, this, these',
 );
 
+export const POSSESSIVES = defineWords('my, our, his, her, their');
+
 export const OBJECT_PRONOUNS = defineWords(`
 me, us, him, her, them, it, you, myself, everyone, everybody, someone, somebody, something, everything`);
 

@@ -44,6 +44,7 @@ licence, license, visa, dmv, dvla, mot, oil change, tire, tyre, car service, ins
 assignment, receipt, statement, account, paypal, payroll, lease, contract, claim, rebate
 reimbursement, 401k, w2, passport renewal, grooming, groomer, nail trim, car wash, email, rsvp, timesheet
 donation, goodwill, charity shop, tuition, savings, isa, ira, benefits, voucher, cheque, fine, notary, dues
+smog check, emissions, brakes, mechanic, transcript, reference letter, citation, jury duty, court date
 solicitor, lawyer, attorney, accountant, post office, ballot, census, backup, spreadsheet, presentation slides, expenses, resume, cv, errand, dry cleaning, dry cleaner, library book`);
 
 /** Occasions that someone attends. */

@@ -41,7 +41,8 @@ peak flow, nosebleed, teething, reflux, booster shot, test results, side effect,
 poo test, poo sample, stool, swab, oxygen, sats, inr, psa, bmi, ulcer, hernia, cataract, glaucoma, gout
 sciatica, vertigo, tinnitus, insomnia, menopause, ovulation, ivf, iud, stroke, angina, copd, pneumonia
 croup, impetigo, thrush, acne, psoriasis, blister, splint, sling, filling, cavity, gums, sinus, anaemia
-anemia, nauseous, faint, breathless, phlegm, runny nose, heartburn, hypo, glucometer, compression socks`);
+anemia, nauseous, faint, breathless, phlegm, runny nose, heartburn, hypo
+sugar was, sugars were, sugar levels, glucometer, compression socks`);
 
 /** Endings of specialisms, conditions, procedures and generic drug names. */
 export const MEDICAL_SUFFIX =

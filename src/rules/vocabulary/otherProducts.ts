@@ -71,6 +71,7 @@ shoelace, skirt, sleeping bag, slippers, sneakers, sock, stamps, stapler, sticke
 swimsuit, t shirt, tape, tarp, tights, toner, torch, towel, toy, trainers, trousers, umbrella, usb
 underwear, uniform, vest, water bottle, wd40, weed killer, wellies, wrapping paper, emulsion, hdmi
 screenwash, de icer, antifreeze, wiper blade, phone case, phone charger
+dust sheet, wash cloth, cook book, phone mount, drain cleaner, file folder
 phone holder, post it notes, index card, poster board
 air filter, furnace filter, water filter, groceries, ingredients, supplies, food, zip tie, padlock
 present, stamp, petrol, diesel, windshield fluid, washer fluid, motor oil, slug pellet, rock salt`,

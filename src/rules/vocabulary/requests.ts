@@ -46,9 +46,6 @@ export const TASK_HEADINGS = defineWords(
   'to do, todo, to dos, todos, task, tasks, job, jobs, chore, chores, errands, admin, checklist, packing, pack, reminders',
 );
 
-/** "No nuts" is a rule and not a shortage. */
-const FORBIDDEN_THINGS =
-  'nuts|peanuts|sweets|candy|fizzy|food|drinks|snacks|gifts|presents|toys|water|meat';
 const SHORTAGE_SUBJECT =
   '^(?:(?:i|we|im|were|weve|ive|am|are|have|all|almost|nearly|completely|totally|currently|just|about|also|now|getting|running|run|ran|looks like|think) ){0,5}';
 
@@ -80,7 +77,7 @@ export const PURCHASE_CUES = [
   {
     evidence: 'product',
     pattern: new RegExp(
-      `${SHORTAGE_SUBJECT}(?:(?:theres |there is |there are |got )?no(?! (?:${FORBIDDEN_THINGS}) (?!left))|(?:dont|do not|havent) (?:have|got)|used up) `,
+      `${SHORTAGE_SUBJECT}(?:(?:theres |there is |there are |got )?no|(?:dont|do not|havent) (?:have|got)|used up) `,
     ),
   },
   {
@@ -136,7 +133,8 @@ export const OPTIONAL_CUES = defineWords(
 
 /** Wording of a letter or a text message that someone else wrote. */
 export const MESSAGE_CUES = defineWords(`
-dear, hello, hi, please, your, parents, families, residents, pupils, students, reply, regards, sincerely
+dear, hello, hi, this is, confirm, reschedule
+please, your, parents, families, residents, pupils, students, reply, regards, sincerely
 thank you, thanks, cheers, best wishes, questions, contact, everyone`);
 
 /** The greeting or sender before the news, as in "Dear parents, please note that…". */
@@ -151,3 +149,5 @@ export const HISTORY_CUES = defineWords(
 /** A request to buy again whatever was just named. */
 export const REPLACEMENT_REQUEST =
   /^(?:\S+ )?(?:needs?|get|buy|order|purchase|grab|pick up|pick) (?:(?:some|more|another|a new|new|one|ones|pair|a replacement|it|them|up|ordered) )*$/;
+
+export const PROHIBITION = /^no (?!more )(?!.* left )/;

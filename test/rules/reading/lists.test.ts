@@ -7,6 +7,8 @@ describe('things to buy', () => {
     ['buy 3 tins of tuna, rice and a melon', ['3 tins of tuna', 'Rice', 'Melon']],
     ['Lidl\n- kale\n2) tofu x2\n• kombu', ['Kale', 'Tofu x2', 'Kombu']],
     ['rice pears tomato soup two limes', ['Rice', 'Pears', 'Tomato soup', 'Two limes']],
+    ['water, rice, paint, jam', ['Water', 'Rice', 'Paint', 'Jam']],
+    ["the rice's nearly gone", ['Rice']],
     ['get mac and cheese and peas', ['Mac and cheese', 'Peas']],
     ["we're nearly out of foil", ['Foil']],
     ['last bag of flour, need more', ['Flour']],

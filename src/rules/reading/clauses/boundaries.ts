@@ -86,7 +86,10 @@ export function isBoundaryAtConnector(current: Run, next: Run, connector: NoteTo
   if (next.words.length === 0 || CORRECTION_MARKERS.matchAt(next.words, 0) > 0) return false;
   // "Wash and dry the towels" is one instruction.
   if (current.isAction && current.body.length === 1 && !current.time) return false;
-  if (next.isAction) return !(current.isPurchase && continuesPurchase(next));
+  const isInList =
+    current.isPurchase ||
+    (!current.isAction && !current.hasVerb && PRODUCTS.occursIn(current.words));
+  if (next.isAction) return !(isInList && continuesPurchase(next));
   if (SUBJECT_PRONOUNS.has(next.words[0])) return true;
   const hasProduct = PRODUCTS.occursIn(next.words);
   if (findPattern(next.body, REPLACEMENT_REQUEST)) return true;

@@ -44,7 +44,8 @@ function startsWithSubject(words: readonly Token[]): boolean {
 export function startsWithVerb(words: readonly Token[]): boolean {
   const verbLength = TASK_VERBS.matchAt(words, 0);
   if (verbLength === 0 || startsWithSubject(words)) return false;
-  if (NON_INSTRUCTIONS.matchAt(words, 0) > 0) return false;
+  const startsList = PRODUCTS.has(words[0]) && words[1]?.text === ',';
+  if (startsList || NON_INSTRUCTIONS.matchAt(words, 0) > 0) return false;
   return NOUN_LEXICONS.every((lexicon) => lexicon.matchAt(words, 0) <= verbLength);
 }
 

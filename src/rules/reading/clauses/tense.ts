@@ -2,6 +2,7 @@ import {
   IRREGULAR_PAST_VERBS,
   NON_PAST_WORDS,
   PARTICIPLE_CUES,
+  POSSESSIVES,
   PRESENT_VERBS,
 } from '../../vocabulary/grammar';
 import { EVENT_TERMS } from '../../vocabulary/household';
@@ -20,6 +21,7 @@ const ARRANGEMENTS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, BOOKINGS];
 function describesArrangement(tokens: readonly Token[], index: number): boolean {
   if (!/^(?:got|made)$/.test(tokens[index]?.word ?? '')) return false;
   const object = tokens.slice(index + 1, index + 4);
+  if (tokens[index]?.word === 'got' && POSSESSIVES.has(object[0])) return false;
   return ARRANGEMENTS.some((lexicon) => lexicon.occursIn(object));
 }
 

@@ -12,7 +12,7 @@ import { buildRepeat } from './buildRepeat';
 import { findStartDays } from './findStartDays';
 import { resolveTimesOfDay } from './resolveClock';
 import type { UsualHours } from './resolveClock';
-import { createDaySearch, resolveDays } from './resolveDays';
+import { createDaySearch } from './resolveDays';
 import type { DaySearch } from './resolveDays';
 import { hasDay } from './timeFields';
 import type { DayPart, TimeFields } from './timeFields';

@@ -17,7 +17,7 @@ import { PRODUCTS } from '../../vocabulary/products';
 import { PURCHASE_CUES } from '../../vocabulary/requests';
 import { COLLECTION_POINTS, NON_PRODUCTS, SHOPS } from '../../vocabulary/shopping';
 import { hasFiniteVerb } from '../clauses/tense';
-import { findPattern, isCapitalised } from '../tokens';
+import { findPattern, isCapitalised, joinTokens, tokeniseText } from '../tokens';
 import type { Token } from '../tokens';
 import { findProducts, isProductPrefix, isQuantity } from './splitDictatedList';
 import { splitList } from './splitList';
@@ -73,6 +73,11 @@ function removeRecipient(object: Token[]): Token[] {
     : object;
 }
 
+/** Turns the subject of "the milk's nearly gone" into "the milk". */
+function removeContraction(subject: Token[]): Token[] {
+  return tokeniseText(joinTokens(subject).replace(/['’]s$/, ''));
+}
+
 /** Returns the things that `body` says to buy, or null if it has no wording for a purchase. */
 export function findPurchases(body: readonly Token[], isDelimited = false): Token[][] | null {
   for (const { pattern, evidence } of PURCHASE_CUES) {
@@ -81,7 +86,7 @@ export function findPurchases(body: readonly Token[], isDelimited = false): Toke
     const object =
       cue.startIndex === 0
         ? removeRecipient(body.slice(cue.endIndex))
-        : body.slice(0, cue.startIndex);
+        : removeContraction(body.slice(0, cue.startIndex));
     const entries = splitList(object, isDelimited);
     const isCollection = body[0]?.word.startsWith('pick') ?? false;
     const isErrand =
