@@ -1,25 +1,43 @@
 import { useMemo } from 'react';
-import { getCaptureTime } from '../rules/memories/createRecord';
-import { MEMORY_TEXT_CONSTRAINTS } from '../rules/memories/editFields';
-import { findTextError } from '../rules/memories/validation';
-import { readMemory } from '../rules/sorting/readMemory';
-import { listSuggestions } from '../rules/sorting/suggestions';
+import { readDraft } from '../rules/sorting/readDraft';
+import { groupSuggestions, isSuggestionAdded } from '../rules/sorting/suggestions';
 import type { Suggestion } from '../rules/sorting/suggestions';
+import type { Draft } from '../types/draft';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useLocale } from './useLocale';
 import { useServices } from './useServices';
+import { useSettings } from './useSettings';
 
 const READING_DELAY_MS = 120;
 
-/** Reads `text` in the pauses between keystrokes. Returns null when it is not English. */
-export function useCaptureSuggestions(text: string): Suggestion[] | null {
+/** Reads the draft in the pauses between keystrokes, and records the user's choices in it. */
+export function useCaptureSuggestions(
+  draft: Draft,
+  updateDraft: (changes: Partial<Draft>) => void,
+) {
   const { clock } = useServices();
   const { languageTag } = useLocale();
-  const rawText = useDebouncedValue(text, READING_DELAY_MS).trim();
-  return useMemo(() => {
-    if (findTextError(rawText, MEMORY_TEXT_CONSTRAINTS.rawText)) return [];
-    const captureTime = getCaptureTime(clock.getCurrentTime());
-    const reading = readMemory({ rawText, ...captureTime }, languageTag);
-    return reading && listSuggestions(reading, captureTime);
-  }, [clock, languageTag, rawText]);
+  const { isDeviceSortingEnabled } = useSettings();
+  const debouncedText = useDebouncedValue(draft.text, READING_DELAY_MS);
+  const suggestions = useMemo(
+    () => readDraft(debouncedText, clock.getCurrentTime(), languageTag),
+    [clock, debouncedText, languageTag],
+  );
+
+  function storeChoices(chosenSuggestions: Suggestion[], isAdded: boolean) {
+    const choices = Object.fromEntries(chosenSuggestions.map(({ key }) => [key, isAdded]));
+    updateDraft({ suggestionChoices: { ...draft.suggestionChoices, ...choices } });
+  }
+
+  return {
+    suggestions,
+    isAdded: (suggestion: Suggestion) =>
+      isSuggestionAdded(suggestion, draft.suggestionChoices, isDeviceSortingEnabled),
+    setAdded: (suggestion: Suggestion, isAdded: boolean) => storeChoices([suggestion], isAdded),
+    /** Removes the reminders that one sentence of the draft suggests. */
+    removeReminders(sentence: string) {
+      const sentenceSuggestions = readDraft(sentence, clock.getCurrentTime(), languageTag) ?? [];
+      storeChoices(groupSuggestions(sentenceSuggestions).reminders, false);
+    },
+  };
 }

@@ -34,3 +34,11 @@ test('Capture keeps a text that holds more than the correction', async ({ page }
   await expect(page.getByTestId('correction-offer')).toBeHidden();
   await expect(getField(page, 'Thought')).toHaveValue(text);
 });
+
+test('saving the rest of the text does not set the moved alarm twice', async ({ page }) => {
+  await acceptCorrection(page, 'Dentist moved to Monday 4pm. Bring the letter');
+  await expect(getButton(page, 'Mon 11 Jan, 16:00')).toHaveAttribute('aria-pressed', 'false');
+  await getButton(page, 'Save').click();
+  await expect(getCard(page, 'Bring the letter')).toBeVisible();
+  expect(await listDentistAlarms(page)).toEqual([NEW_ALARM]);
+});

@@ -17,11 +17,9 @@ import { useCaptureSuggestions } from '../../hooks/useCaptureSuggestions';
 import { useDictation } from '../../hooks/useDictation';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useSettings } from '../../hooks/useSettings';
 import { appendIncomingText } from '../../rules/capture/incomingText';
 import { MEMORY_TEXT_CONSTRAINTS } from '../../rules/memories/editFields';
 import { findTextError } from '../../rules/memories/validation';
-import { isSuggestionAdded } from '../../rules/sorting/suggestions';
 import type { Draft } from '../../types/draft';
 import { countCodePoints } from '../../utils/text';
 import { CorrectionOffer } from './CorrectionOffer';
@@ -39,9 +37,8 @@ export function CaptureForm(props: CaptureFormProps) {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { showMessage } = useFeedback();
-  const { isDeviceSortingEnabled } = useSettings();
   const { draft, updateDraft, saving, closeCapture } = useCaptureDraft(initialDraft);
-  const suggestions = useCaptureSuggestions(draft.text);
+  const chips = useCaptureSuggestions(draft, updateDraft);
   const dictation = useDictation(draft.text, (text, source) =>
     updateDraft(source === 'voice' ? { text, source } : { text }),
   );
@@ -66,6 +63,11 @@ export function CaptureForm(props: CaptureFormProps) {
   function saveDraft(mode: SaveMode) {
     dictation.abort();
     void saving.run(mode);
+  }
+
+  function handleCorrection(sentence: string, isWholeText: boolean) {
+    if (isWholeText) closeCapture();
+    else chips.removeReminders(sentence);
   }
 
   const actions = (
@@ -101,15 +103,11 @@ export function CaptureForm(props: CaptureFormProps) {
         isListening={dictation.isListening}
       />
       <DictationMessages dictation={dictation} />
-      <CorrectionOffer text={draft.text} onApplied={closeCapture} />
+      <CorrectionOffer text={draft.text} onApplied={handleCorrection} />
       <SuggestionChips
-        suggestions={suggestions}
-        isAdded={(suggestion) =>
-          isSuggestionAdded(suggestion, draft.suggestionChoices, isDeviceSortingEnabled)
-        }
-        onChange={({ key }, isAdded) =>
-          updateDraft({ suggestionChoices: { ...draft.suggestionChoices, [key]: isAdded } })
-        }
+        suggestions={chips.suggestions}
+        isAdded={chips.isAdded}
+        onChange={chips.setAdded}
       />
       <MicrophoneButton
         isListening={dictation.isListening}

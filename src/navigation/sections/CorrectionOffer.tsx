@@ -13,8 +13,8 @@ import type { CorrectionProposal, EntryChange } from '../../types/correction';
 
 interface CorrectionOfferProps {
   text: string;
-  /** Called when `text` held only the correction, and a memory now stores it. */
-  onApplied: () => void;
+  /** `isWholeText` means that `text` held only this sentence, and a memory now stores it. */
+  onApplied: (sentence: string, isWholeText: boolean) => void;
 }
 
 const DEBOUNCE_MS = 300;
@@ -48,7 +48,7 @@ export function CorrectionOffer({ text, onApplied }: CorrectionOfferProps) {
       );
     });
     // An earlier correction left Capture open because some of its words are not stored.
-    if (isTextStored && openText === text) onApplied();
+    onApplied(accepted.sentence, isTextStored && openText === text);
   });
 
   if (!proposal) return null;

@@ -1,6 +1,7 @@
 import type { Memory } from '../../types/memory';
 import type { OrganisedNote } from '../../types/organisedNote';
 import type { EditContext, MemoryRecord } from '../../types/record';
+import { separateCorrections } from '../corrections/correctionLines';
 import { mergeOrganisedNote } from '../merging/mergeOrganisedNote';
 import { checkReplyDates } from '../reading/checkReplyDates';
 import { adjustCourseStart } from './adjustCourseStart';
@@ -17,7 +18,10 @@ export function applyAiReply(
   context: EditContext,
 ): MemoryRecord {
   const { rawText, capturedLocalTime: now } = record.memory;
-  const { note, wasCorrected } = checkReplyDates(rawText, reply, { now, languageTag });
+  const hasCorrections = separateCorrections(rawText).corrections.length > 0;
+  const { note, wasCorrected } = hasCorrections
+    ? { note: reply, wasCorrected: false }
+    : checkReplyDates(rawText, reply, { now, languageTag });
   const reminders = note.reminders.map((reminder) => adjustCourseStart(reminder, record.memory));
   const merged = mergeOrganisedNote(record, { ...note, reminders }, 'ai', context);
   const { replyNotices } = merged.memory;
