@@ -33,7 +33,7 @@ export function useStoredPages<Row>(
   loadPage: (services: Services, offset: number) => Promise<Page<Row>>,
 ) {
   const services = useServices();
-  const { data, status, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, status, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [STORED_DATA_KEY, ...key],
     queryFn: ({ pageParam }) => loadPage(services, pageParam),
     initialPageParam: 0,
@@ -51,5 +51,5 @@ export function useStoredPages<Row>(
     }
   }
 
-  return { rows: data, status, refetch, loadMore };
+  return { rows: data, status, error, refetch, loadMore };
 }

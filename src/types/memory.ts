@@ -32,7 +32,7 @@ export const EDITABLE_FIELDS = [
 export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
 /** Changes that the device made to the last AI reply. Memory detail displays them. */
-export const REPLY_NOTICES = ['reminderDropped', 'dateCorrected'] as const;
+export const REPLY_NOTICES = ['reminderDropped', 'repeatDropped', 'dateCorrected'] as const;
 export type ReplyNotice = (typeof REPLY_NOTICES)[number];
 
 /** Device suggestions that the user removed. No later organiser result restores them. */
@@ -63,10 +63,15 @@ export interface Memory {
   methodSteps: string[];
   keptFromAi: boolean;
   /**
-   * Whether AI requests may include this memory. False when it was captured with AI off, withheld
-   * when a key was saved, or restored from a file. Reprocess sets it. `keptFromAi` overrides it.
+   * Whether AI requests may include this memory. False when it was captured with AI off or
+   * withheld when a key was saved. Reprocess sets it. `keptFromAi` overrides it.
    */
   hasAiConsent: boolean;
+  /**
+   * Limits the consent to requests that the user makes, which excludes the briefing's intro. Set
+   * for a memory that was restored, or sorted on the device before a key was saved.
+   */
+  isSentOnRequestOnly: boolean;
   /** Null while the memory is unsorted. */
   organisedBy: Organiser | null;
   replyNotices: ReplyNotice[];

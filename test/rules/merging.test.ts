@@ -59,6 +59,17 @@ test('an impossible date drops that reminder and leaves a notice', () => {
   expect(record.memory.replyNotices).toEqual(['reminderDropped']);
 });
 
+test('an invalid repeat leaves a one-off reminder and a notice', () => {
+  const repeat = { rule: 'FREQ=SECONDLY', timesOfDay: [], fromCompletion: false };
+
+  const record = mergeNote(unsortedRecord, {
+    reminders: [buildProposedReminder('Bins', '2027-01-12T19:00', { repeat })],
+  });
+
+  expect(record.reminders).toMatchObject([{ label: 'Bins', repeat: null }]);
+  expect(record.memory.replyNotices).toEqual(['repeatDropped']);
+});
+
 test('merging the same result twice changes nothing', () => {
   const fields = {
     items: [buildItem('Milk')],

@@ -1,7 +1,9 @@
 import { DAY_MS } from '../../src/constants/durations';
 import { connectProvider, startAiServer } from '../support/aiServer';
+import { exportText, restoreText } from '../support/backup';
 import { buildItem } from '../support/builders';
 import { startTestApp } from '../support/testApp';
+import { waitUntil } from '../support/waitUntil';
 
 let app;
 let server;
@@ -53,6 +55,27 @@ test('a memory that is kept from the AI is not sent', async () => {
 
   expect(await getIntro()).toBeNull();
   expect(server.requests).toEqual([]);
+});
+
+test('a restored memory is not sent, because the user did not ask', async () => {
+  const backupText = await exportText(app);
+  await app.services.memories.deleteMemory(tripRecord.memory.id);
+  await restoreText(app, backupText);
+
+  expect(await getIntro()).toBeNull();
+  expect(server.requests).toEqual([]);
+});
+
+test('promise 3: an intro that arrives after Delete all is not kept', async () => {
+  const releaseResponses = server.holdResponses();
+  const intro = getIntro();
+  await waitUntil(() => server.requests.length === 1);
+  await app.services.deletion.deleteAllData();
+
+  releaseResponses();
+
+  expect(await intro).toBeNull();
+  expect([...app.device.keyValueStore.values.values()].join()).not.toContain('Trip');
 });
 
 test('nothing is sent while the intro is switched off', async () => {

@@ -38,7 +38,7 @@ export function createPickedFile(name: string, bytes: Uint8Array): PickedFile {
     name,
     byteCount: bytes.length,
     async readText(handleChunk) {
-      const decoder = new TextDecoder();
+      const decoder = new TextDecoder('utf-8', { fatal: true });
       for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
         const chunk = bytes.subarray(offset, offset + READ_CHUNK_BYTES);
         await handleChunk(decoder.decode(chunk, { stream: true }));

@@ -41,7 +41,7 @@ export function listAllRecords(app: TestApp): Promise<MemoryRecord[]> {
 /** Lists every stored record without the fields that a restore resets. */
 export async function listPortableRecords(app: TestApp) {
   return (await listAllRecords(app)).map((record) => {
-    const { hasAiConsent, aiStatus, aiError, ...memory } = record.memory;
+    const { isSentOnRequestOnly, aiStatus, aiError, ...memory } = record.memory;
     const reminders = record.reminders.map(({ notificationId, ...reminder }) => reminder);
     return { ...record, memory, reminders };
   });

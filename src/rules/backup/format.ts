@@ -61,6 +61,7 @@ export const memorySchema = z.object({
   userEdited: z.boolean(),
   editedFields: z.enum(EDITABLE_FIELDS).array(),
   keptFromAi: z.boolean(),
+  hasAiConsent: z.boolean(),
   aiStatus: z.enum(AI_STATUSES),
   aiError: z.enum(AI_ERROR_CODES).nullable(),
   organisedBy: z.enum(ORIGINS).exclude(['user']).nullable(),

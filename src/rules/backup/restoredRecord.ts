@@ -12,7 +12,7 @@ export function toRestoredRecord(entry: BackupEntry, deviceTimeZone: string): Me
   return {
     memory: {
       ...memory,
-      hasAiConsent: false,
+      isSentOnRequestOnly: true,
       // The other statuses describe a job, and no job is restored.
       aiStatus: memory.aiStatus === 'done' ? 'done' : 'off',
       aiError: null,

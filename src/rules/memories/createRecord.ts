@@ -37,6 +37,7 @@ export function createRecord(fields: NewMemory, time: CurrentTime): MemoryRecord
     editedFields: [],
     ingredients: [],
     methodSteps: [],
+    isSentOnRequestOnly: false,
     organisedBy: null,
     replyNotices: [],
     rejectedSuggestions: { category: null, itemTexts: [], reminderTimes: [] },

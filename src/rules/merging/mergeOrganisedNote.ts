@@ -1,12 +1,12 @@
 import { MAX_LENGTH } from '../../constants/limits';
-import type { EditableField, Memory, Organiser } from '../../types/memory';
+import type { EditableField, Memory, Organiser, ReplyNotice } from '../../types/memory';
 import type { OrganisedNote } from '../../types/organisedNote';
 import type { EditContext, MemoryRecord } from '../../types/record';
 import { collapseWhitespace, truncateText } from '../../utils/text';
 import { isValidLocalDate } from '../time/calendar';
 import { resolveProposedTime } from '../time/proposedTime';
 import { mergeItems } from './mergeItems';
-import { mergeReminders } from './mergeReminders';
+import { hasInvalidRepeat, mergeReminders } from './mergeReminders';
 
 function clampText(text: string, maxLength: number): string {
   return truncateText(collapseWhitespace(text), maxLength);
@@ -28,15 +28,23 @@ function clampNote(note: OrganisedNote, fallbackTitle: string): OrganisedNote {
   return { ...note, title, summary: clampText(note.summary, MAX_LENGTH.summary), items, reminders };
 }
 
+function listReplyNotices({ reminders }: OrganisedNote, memory: Memory): ReplyNotice[] {
+  const notices: ReplyNotice[] = [];
+  if (reminders.some((reminder) => resolveProposedTime(reminder, memory) === null)) {
+    notices.push('reminderDropped');
+  }
+  if (reminders.some((reminder) => hasInvalidRepeat(reminder, memory))) {
+    notices.push('repeatDropped');
+  }
+  return notices;
+}
+
 function mergeFields(memory: Memory, note: OrganisedNote, organiser: Organiser): Memory {
   function chooseValue<Field extends EditableField>(field: Field) {
     return memory.editedFields.includes(field) ? memory[field] : note[field];
   }
 
   const isCategoryRejected = note.category === memory.rejectedSuggestions.category;
-  const hasImpossibleDate = note.reminders.some(
-    (reminder) => resolveProposedTime(reminder, memory) === null,
-  );
   return {
     ...memory,
     title: chooseValue('title'),
@@ -47,7 +55,7 @@ function mergeFields(memory: Memory, note: OrganisedNote, organiser: Organiser):
     ingredients: chooseValue('ingredients'),
     methodSteps: chooseValue('methodSteps'),
     organisedBy: organiser,
-    replyNotices: hasImpossibleDate ? ['reminderDropped'] : [],
+    replyNotices: listReplyNotices(note, memory),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { ChecklistItem, Organiser } from '../../types/memory';
+import type { ChecklistItem, Memory, Organiser } from '../../types/memory';
 import type { ProposedReminder } from '../../types/organisedNote';
 import type { EditContext, MemoryRecord } from '../../types/record';
 import type { Reminder, ReminderFields } from '../../types/reminder';
@@ -19,15 +19,19 @@ function findLinkedItemId(label: string, items: ChecklistItem[]): string | null 
   return items.find((item) => getMatchKey(item.text) === labelKey)?.id ?? null;
 }
 
+/** Whether the proposal has a repeat that cannot be expanded. It then becomes a one-off. */
+export function hasInvalidRepeat(proposal: ProposedReminder, memory: Memory): boolean {
+  const fireAt = resolveProposedTime(proposal, memory);
+  if (!proposal.repeat || !fireAt) return false;
+  return findRepeatError(anchorRepeat(proposal.repeat, fireAt, memory.capturedTimeZone)) !== null;
+}
+
 function resolveProposals(record: MemoryRecord, proposals: ProposedReminder[]): ReminderFields[] {
   const resolvedProposals = proposals.flatMap((proposal) => {
     const fireAt = resolveProposedTime(proposal, record.memory);
     if (!fireAt) return [];
     const { label } = proposal;
-    const anchored =
-      proposal.repeat && anchorRepeat(proposal.repeat, fireAt, record.memory.capturedTimeZone);
-    // An invalid repeat leaves its first occurrence as a one-off reminder.
-    const repeat = anchored && findRepeatError(anchored) ? null : proposal.repeat;
+    const repeat = hasInvalidRepeat(proposal, record.memory) ? null : proposal.repeat;
     const itemId = findLinkedItemId(label, record.items);
     return { label, fireAt, repeat, itemId, advanceNotices: [] };
   });

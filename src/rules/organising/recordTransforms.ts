@@ -37,6 +37,7 @@ export function prepareReprocessing(record: MemoryRecord): MemoryRecord {
   return updateMemory(record, {
     editedFields: [],
     hasAiConsent: true,
+    isSentOnRequestOnly: false,
     aiStatus: 'pending',
     aiError: null,
   });

@@ -40,13 +40,19 @@ export function createBriefingIntroService(dependencies: Dependencies) {
 
   async function requestIntro(briefing: Briefing): Promise<string | null> {
     const records = await readRecords(listBriefingMemoryIds(briefing));
-    const request = buildAskRequest(buildIntroQuestion(briefing, i18n.language), records);
+    const request = buildAskRequest(
+      buildIntroQuestion(briefing, i18n.language),
+      records.filter(({ memory }) => !memory.isSentOnRequestOnly),
+    );
     if (request.memories.length === 0) return null;
 
     const { date } = briefing;
     await writeCache({ date, text: null, memoryIds: [] });
     const { answer } = await provider.ask(request);
-    await writeCache({ date, text: answer, memoryIds: request.memories.map(({ id }) => id) });
+    const memoryIds = request.memories.map(({ id }) => id);
+    // A memory can be deleted while the request is in flight.
+    if ((await readRecords(memoryIds)).length < memoryIds.length) return null;
+    await writeCache({ date, text: answer, memoryIds });
     return answer;
   }
 

@@ -103,7 +103,7 @@ export async function countReleasableJobs(connection: Connection): Promise<numbe
   return row?.jobCount ?? 0;
 }
 
-/** Deletes the jobs in `scope` and withdraws the consent of their memories. */
+/** Deletes the jobs in `scope`. With `all` the user declined, so their consent is withdrawn too. */
 export async function withholdJobs(
   transaction: Connection,
   scope: 'all' | 'sortedOnDevice',
@@ -112,9 +112,10 @@ export async function withholdJobs(
     buildHasJobCondition(transaction),
     scope === 'sortedOnDevice' ? eq(memories.organisedBy, 'device') : undefined,
   );
+  const consent = scope === 'all' ? { hasAiConsent: false } : { isSentOnRequestOnly: true };
   await transaction
     .update(memories)
-    .set({ aiStatus: 'off', aiError: null, hasAiConsent: false })
+    .set({ aiStatus: 'off', aiError: null, ...consent })
     .where(isInScope);
   const memoryIds = transaction.select({ id: memories.id }).from(memories).where(isInScope);
   await transaction.delete(aiJobs).where(inArray(aiJobs.memoryId, memoryIds));

@@ -38,6 +38,7 @@ export const memories = sqliteTable('memories', {
   methodSteps: defineJson<string[]>().notNull(),
   keptFromAi: defineBoolean(),
   hasAiConsent: defineBoolean(),
+  isSentOnRequestOnly: defineBoolean(),
   organisedBy: text().$type<Memory['organisedBy']>(),
   replyNotices: defineJson<Memory['replyNotices']>().notNull(),
   rejectedSuggestions: defineJson<Memory['rejectedSuggestions']>().notNull(),

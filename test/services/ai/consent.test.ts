@@ -42,7 +42,7 @@ test('saving a key withholds the notes that were sorted on the device', async ()
 
   await saveKey(true);
 
-  expect(await getMemory(sortedId)).toMatchObject(WITHHELD_FIELDS);
+  expect(await getMemory(sortedId)).toMatchObject({ aiStatus: 'off', isSentOnRequestOnly: true });
 });
 
 test('saving a key with the switch off withholds every waiting note', async () => {

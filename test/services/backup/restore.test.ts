@@ -136,7 +136,7 @@ test('a memory that is only on the phone stays', async () => {
   expect(await listAllRecords(target)).toHaveLength(2);
 });
 
-test('a restored pending memory has no job and no consent', async () => {
+test('a restored pending memory has no job', async () => {
   const memoryId = await source.saveThought('buy milk');
 
   await transferData();
@@ -145,8 +145,17 @@ test('a restored pending memory has no job and no consent', async () => {
   const jobs = await target.services.database.read((connection) =>
     connection.select().from(aiJobs),
   );
-  expect(memory).toMatchObject({ aiStatus: 'off', hasAiConsent: false });
+  expect(memory).toMatchObject({ aiStatus: 'off', isSentOnRequestOnly: true });
   expect(jobs).toEqual([]);
+});
+
+test('a memory that was captured with AI off is still withheld after a restore', async () => {
+  await source.services.settings.updateSettings({ aiEnabled: false });
+  const memoryId = await source.saveThought('test results');
+
+  await transferData();
+
+  expect((await target.getRecord(memoryId)).memory.hasAiConsent).toBe(false);
 });
 
 test('restoring a future reminder asks for the notification permission', async () => {

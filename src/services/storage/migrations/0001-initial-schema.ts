@@ -20,6 +20,7 @@ export const initialSchema = [
     methodSteps TEXT NOT NULL,
     keptFromAi INTEGER NOT NULL,
     hasAiConsent INTEGER NOT NULL,
+    isSentOnRequestOnly INTEGER NOT NULL,
     organisedBy TEXT,
     replyNotices TEXT NOT NULL,
     rejectedSuggestions TEXT NOT NULL
