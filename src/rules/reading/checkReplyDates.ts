@@ -15,7 +15,7 @@ import { hasDay } from './dates/timeFields';
 import { findPlainTime, hasOnlyDayParts } from './findPlainTime';
 import type { PlainTime } from './findPlainTime';
 
-export interface CheckedReply {
+interface CheckedReply {
   note: OrganisedNote;
   wasCorrected: boolean;
 }

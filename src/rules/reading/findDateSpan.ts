@@ -7,7 +7,7 @@ import { createDaySearch, resolveDays } from './dates/resolveDays';
 import { hasDay } from './dates/timeFields';
 import { joinTokens } from './tokens';
 
-export interface DateSpan {
+interface DateSpan {
   firstDate: LocalDate;
   lastDate: LocalDate;
   remainingText: string;

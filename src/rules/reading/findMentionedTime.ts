@@ -8,7 +8,7 @@ import { createDaySearch, resolveDays } from './dates/resolveDays';
 import { addMinutes } from './dates/resolveSchedules';
 import { joinTokens } from './tokens';
 
-export interface MentionedTime {
+interface MentionedTime {
   date: LocalDate | null;
   time: LocalTime | null;
   remainingText: string;

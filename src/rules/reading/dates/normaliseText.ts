@@ -5,7 +5,7 @@ import {
   TENS_WORDS,
 } from '../../vocabulary/calendar';
 
-export interface NormalisedText {
+interface NormalisedText {
   text: string;
   /** For each offset in `text`, and for its end, the offset in the source text. */
   sourceOffsets: number[];

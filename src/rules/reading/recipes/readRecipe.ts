@@ -14,7 +14,7 @@ import { isNumeric, joinTokens, tokeniseText, trimEnd, trimStart } from '../toke
 import type { Token } from '../tokens';
 import { isErrand, isRecipe, measureTitle } from './detectRecipe';
 
-export interface Recipe {
+interface Recipe {
   name: string;
   ingredients: string[];
   methodSteps: string[];
