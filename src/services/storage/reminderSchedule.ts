@@ -26,12 +26,13 @@ function buildIdQuery({ now, upcomingCount, includesAllRepeats }: ScheduleScope)
     ORDER BY fireAt LIMIT 1 OFFSET ${upcomingCount - 1}`;
   const allRepeats = sql`
     UNION ALL SELECT id FROM reminders WHERE state = 'scheduled' AND repeat IS NOT NULL`;
-  // A reminder that has ended is in the future again after the clock is set back.
+  // An ended reminder is upcoming again after the clock is set back, or a repeat after travel west.
   return sql`(
     SELECT id FROM reminders WHERE state = 'scheduled' AND fireAt < coalesce((${horizon}), '9999')
     UNION ALL SELECT id FROM reminders WHERE state = 'fired' AND fireAt > ${now}
     UNION ALL SELECT id FROM reminders
-      WHERE state = 'dismissed' AND fireAt > ${now} AND repeat IS NOT NULL
+      WHERE state IN ('fired', 'dismissed') AND repeat IS NOT NULL
+        AND fireAt > date(${now}, '-2 days')
     UNION ALL SELECT id FROM reminders WHERE notificationId IS NOT NULL
     ${includesAllRepeats ? allRepeats : sql.empty()})`;
 }

@@ -206,3 +206,15 @@ test('a reminder that is saved in the past is neither scheduled nor missed', asy
   expect(await app.listArmedNotifications()).toEqual([]);
   expect(await app.services.reminders.listMissedOccurrences()).toEqual([]);
 });
+
+test('an unanswered last dose follows its clock time after a flight west', async () => {
+  await addScheduledMemory(app, COURSE_NOTE);
+  deliverUntil(app, '01-14T10:00');
+  await settleSchedule(app);
+
+  app.device.clock.setTimeZone('America/New_York');
+
+  expect(await app.listArmedNotifications()).toMatchObject([
+    { fireAt: '2027-01-14T13:00:00.000Z' },
+  ]);
+});
