@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { renderPaperIcon } from '../components/UI/renderPaperIcon';
 import { DARK_THEME, LIGHT_THEME } from '../constants/theme';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import type { SystemUi } from '../services/ports/system';
 import type { ThemePreference } from '../types/settings';
 
@@ -19,7 +20,11 @@ const PAPER_SETTINGS = { icon: renderPaperIcon };
 export function ThemeProvider({ preference, systemUi, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
-  const theme = isDark ? DARK_THEME : LIGHT_THEME;
+  const animationScale = useReducedMotion() ? 0 : 1;
+  const theme = useMemo(
+    () => ({ ...(isDark ? DARK_THEME : LIGHT_THEME), animation: { scale: animationScale } }),
+    [animationScale, isDark],
+  );
 
   useEffect(() => {
     systemUi.applyTheme(preference, theme.colors.background);
@@ -29,7 +34,8 @@ export function ThemeProvider({ preference, systemUi, children }: ThemeProviderP
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {children}
+      {/* PaperProvider resets the animation scale of a custom theme to 1. */}
+      <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
     </PaperProvider>
   );
 }

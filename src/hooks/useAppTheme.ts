@@ -1,4 +1,5 @@
 import { useTheme } from 'react-native-paper';
+import { MOTION_DURATION_MS } from '../constants/theme';
 import type { AppTheme } from '../constants/theme';
 
 const TONE_ROLES = {
@@ -22,4 +23,9 @@ export function useAppTheme(): AppTheme {
 
 export function useToneColour(tone: Tone): string {
   return useAppTheme().colors[TONE_ROLES[tone]];
+}
+
+/** The duration of an animation in milliseconds, which is 0 under reduced motion. */
+export function useMotionDuration(): number {
+  return useAppTheme().animation.scale * MOTION_DURATION_MS;
 }

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { Animated, Keyboard } from 'react-native';
 import type { SpeechRecognition } from '../services/ports/speech';
 import type { Memory } from '../types/memory';
 import type { DictationProblem } from '../types/speech';
+import { useMotionDuration } from './useAppTheme';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useServices';
 
@@ -23,7 +23,8 @@ export function useDictation(
   const { dictation, lifecycle, settings, systemSettings } = useServices();
   const { runAction } = useFeedback();
   const [state, setState] = useState<DictationState>({ status: 'idle' });
-  const level = useSharedValue(0);
+  const [level] = useState(() => new Animated.Value(0));
+  const duration = useMotionDuration();
   const recognitionRef = useRef<SpeechRecognition | null>(null);
   // Incremented by `abort`, so that a start that is waiting for permission can detect it.
   const attemptIdRef = useRef(0);
@@ -56,10 +57,11 @@ export function useDictation(
     if (readiness.status !== 'ready') return setState(readiness);
 
     Keyboard.dismiss();
-    level.set(0);
+    level.setValue(0);
     recognitionRef.current = dictation.startDictation(readiness.options, fieldRef.current.text, {
       onText: (dictatedText) => fieldRef.current.onChangeText(dictatedText, 'voice'),
-      onLevel: (volume) => level.set(volume),
+      onLevel: (volume) =>
+        Animated.timing(level, { toValue: volume, duration, useNativeDriver: true }).start(),
       onEnd: (problem) => setState(problem ? { status: 'blocked', problem } : { status: 'idle' }),
     });
     setState({ status: 'listening' });

@@ -2,8 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useAppTheme } from '../hooks/useAppTheme';
+import { useAppTheme, useMotionDuration } from '../hooks/useAppTheme';
 import { useSettings } from '../hooks/useSettings';
 import { IncomingShareRouter } from './IncomingShareRouter';
 import { NotificationRouter } from './NotificationRouter';
@@ -37,7 +36,7 @@ export function AppNavigator() {
   const { t } = useTranslation();
   const { isFirstRunComplete } = useSettings();
   const theme = useNavigationTheme();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useMotionDuration() === 0;
   const [isReady, setIsReady] = useState(false);
 
   return (

@@ -1,7 +1,6 @@
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

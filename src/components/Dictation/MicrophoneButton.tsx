@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
-import { MOTION_DURATION_MS } from '../../constants/theme';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon } from '../UI/Icon';
 import { PressableArea } from '../UI/PressableArea';
@@ -11,12 +8,12 @@ import { Typography } from '../UI/Typography';
 interface MicrophoneButtonProps {
   isListening: boolean;
   /** The input volume, from 0 to 1. */
-  level: SharedValue<number>;
+  level: Animated.Value;
   onPress: () => void;
 }
 
 interface LevelRingProps {
-  level: SharedValue<number>;
+  level: Animated.Value;
   minScale: number;
   maxScale: number;
 }
@@ -26,14 +23,15 @@ const OUTER_RING_SCALE = 1.7;
 
 function LevelRing({ level, minScale, maxScale }: LevelRingProps) {
   const { colors } = useAppTheme();
-  const animatedStyle = useAnimatedStyle(() => {
-    const scale = minScale + level.get() * (maxScale - minScale);
-    return { transform: [{ scale: withTiming(scale, { duration: MOTION_DURATION_MS }) }] };
-  });
+  const scale = level.interpolate({ inputRange: [0, 1], outputRange: [minScale, maxScale] });
   return (
     <Animated.View
       testID="level-ring"
-      style={[styles.circle, styles.ring, { backgroundColor: colors.primary }, animatedStyle]}
+      style={[
+        styles.circle,
+        styles.ring,
+        { backgroundColor: colors.primary, transform: [{ scale }] },
+      ]}
     />
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { MOTION_DURATION_MS, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import { useLocale } from '../../hooks/useLocale';
 import type { Memory } from '../../types/memory';
+import { FadeInView } from '../UI/FadeInView';
 import { Icon } from '../UI/Icon';
 import { OutlinedCard } from '../UI/OutlinedCard';
 import { PressableArea } from '../UI/PressableArea';
@@ -32,13 +32,13 @@ export function OriginalTextCard({ memory, onEdit }: OriginalTextCardProps) {
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
       </PressableArea>
       {isExpanded && (
-        <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.body}>
+        <FadeInView style={styles.body}>
           <Typography selectable>{memory.rawText}</Typography>
           <Typography variant="caption" tone="muted" style={styles.caption}>
             {t(`memory.capturedBy.${memory.source}`, { time })}
           </Typography>
           <TextLink label={t('memory.edit.rawText')} onPress={onEdit} />
-        </Animated.View>
+        </FadeInView>
       )}
     </OutlinedCard>
   );
