@@ -11,7 +11,7 @@ const CHUNK_BYTE_COUNT = 64 * 1024;
 const copyDirectory = new Directory(Paths.cache, 'DocumentPicker');
 
 async function readChunks(file: File, handleChunk: (text: string) => Promise<void>): Promise<void> {
-  const decoder = new TextDecoder();
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   const handle = file.open(FileMode.ReadOnly);
   try {
     let hasMoreBytes = true;
