@@ -25,8 +25,6 @@ export function createI18n(locale: DeviceLocale): I18n {
   return i18n;
 }
 
-export type LocalisationService = ReturnType<typeof createLocalisationService>;
-
 export function createLocalisationService({ clock, i18n, systemSettings }: ServiceContext) {
   let cache: { key: string; formatter: DateFormatter } | undefined;
 

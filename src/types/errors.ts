@@ -12,7 +12,7 @@ export class StorageError extends Error {
   }
 }
 
-export type ValidationErrorCode = 'emptyText' | 'textTooLong' | 'invalidRepeat' | 'memoryNotFound';
+type ValidationErrorCode = 'emptyText' | 'textTooLong' | 'invalidRepeat' | 'memoryNotFound';
 
 /** Input that a service refused. Nothing was written. */
 export class ValidationError extends Error {

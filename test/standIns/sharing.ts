@@ -1,6 +1,6 @@
 import type { FilePicker, PickedFile, ShareSheet } from '../../src/services/ports/sharing';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   content: string;

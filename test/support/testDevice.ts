@@ -18,7 +18,7 @@ import {
 } from '../standIns/system';
 import { createIdGenerator, TEST_TIME } from './builders';
 
-export interface TestDeviceOptions {
+interface TestDeviceOptions {
   now?: Instant;
   timeZone?: string;
   languageTag?: string;

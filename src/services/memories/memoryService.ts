@@ -19,8 +19,6 @@ interface Dependencies extends ServiceContext {
   notifications: NotificationService;
 }
 
-export type MemoryService = ReturnType<typeof createMemoryService>;
-
 export function createMemoryService(dependencies: Dependencies) {
   const { database, editor, getEditContext, notifications } = dependencies;
 
