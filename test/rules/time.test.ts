@@ -47,6 +47,14 @@ describe('resolveProposedTime', () => {
     expect(resolveProposedTime({ fireAt, isTimeAssumed: false }, capture)).toBe(expected);
   });
 
+  test('a repeat keeps its default time when that has passed', () => {
+    const repeat = { rule: 'FREQ=WEEKLY', timesOfDay: [], fromCompletion: false };
+
+    expect(resolveProposedTime({ fireAt: '2027-01-07', repeat }, capture)).toBe(
+      '2027-01-07T14:00:00.000Z',
+    );
+  });
+
   test.each(['2027-02-30', '2027-02-30T10:00', '2027-01-12T25:00', 'Tuesday', '', 'P99999Y'])(
     '%j is impossible',
     (fireAt) => {

@@ -21,17 +21,17 @@ function addDuration(duration: Duration, capture: CaptureTime): Instant | null {
 
 /** Converts a proposal's `fireAt` to an instant. Returns null for an impossible date or time. */
 export function resolveProposedTime(
-  proposal: Pick<ProposedReminder, 'fireAt' | 'isTimeAssumed'>,
+  proposal: Omit<ProposedReminder, 'label'>,
   capture: CaptureTime,
 ): Instant | null {
-  const { fireAt, isTimeAssumed } = proposal;
+  const { fireAt, isTimeAssumed, repeat } = proposal;
 
   const duration = Duration.fromISO(fireAt);
   if (duration.isValid) return addDuration(duration, capture);
 
   if (isValidLocalDate(fireAt)) {
     const morning = joinDateAndTime(fireAt, DAY_PART_TIMES.morning);
-    return resolveProposedTime({ fireAt: morning, isTimeAssumed: true }, capture);
+    return resolveProposedTime({ fireAt: morning, isTimeAssumed: true, repeat }, capture);
   }
 
   const match = DATE_TIME.exec(fireAt);
@@ -43,7 +43,8 @@ export function resolveProposedTime(
   const instant = toInstant(fireAt, capture.capturedTimeZone);
   const hasPassedOnCaptureDay =
     instant <= capture.createdAt && getDatePart(fireAt) === getDatePart(capture.capturedLocalTime);
-  return isTimeAssumed && hasPassedOnCaptureDay
+  // A repeat takes its clock time from its first occurrence, so that one is never shifted.
+  return isTimeAssumed && hasPassedOnCaptureDay && !repeat
     ? addMilliseconds(capture.createdAt, HOUR_MS)
     : instant;
 }
