@@ -11,6 +11,7 @@ import {
 import { expect, test } from './support/fixtures';
 import {
   enableExactAlarmSetting,
+  getNotificationPermission,
   listOpenedSystemPages,
   listScheduledNotifications,
   respondToNotification,
@@ -143,7 +144,7 @@ test('the first reminder leads to the permission and to exact alarms', async ({ 
   await enableExactAlarmSetting(page);
   await addReminder(page, 'Oven', ['In an hour']);
 
-  await getButton(page, 'Allow notifications').click();
+  await expect.poll(() => getNotificationPermission(page)).toBe('granted');
   await getButton(page, 'Ring on time').click();
 
   await expect(getButton(page, 'Ring on time')).toBeHidden();

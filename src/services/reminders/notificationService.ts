@@ -38,6 +38,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
   const runExclusively = pLimit(1);
   const dueTimes = createEmitter<Instant>();
   let previousTime: CurrentTime | null = null;
+  let previousReminderCount: number | null = null;
   let needsRearming = false;
 
   async function synchroniseSchedule() {
@@ -47,6 +48,9 @@ export function createNotificationService(dependencies: BaseDependencies) {
     needsRearming = false;
 
     const rows = await readSchedulableReminders(database, time, hasClockChanged);
+    if (previousReminderCount === 0 && rows.length > 0) ignoreRejection(requestMissingPermission());
+    previousReminderCount = rows.length;
+
     const expectedRequests = await requestPlanner.listExpectedRequests(rows, time);
     dueTimes.emit(getNextDueTime(expectedRequests, time));
     // Scheduling precedes the writes, so that reminders still fire when the disk is full.
@@ -92,6 +96,11 @@ export function createNotificationService(dependencies: BaseDependencies) {
     const permission = await notificationDriver.requestPermission();
     requestRearming();
     return permission;
+  }
+
+  /** A user who skipped the first run has not been asked yet, and no reminder would be shown. */
+  async function requestMissingPermission() {
+    if ((await notificationDriver.getPermission()) === 'undetermined') await requestPermission();
   }
 
   /** Resolves to false, and schedules nothing, if notifications are not permitted. */

@@ -97,6 +97,14 @@ test.each([
   ['an unsorted medicine', () => addReminderToThought('amoxicillin 3 times a day')],
   ['an unsorted appointment', () => addReminderToThought('dentist Tuesday 3pm')],
   [
+    'an appointment in another category',
+    () => app.addOrganisedMemory(buildChoreNote('Dentist', '2027-01-08')),
+  ],
+  [
+    'a medicine in Italian',
+    () => app.addOrganisedMemory(buildChoreNote('Dare lo sciroppo a Leo', '2027-01-08')),
+  ],
+  [
     'a medicine in another category',
     () => app.addOrganisedMemory(buildChoreNote('Give Leo amoxicillin', '2027-01-08')),
   ],
