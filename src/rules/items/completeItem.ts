@@ -3,7 +3,6 @@ import type { EditContext, MemoryRecord } from '../../types/record';
 import type { Occurrence, OccurrenceReference, Reminder } from '../../types/reminder';
 import type { CurrentTime } from '../../types/time';
 import { removeDuplicates } from '../../utils/collections';
-import { getTodayRange } from '../reminders/cachedZones';
 import {
   completeOccurrence,
   restoreOccurrence,
@@ -12,6 +11,7 @@ import {
 } from '../reminders/editOccurrences';
 import { findMissedOccurrence, findNextOccurrence } from '../reminders/occurrences';
 import { compareFireTimes } from '../reminders/series';
+import { getTodayRange } from '../time/zones';
 
 /**
  * Chooses the one occurrence of `reminders` that a completion answers: the missed one, unless it

@@ -9,7 +9,7 @@ import type {
 import type { CurrentTime, Instant } from '../../types/time';
 import { removeDuplicates } from '../../utils/collections';
 import { addDays, addMilliseconds, joinDateAndTime } from '../time/calendar';
-import { toCachedInstant, toCachedLocalDate } from './cachedZones';
+import { toInstant, toLocalDate } from '../time/zones';
 import { iterateUpcomingOccurrences, listOccurrences } from './occurrences';
 import { compareFireTimes } from './series';
 
@@ -75,8 +75,8 @@ export function getAdvanceNoticeTime(
   timeZone: string,
 ): Instant {
   if (advanceNotice === 'hourBefore') return addMilliseconds(fireAt, -HOUR_MS);
-  const previousDate = addDays(toCachedLocalDate(fireAt, timeZone), -1);
-  return toCachedInstant(joinDateAndTime(previousDate, DAY_PART_TIMES.evening), timeZone);
+  const previousDate = addDays(toLocalDate(fireAt, timeZone), -1);
+  return toInstant(joinDateAndTime(previousDate, DAY_PART_TIMES.evening), timeZone);
 }
 
 /** A day with several occurrences has one notice on the evening before, for the first of them. */

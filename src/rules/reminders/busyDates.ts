@@ -1,7 +1,7 @@
 import type { Reminder } from '../../types/reminder';
 import type { CurrentTime, LocalDate } from '../../types/time';
 import { addDays, countDaysBetween } from '../time/calendar';
-import { getCachedDayRange } from './cachedZones';
+import { getDayRange } from '../time/zones';
 import { listOccurrences } from './occurrences';
 
 /** Lists the dates from `firstDate` to `lastDate` on which any of `reminders` has an occurrence. */
@@ -13,7 +13,7 @@ export function listBusyDates(
 ): LocalDate[] {
   const days = Array.from({ length: countDaysBetween(firstDate, lastDate) + 1 }, (_, index) => {
     const date = addDays(firstDate, index);
-    return { date, ...getCachedDayRange(date, time.timeZone) };
+    return { date, ...getDayRange(date, time.timeZone) };
   });
 
   let freeDays = days;

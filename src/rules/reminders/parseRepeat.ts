@@ -4,10 +4,10 @@ import type { Repeat } from '../../types/reminder';
 import { REPEAT_UNITS } from '../../types/repeatPattern';
 import type { RepeatPattern } from '../../types/repeatPattern';
 import type { LocalDateTime, LocalTime } from '../../types/time';
+import { memoise } from '../../utils/memoise';
 import { getDatePart, getTimePart, joinDateAndTime } from '../time/calendar';
 import { fromPickerTime } from '../time/pickerValues';
 import { toLocalDateTime } from '../time/zones';
-import { memoise } from './memoise';
 import {
   createPattern,
   END_OF_DAY,

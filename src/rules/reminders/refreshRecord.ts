@@ -1,7 +1,7 @@
 import type { MemoryRecord } from '../../types/record';
 import type { Reminder } from '../../types/reminder';
 import type { CurrentTime, Instant } from '../../types/time';
-import { getTodayRange, toCachedLocalDate } from './cachedZones';
+import { getTodayRange, toLocalDate } from '../time/zones';
 import { refreshReminder } from './refreshReminder';
 
 /**
@@ -28,7 +28,7 @@ export function refreshRecord(record: MemoryRecord, time: CurrentTime): MemoryRe
       .filter((reminder) => reminder.itemId === item.id)
       .flatMap((reminder) => findReopeningTime(reminder, item.doneAt, time) ?? []);
     if (!dueAt) return item;
-    const dueDate = item.dueDate && toCachedLocalDate(dueAt, time.timeZone);
+    const dueDate = item.dueDate && toLocalDate(dueAt, time.timeZone);
     return { ...item, done: false, doneAt: null, dueDate };
   });
   return { ...record, items, reminders };

@@ -4,8 +4,8 @@ import type { Dayjs } from 'dayjs';
 import { RRule } from 'rrule';
 import type { RepeatPattern, RepeatUnit } from '../../types/repeatPattern';
 import type { LocalDate } from '../../types/time';
+import { memoise } from '../../utils/memoise';
 import { getDatePart, parseLocalDate } from '../time/calendar';
-import { memoise } from './memoise';
 import { buildDateOptions, getWeekday } from './repeatPattern';
 
 const INTERVALS_PER_BLOCK: Record<RepeatUnit, number> = {

@@ -9,7 +9,7 @@ import {
   isValidLocalDate,
   joinDateAndTime,
 } from '../time/calendar';
-import { toCachedInstant, toCachedLocalDate } from './cachedZones';
+import { toInstant, toLocalDate } from '../time/zones';
 import { parseRepeat } from './parseRepeat';
 import { iterateDatesBackward, iterateDatesForward, listFirstDates } from './repeatDates';
 
@@ -39,7 +39,7 @@ function createElapsedTimeSeries(
   const startMs = Date.parse(startAt);
   const stepMs = interval * HOUR_MS;
   const countSteps = (instant: Instant) => (Date.parse(instant) - startMs) / stepMs;
-  const end = until && addMilliseconds(toCachedInstant(until, timeZone), MINUTE_MS);
+  const end = until && addMilliseconds(toInstant(until, timeZone), MINUTE_MS);
   const maxSlotCount = fromCompletion ? 1 : (count ?? Infinity);
   const slotCount = Math.min(maxSlotCount, end ? Math.ceil(countSteps(end)) : Infinity);
 
@@ -91,27 +91,21 @@ function createClockTimeSeries(
       const number = firstNumber + timeIndex;
       if (key < startLocalTime || key > until || (count && number > count)) return [];
       const dose = count && !fromCompletion ? { number, count } : null;
-      return { key, fireAt: toCachedInstant(key, timeZone), dose };
+      return { key, fireAt: toInstant(key, timeZone), dose };
     });
     return slots.sort(compareFireTimes);
   }
 
   return {
     *iterateFrom(start) {
-      const firstDate = toCachedLocalDate(
-        addMilliseconds(start, -CLOCK_CHANGE_MARGIN_MS),
-        timeZone,
-      );
+      const firstDate = toLocalDate(addMilliseconds(start, -CLOCK_CHANGE_MARGIN_MS), timeZone);
       for (const date of iterateDatesForward(pattern, startDate, firstDate)) {
         if (date > lastDate) return;
         yield* listSlots(date).filter((slot) => slot.fireAt >= start);
       }
     },
     findLatest(instant) {
-      const localDate = toCachedLocalDate(
-        addMilliseconds(instant, CLOCK_CHANGE_MARGIN_MS),
-        timeZone,
-      );
+      const localDate = toLocalDate(addMilliseconds(instant, CLOCK_CHANGE_MARGIN_MS), timeZone);
       const searchDate = localDate < lastDate ? localDate : lastDate;
       for (const date of iterateDatesBackward(pattern, startDate, searchDate)) {
         const slot = listSlots(date)

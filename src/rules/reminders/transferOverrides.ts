@@ -1,11 +1,11 @@
 import type { AnchoredRepeat, OccurrenceOverride, Reminder } from '../../types/reminder';
 import type { CurrentTime } from '../../types/time';
-import { getCachedDayRange, toCachedLocalDate } from './cachedZones';
+import { getDayRange, toLocalDate } from '../time/zones';
 import { createSeries } from './series';
 import type { Series, Slot } from './series';
 
 function listKeysOnSameDay(series: Series, slot: Slot, timeZone: string): string[] {
-  const { start, end } = getCachedDayRange(toCachedLocalDate(slot.fireAt, timeZone), timeZone);
+  const { start, end } = getDayRange(toLocalDate(slot.fireAt, timeZone), timeZone);
   const keys: string[] = [];
   for (const { key, fireAt } of series.iterateFrom(start)) {
     if (fireAt >= end) break;

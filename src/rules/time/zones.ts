@@ -1,6 +1,8 @@
 // The only conversion between instants and local times. Hermes caches the offset of Date's local
 // methods until restart, so this uses Luxon, which reads Intl.DateTimeFormat with an explicit zone.
+// That is slow, and screens and reconciliation convert the same times again, so results are cached.
 import { DateTime } from 'luxon';
+import { MINUTE_MS } from '../../constants/durations';
 import type {
   CurrentTime,
   Instant,
@@ -8,10 +10,15 @@ import type {
   LocalDate,
   LocalDateTime,
 } from '../../types/time';
+import { memoise } from '../../utils/memoise';
 import { addDays, getDatePart, joinDateAndTime } from './calendar';
 
+const convertEpochMinute = memoise((epochMinute: number, timeZone: string) =>
+  DateTime.fromMillis(epochMinute * MINUTE_MS, { zone: timeZone }).toISO(),
+);
+
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
-  const isoText = DateTime.fromMillis(Date.parse(instant), { zone: timeZone }).toISO();
+  const isoText = convertEpochMinute(Math.floor(Date.parse(instant) / MINUTE_MS), timeZone);
   if (!isoText) throw new RangeError(`Invalid instant ${instant} or timeZone ${timeZone}`);
   return isoText.slice(0, 'YYYY-MM-DDTHH:mm'.length);
 }
@@ -21,10 +28,10 @@ export function toLocalDate(instant: Instant, timeZone: string): LocalDate {
 }
 
 /** As in RFC 5545, a skipped local time moves forward and a repeated one is its first instance. */
-export function toInstant(localDateTime: LocalDateTime, timeZone: string): Instant {
+export const toInstant = memoise((localDateTime: LocalDateTime, timeZone: string): Instant => {
   const candidates = DateTime.fromISO(localDateTime, { zone: timeZone }).getPossibleOffsets();
   return new Date(Math.min(...candidates.map((candidate) => candidate.toMillis()))).toISOString();
-}
+});
 
 export function getToday({ now, timeZone }: CurrentTime): LocalDate {
   return toLocalDate(now, timeZone);
@@ -40,4 +47,12 @@ export function getDateRange(
     start: toInstant(joinDateAndTime(firstDate, '00:00'), timeZone),
     end: toInstant(joinDateAndTime(addDays(lastDate, 1), '00:00'), timeZone),
   };
+}
+
+export const getDayRange = memoise((date: LocalDate, timeZone: string): InstantRange =>
+  getDateRange(date, date, timeZone),
+);
+
+export function getTodayRange(time: CurrentTime): InstantRange {
+  return getDayRange(getToday(time), time.timeZone);
 }

@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
-import { getTodayRange } from '../../rules/reminders/cachedZones';
 import {
   buildNoticeRequest,
   getRequestMemoryId,
   TEST_REQUEST_ID,
 } from '../../rules/reminders/notificationRequests';
 import { addMilliseconds } from '../../rules/time/calendar';
+import { getTodayRange } from '../../rules/time/zones';
 import type { NotificationPermission, NotificationRequest } from '../../types/notification';
 import type { CurrentTime, Instant } from '../../types/time';
 import { coalesceCalls, ignoreRejection } from '../../utils/async';

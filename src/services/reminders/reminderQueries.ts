@@ -1,8 +1,7 @@
-import { getCachedDayRange } from '../../rules/reminders/cachedZones';
 import { findMissedOccurrence, listOccurrences } from '../../rules/reminders/occurrences';
 import { compareFireTimes } from '../../rules/reminders/series';
 import { listBusyDates } from '../../rules/reminders/busyDates';
-import { getDateRange } from '../../rules/time/zones';
+import { getDateRange, getDayRange } from '../../rules/time/zones';
 import type { ListedOccurrence } from '../../types/reminder';
 import type { InstantRange, LocalDate } from '../../types/time';
 import type { ServiceContext } from '../context';
@@ -59,7 +58,7 @@ export function createReminderQueries({ clock, database }: ServiceContext) {
 
   /** Returns the first `maxCount` occurrences and due items of `date`, answered ones included. */
   async function getAgenda(date: LocalDate, maxCount: number) {
-    const range = getCachedDayRange(date, clock.getCurrentTime().timeZone);
+    const range = getDayRange(date, clock.getCurrentTime().timeZone);
     const occurrences = await listOccurrencesInRange(range, { includesSkipped: true });
     const dueItems = await database.read((connection) =>
       selectItemsDueOn(connection, date, maxCount),
