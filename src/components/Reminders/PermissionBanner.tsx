@@ -6,9 +6,15 @@ interface PermissionBannerProps {
   permission: NotificationPermission | undefined;
   onRequest: () => void;
   onOpenSettings: () => void;
+  onDismiss?: () => void;
 }
 
-export function PermissionBanner({ permission, onRequest, onOpenSettings }: PermissionBannerProps) {
+export function PermissionBanner({
+  permission,
+  onRequest,
+  onOpenSettings,
+  onDismiss,
+}: PermissionBannerProps) {
   const { t } = useTranslation();
   if (!permission || permission === 'granted') return null;
   const action =
@@ -20,6 +26,7 @@ export function PermissionBanner({ permission, onRequest, onOpenSettings }: Perm
       icon="notifications-off-outline"
       message={t(`reminders.access.${permission}`)}
       action={action}
+      onDismiss={onDismiss}
     />
   );
 }

@@ -65,7 +65,7 @@ export function ScheduleFields({ form, time, showsTimePresets, onChange }: Sched
         <TimesOfDayFields
           timesOfDay={timesOfDay}
           start={start}
-          onChangeTimes={(times) => onChange(changeTimesOfDay(form, times))}
+          onChangeTimes={(times) => onChange(changeTimesOfDay(form, times, time))}
           onChangeStart={setStart}
         />
       )}

@@ -119,20 +119,33 @@ export function setCountsFromCompletion(
   return createPattern(unit, { interval, count, until, fromCompletion });
 }
 
-/** Replaces the times of day. A course keeps its days, and an adjusted time keeps its dose number. */
-export function changeTimesOfDay(form: ScheduleForm, times: LocalTime[]): ScheduleForm {
+/** Moves `start` with the first occurrence if its time was replaced, but never into the past. */
+function adjustStart(
+  start: LocalDateTime,
+  previousTimes: LocalTime[],
+  times: LocalTime[],
+  localNow: LocalDateTime,
+): LocalDateTime {
+  const firstTime = previousTimes.find((time) => time >= getTimePart(start));
+  const addedTime = times.find((time) => !previousTimes.includes(time));
+  if (!firstTime || !addedTime || times.includes(firstTime)) return start;
+  const adjustedStart = joinDateAndTime(getDatePart(start), addedTime);
+  return start > localNow && adjustedStart <= localNow ? start : adjustedStart;
+}
+
+/** Replaces the times of day. It keeps the start date, and a course keeps its number of days. */
+export function changeTimesOfDay(
+  form: ScheduleForm,
+  times: LocalTime[],
+  { now, timeZone }: CurrentTime,
+): ScheduleForm {
   const { start, choice, pattern } = form;
   if (!pattern) return form;
   const timesOfDay = [...new Set(times)].sort();
   const dayCount = choice === 'course' ? getCourseDayCount(pattern) : null;
   const count = dayCount ? dayCount * timesOfDay.length : pattern.count;
-
-  const isAdjustment = timesOfDay.length === pattern.timesOfDay.length;
-  const adjustedTime = isAdjustment && timesOfDay[pattern.timesOfDay.indexOf(getTimePart(start))];
   return {
-    start: adjustedTime
-      ? joinDateAndTime(getDatePart(start), adjustedTime)
-      : alignStart(start, timesOfDay),
+    start: adjustStart(start, pattern.timesOfDay, timesOfDay, toLocalDateTime(now, timeZone)),
     choice,
     pattern: { ...pattern, timesOfDay, count },
   };

@@ -55,7 +55,7 @@ function adjustTimes(record, times, editContext) {
   const [reminder] = record.reminders;
   const { timeZone } = editContext;
   const fields = getReminderFields(reminder, timeZone);
-  const form = changeTimesOfDay(createScheduleForm(fields, timeZone), times);
+  const form = changeTimesOfDay(createScheduleForm(fields, timeZone), times, editContext);
   return editReminder(
     record,
     reminder.id,
@@ -198,10 +198,10 @@ test('moving a dose that was not given to a time that has passed leaves it misse
   const { reminders } = adjustTimes(
     buildOrganisedRecord(COURSE_NOTE),
     times,
-    buildContextAt('01-07T13:30'),
+    buildContextAt('01-08T13:30'),
   );
 
-  expect(reminders[0].missedAt).toBe('2027-01-07T13:00:00.000Z');
+  expect(reminders[0].missedAt).toBe('2027-01-08T13:00:00.000Z');
 });
 
 test('the overrides of a long-running repeat stay bounded', () => {
