@@ -35,7 +35,7 @@ export type EditableField = (typeof EDITABLE_FIELDS)[number];
 export const REPLY_NOTICES = ['reminderDropped', 'repeatDropped', 'dateCorrected'] as const;
 export type ReplyNotice = (typeof REPLY_NOTICES)[number];
 
-/** Device suggestions that the user removed. No later organiser result restores them. */
+/** Suggestions that the user removed or reworded. No later organiser result restores them. */
 export interface RejectedSuggestions {
   category: Category | null;
   itemTexts: string[];

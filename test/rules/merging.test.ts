@@ -1,5 +1,5 @@
 import { setItemDone } from '../../src/rules/items/completeItem';
-import { appendItems, removeItem } from '../../src/rules/items/editItems';
+import { appendItems, editItem, removeItem } from '../../src/rules/items/editItems';
 import { editFields } from '../../src/rules/memories/editFields';
 import { mergeOrganisedNote } from '../../src/rules/merging/mergeOrganisedNote';
 import {
@@ -109,4 +109,39 @@ test('the AI does not restore a device item that the user removed', () => {
   const withoutEggs = removeItem(merged, merged.items[1].id);
 
   expect(listItemTexts(mergeItemTexts(withoutEggs, ['Milk', 'Buy eggs']))).toEqual(['Milk']);
+});
+
+test('a proposal that combines several items neither ticks nor removes any of them', () => {
+  const merged = mergeItemTexts(unsortedRecord, ['Milk', 'Eggs'], 'device');
+  const ticked = setItemDone(merged, merged.items[0].id, true, context);
+
+  expect(mergeItemTexts(ticked, ['Buy milk and eggs']).items).toMatchObject([
+    { text: 'Milk', done: true },
+    { text: 'Eggs', done: false },
+  ]);
+});
+
+test.each([
+  ['Oat milk', 2],
+  ['2 pints of milk', 1],
+  ['A bottle of milk', 1],
+  ['Milk for the weekend', 1],
+])('after a ticked "Milk", the proposal "%s" leaves %i item(s)', (text, expectedCount) => {
+  const merged = mergeNote(unsortedRecord, { items: [buildItem('Milk', { kind: 'buy' })] });
+  const ticked = setItemDone(merged, merged.items[0].id, true, context);
+
+  expect(mergeItemTexts(ticked, [text]).items).toHaveLength(expectedCount);
+});
+
+test('a synonym of the verb does not double a task', () => {
+  const record = appendItems(unsortedRecord, [buildItem('Ring the plumber')], 'user', context);
+
+  expect(listItemTexts(mergeItemTexts(record, ['Call the plumber']))).toEqual(['Ring the plumber']);
+});
+
+test('an item that the user reworded does not return in its old wording', () => {
+  const merged = mergeItemTexts(unsortedRecord, ['Nappies']);
+  const reworded = editItem(merged, merged.items[0].id, buildItem('Pampers size 4'));
+
+  expect(listItemTexts(mergeItemTexts(reworded, ['Nappies']))).toEqual(['Pampers size 4']);
 });

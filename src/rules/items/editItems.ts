@@ -42,12 +42,15 @@ export function editItem(record: MemoryRecord, itemId: string, fields: ItemField
     text,
     origin: 'user' as const,
   }));
-  return { ...rejectItem(record, itemId), items };
+  // Without the rejection, the next result would add the old wording beside the new one.
+  const isReworded = record.items.some((item) => item.id === itemId && item.text !== text);
+  return { ...(isReworded ? rejectItem(record, itemId, ['device', 'ai']) : record), items };
 }
 
 export function removeItem(record: MemoryRecord, itemId: string): MemoryRecord {
   const items = record.items.filter((item) => item.id !== itemId);
-  return { ...rejectItem(record, itemId), items };
+  // Only the device quotes the note. Storing the AI's wording would keep deleted text.
+  return { ...rejectItem(record, itemId, ['device']), items };
 }
 
 /** Swaps an item with its neighbour. At either end of the list, nothing changes. */

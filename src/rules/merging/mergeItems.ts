@@ -3,7 +3,25 @@ import type { EditContext, MemoryRecord } from '../../types/record';
 import { removeDuplicates } from '../../utils/collections';
 import { appendItems } from '../items/editItems';
 import { pairProposals } from './pairing';
-import { getMatchKey, isSimilarText } from './textMatching';
+import { getMatchKey, includesWords, isSimilarProduct, isSimilarText } from './textMatching';
+
+/** A stored item, or the text of a rejected one. */
+type KnownItem = Pick<ItemFields, 'text'> & Partial<ItemFields>;
+
+function isSameItem(item: KnownItem, proposal: ItemFields): boolean {
+  const isPurchase = item.kind === 'buy' || proposal.kind === 'buy';
+  return (isPurchase ? isSimilarProduct : isSimilarText)(item.text, proposal.text);
+}
+
+/** Turns "Buy milk and eggs" into the known items "Milk" and "Eggs", each with its own state. */
+function splitCombinedProposal(proposal: ItemFields, knownItems: KnownItem[]): ItemFields[] {
+  const includedItems = knownItems.filter(({ text }) => includesWords(proposal.text, text));
+  const parts = includedItems.filter(
+    (part) =>
+      !includedItems.some((other) => other !== part && includesWords(other.text, part.text)),
+  );
+  return parts.length > 1 ? parts.map(({ text }) => ({ ...proposal, text })) : [proposal];
+}
 
 /**
  * Replaces the items of earlier organiser results with `proposals`. Items that the user added,
@@ -16,13 +34,17 @@ export function mergeItems(
   context: EditContext,
 ): MemoryRecord {
   const rejectedItems = record.memory.rejectedSuggestions.itemTexts.map((text) => ({ text }));
+  const knownItems: KnownItem[] = [...record.items, ...rejectedItems];
+  const singleProposals = proposals.flatMap((proposal) =>
+    splitCombinedProposal(proposal, knownItems),
+  );
   const { pairs, unpairedProposals } = pairProposals(
-    [...record.items, ...rejectedItems],
-    removeDuplicates(proposals, ({ text, dueDate }) => `${getMatchKey(text)} ${dueDate}`),
+    knownItems,
+    removeDuplicates(singleProposals, ({ text, dueDate }) => `${getMatchKey(text)} ${dueDate}`),
     [
       (item, proposal) => item.text === proposal.text,
       (item, proposal) => getMatchKey(item.text) === getMatchKey(proposal.text),
-      (item, proposal) => isSimilarText(item.text, proposal.text),
+      isSameItem,
     ],
   );
 

@@ -1,4 +1,4 @@
-import type { RejectedSuggestions } from '../../types/memory';
+import type { Origin, RejectedSuggestions } from '../../types/memory';
 import type { MemoryRecord } from '../../types/record';
 
 function updateRejections(record: MemoryRecord, changes: Partial<RejectedSuggestions>) {
@@ -6,10 +6,10 @@ function updateRejections(record: MemoryRecord, changes: Partial<RejectedSuggest
   return { ...record, memory: { ...record.memory, rejectedSuggestions } };
 }
 
-/** Records that the user removed or rewrote an item, if the device suggested it. */
-export function rejectItem(record: MemoryRecord, itemId: string): MemoryRecord {
+/** Records an item's text as rejected, if its origin is among `origins`. */
+export function rejectItem(record: MemoryRecord, itemId: string, origins: Origin[]): MemoryRecord {
   const item = record.items.find(({ id }) => id === itemId);
-  if (item?.origin !== 'device') return record;
+  if (!item || !origins.includes(item.origin)) return record;
   const { itemTexts } = record.memory.rejectedSuggestions;
   return updateRejections(record, { itemTexts: [...itemTexts, item.text] });
 }
