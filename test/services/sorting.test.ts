@@ -104,6 +104,35 @@ describe('Apply', () => {
   });
 });
 
+describe('editing the original text', () => {
+  const rawText = 'dentist Friday 4pm, buy milk and bread';
+  const reminders = [{ fireAt: '2027-01-08T16:00:00.000Z' }];
+
+  test('an unsorted memory gets the new title and time', async () => {
+    const memoryId = await app.saveThought(DENTIST_NOTE);
+
+    await app.services.memories.updateMemory(memoryId, { rawText });
+
+    expect(await app.getRecord(memoryId)).toMatchObject({
+      memory: { title: rawText },
+      items: [],
+      reminders,
+    });
+  });
+
+  test('a sorted memory also gets the new items', async () => {
+    await enableDeviceSorting();
+    const memoryId = await app.saveThought(DENTIST_NOTE);
+
+    await app.services.memories.updateMemory(memoryId, { rawText });
+
+    expect(await app.getRecord(memoryId)).toMatchObject({
+      items: [{ text: 'Milk' }, { text: 'Bread' }],
+      reminders,
+    });
+  });
+});
+
 describe('a later AI result', () => {
   let server;
   beforeEach(async () => {

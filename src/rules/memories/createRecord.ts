@@ -18,13 +18,17 @@ export function getCaptureTime({ now, timeZone }: CurrentTime): CaptureTime {
   };
 }
 
+export function getProvisionalTitle(rawText: string): string {
+  return truncateText(collapseWhitespace(rawText), MAX_LENGTH.provisionalTitle);
+}
+
 /** Creates an unsorted memory. Its status is `pending` only if it may be sent to the AI. */
 export function createRecord(fields: NewMemory, time: CurrentTime): MemoryRecord {
   const rawText = validateText(fields.rawText, { maxLength: MAX_LENGTH.rawText });
   const memory: Memory = {
     ...fields,
     rawText,
-    title: truncateText(collapseWhitespace(rawText), MAX_LENGTH.provisionalTitle),
+    title: getProvisionalTitle(rawText),
     summary: '',
     category: 'general',
     priority: DEFAULT_PRIORITY,

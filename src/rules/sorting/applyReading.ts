@@ -40,6 +40,7 @@ export function applyReading(
 }
 
 function recordRejections(record: MemoryRecord, suggestions: Suggestion[]): MemoryRecord {
+  if (suggestions.length === 0) return record;
   const { category, items, reminders } = groupSuggestions(suggestions);
   const rejectedSuggestions = {
     category,

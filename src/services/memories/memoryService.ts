@@ -1,5 +1,6 @@
 import { editFields } from '../../rules/memories/editFields';
 import type { MemoryChanges } from '../../rules/memories/editFields';
+import { applyEditedText } from '../../rules/sorting/applyEditedText';
 import type { Category } from '../../types/memory';
 import type { MemoryRecord, Undo } from '../../types/record';
 import type { ServiceContext } from '../context';
@@ -20,7 +21,7 @@ interface Dependencies extends ServiceContext {
 }
 
 export function createMemoryService(dependencies: Dependencies) {
-  const { database, editor, getEditContext, notifications } = dependencies;
+  const { database, editor, getEditContext, notifications, systemSettings } = dependencies;
 
   function listOverviews(category: Category | null, offset = 0) {
     return database.read((connection) => selectMemoryOverviews(connection, category, offset));
@@ -31,7 +32,11 @@ export function createMemoryService(dependencies: Dependencies) {
   }
 
   function updateMemory(memoryId: string, changes: MemoryChanges): Promise<Undo> {
-    return editor.editRecord(memoryId, (record) => editFields(record, changes));
+    return editor.editRecord(memoryId, (record, context) => {
+      const edited = editFields(record, changes);
+      if (edited.memory.rawText === record.memory.rawText) return edited;
+      return applyEditedText(edited, systemSettings.getLocale().languageTag, context);
+    });
   }
 
   function reinsertRecord(record: MemoryRecord): Promise<void> {
