@@ -18,7 +18,9 @@ export function useCaptureDraft(initialDraft: Draft) {
   const draftRef = useRef(initialDraft);
 
   function updateDraft(changes: Partial<Draft>) {
-    draftRef.current = { ...draftRef.current, ...changes };
+    // The choices belong to the cleared text, and must not switch off a later reminder.
+    const reset = changes.text === '' && { suggestionChoices: {} };
+    draftRef.current = { ...draftRef.current, ...changes, ...reset };
     setDraft(draftRef.current);
     void runAction(() => drafts.storeDraft(draftRef.current));
   }

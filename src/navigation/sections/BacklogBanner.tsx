@@ -17,11 +17,11 @@ export function BacklogBanner() {
   const { languageTag } = useLocale();
   const [isDismissed, setIsDismissed] = useState(false);
   const { data: backlog } = useStoredData(['backlog'], sorting.getBacklog);
-  const newestMemory = backlog?.newestMemory;
+  const newestMemories = backlog?.newestMemories;
   // Sorting leaves only notes in other languages, for which the offer must not return.
   const isSortable = useMemo(
-    () => Boolean(newestMemory && readMemory(newestMemory, languageTag)),
-    [languageTag, newestMemory],
+    () => newestMemories?.some((memory) => readMemory(memory, languageTag) !== null),
+    [languageTag, newestMemories],
   );
 
   const sortingAction = useAsyncAction(async () => {

@@ -29,7 +29,8 @@ export function appendItems(
     position: nextPosition + index,
     kind: fields.kind,
     origin,
-    createdAt: now,
+    // An organiser's items are as old as their note, however late they are extracted.
+    createdAt: origin === 'user' ? now : record.memory.createdAt,
   }));
   return { ...record, items: [...record.items, ...appendedItems] };
 }

@@ -8,12 +8,13 @@ import { transformRecord, writeTransformedRecord } from '../memories/recordEdito
 import type { Connection } from '../storage/database';
 import {
   countUnsortedMemories,
-  selectNewestUnsortedMemory,
+  selectNewestUnsortedMemories,
   selectUnsortedMemoryIds,
 } from '../storage/memories';
 import { selectCompleteRecords } from '../storage/records';
 
 const BACKLOG_BATCH_SIZE = 20;
+const BACKLOG_SAMPLE_SIZE = 8;
 
 export function createSortingService({ database, getEditContext, systemSettings }: ServiceContext) {
   const sortRecord: RecordTransform = (record, context) => {
@@ -53,7 +54,7 @@ export function createSortingService({ database, getEditContext, systemSettings 
   function getBacklog() {
     return database.read(async (connection) => ({
       memoryCount: await countUnsortedMemories(connection),
-      newestMemory: await selectNewestUnsortedMemory(connection),
+      newestMemories: await selectNewestUnsortedMemories(connection, BACKLOG_SAMPLE_SIZE),
     }));
   }
 

@@ -56,12 +56,14 @@ export async function selectUnsortedMemoryIds(connection: Connection): Promise<s
   return rows.map((row) => row.id);
 }
 
-export async function selectNewestUnsortedMemory(connection: Connection): Promise<Memory | null> {
-  const [memory] = await connection
+export function selectNewestUnsortedMemories(
+  connection: Connection,
+  rowLimit: number,
+): Promise<Memory[]> {
+  return connection
     .select()
     .from(memories)
     .where(isNull(memories.organisedBy))
     .orderBy(desc(memories.createdAt))
-    .limit(1);
-  return memory ?? null;
+    .limit(rowLimit);
 }
