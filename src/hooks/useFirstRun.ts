@@ -7,7 +7,7 @@ import { useSettingsUpdate } from './useSettings';
 export const SLIDES = ['intro', 'notifications', 'ai'] as const;
 
 /** Moves through the first run's slides. Android's back button returns to the previous one. */
-export function useFirstRun() {
+export function useFirstRun({ canGoBack }: { canGoBack: boolean }) {
   const { notifications } = useServices();
   const { runAction } = useFeedback();
   const updateSettings = useSettingsUpdate();
@@ -15,13 +15,13 @@ export function useFirstRun() {
   const slide = SLIDES[slideIndex] ?? 'ai';
 
   useEffect(() => {
-    if (slideIndex === 0) return;
+    if (slideIndex === 0 || !canGoBack) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       setSlideIndex(slideIndex - 1);
       return true;
     });
     return () => subscription.remove();
-  }, [slideIndex]);
+  }, [canGoBack, slideIndex]);
 
   async function showNextSlide() {
     if (slide === 'notifications') await runAction(notifications.requestPermission);

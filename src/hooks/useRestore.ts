@@ -7,7 +7,7 @@ import { useServices } from './useServices';
 export type RestoreFlow = ReturnType<typeof useRestore>;
 
 /** The steps of a restore: pick a file, check it, confirm its preview, and merge it. */
-export function useRestore() {
+export function useRestore(onRestored?: () => void) {
   const { filePicker, i18n, restore } = useServices();
   const { showMessage } = useFeedback();
   const checkTask = useBackupTask();
@@ -28,6 +28,7 @@ export function useRestore() {
       const { addedCount, replacedCount } = await restore.restoreFile(backup, options);
       // `i18n.t` follows a language that the restore has just changed.
       showMessage({ text: i18n.t('backup.restore.done', { count: addedCount + replacedCount }) });
+      onRestored?.();
     });
   }
 

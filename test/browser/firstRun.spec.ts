@@ -3,7 +3,7 @@ import { TEST_PROVIDER } from '../../dev/testProvider';
 import { getButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getNotificationPermission, getStoredSecret } from './support/preview';
-import { fillProviderForm } from './support/provider';
+import { fillProviderForm, getKeyField } from './support/provider';
 
 function getProgress(page: Page, slideNumber: number) {
   return page.getByRole('img', { name: `Step ${slideNumber} of 3` });
@@ -54,4 +54,14 @@ test('saving a key on the AI slide leads to Home', async ({ page }) => {
 
   await expect(getButton(page, 'Capture a thought')).toBeVisible();
   expect(await getStoredSecret(page)).toContain(TEST_PROVIDER.key);
+});
+
+test('Skip asks before it discards a typed key', async ({ page }) => {
+  await openAiSlide(page);
+  await fillProviderForm(page, TEST_PROVIDER);
+
+  await getButton(page, 'Skip').click();
+  await getButton(page, 'Cancel').click();
+
+  await expect(getKeyField(page)).toHaveValue(TEST_PROVIDER.key);
 });

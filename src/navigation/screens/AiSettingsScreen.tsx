@@ -1,3 +1,5 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/UI/FormDialog';
@@ -8,15 +10,20 @@ import { Typography } from '../../components/UI/Typography';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
+import type { ScreenProps } from '../routes';
+import { DiscardKeyDialog } from '../sections/DiscardKeyDialog';
 import { ProviderForm } from '../sections/ProviderForm';
 
-export function AiSettingsScreen() {
+export function AiSettingsScreen({ navigation }: ScreenProps<'AiSettings'>) {
   const { t } = useTranslation();
   const { provider } = useServices();
   const { aiEnabled, hasCustomKey } = useSettings();
   const updateSettings = useSettingsUpdate();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [removalCount, setRemovalCount] = useState(0);
+  const [hasUnsavedKey, setHasUnsavedKey] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedKey, ({ data }) => setBlockedAction(data.action));
 
   async function removeKey() {
     await provider.removeKey();
@@ -33,7 +40,7 @@ export function AiSettingsScreen() {
         onChange={(isOn) => updateSettings({ aiEnabled: isOn })}
       />
       {/* Remounting discards the test result of the removed key. */}
-      <ProviderForm key={removalCount} confirmsDiscard />
+      <ProviderForm key={removalCount} onUnsavedKeyChange={setHasUnsavedKey} />
       {hasCustomKey && (
         <ListRow
           icon="trash-outline"
@@ -52,6 +59,12 @@ export function AiSettingsScreen() {
         >
           <Typography tone="muted">{t('ai.removal.message')}</Typography>
         </FormDialog>
+      )}
+      {blockedAction && (
+        <DiscardKeyDialog
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
       )}
     </ScreenFrame>
   );

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Slide } from '../../components/FirstRun/Slide';
@@ -14,6 +15,7 @@ import { SectionHeading } from '../../components/UI/SectionHeading';
 import { SPACE } from '../../constants/theme';
 import { SLIDES, useFirstRun } from '../../hooks/useFirstRun';
 import { DeviceSortingSwitch } from '../sections/DeviceSortingSwitch';
+import { DiscardKeyDialog } from '../sections/DiscardKeyDialog';
 import { ProviderForm } from '../sections/ProviderForm';
 import { RestoreButton } from '../sections/RestoreButton';
 
@@ -21,10 +23,15 @@ const DRAWINGS = { intro: HOUSE_DRAWING, notifications: ALARM_DRAWING, ai: WASHI
 
 export function FirstRunScreen() {
   const { t } = useTranslation();
-  const { slide, slideIndex, showNextSlide, showPreviousSlide, completeFirstRun } = useFirstRun();
+  const [hasUnsavedKey, setHasUnsavedKey] = useState(false);
+  const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
+  const { slide, slideIndex, showNextSlide, showPreviousSlide, completeFirstRun } = useFirstRun({
+    canGoBack: !hasUnsavedKey,
+  });
   const isLastSlide = slideIndex === SLIDES.length - 1;
 
-  const footer = (
+  // Once a key is typed, the form's Save key is the way forward.
+  const footer = !hasUnsavedKey && (
     <>
       <SlideDots slideIndex={slideIndex} slideCount={SLIDES.length} />
       <PillButton
@@ -37,7 +44,11 @@ export function FirstRunScreen() {
   return (
     <ScreenFrame footer={footer} isScrollable={false}>
       <View style={styles.topBar}>
-        <PillButton label={t('common.skip')} variant="text" onPress={completeFirstRun} />
+        <PillButton
+          label={t('common.skip')}
+          variant="text"
+          onPress={hasUnsavedKey ? () => setIsConfirmingSkip(true) : completeFirstRun}
+        />
       </View>
       {/* A stray swipe on the last slide would discard what was typed into its form. */}
       <SwipeArea
@@ -51,16 +62,19 @@ export function FirstRunScreen() {
           headline={t(`firstRun.slides.${slide}.headline`)}
           text={t(`firstRun.slides.${slide}.text`)}
         >
-          {slide === 'intro' && <RestoreButton />}
+          {slide === 'intro' && <RestoreButton onRestored={showNextSlide} />}
           {slide === 'ai' && (
             <>
               <DeviceSortingSwitch />
               <SectionHeading title={t('firstRun.keyHeading')} detail={t('firstRun.optional')} />
-              <ProviderForm onSaved={completeFirstRun} />
+              <ProviderForm onSaved={completeFirstRun} onUnsavedKeyChange={setHasUnsavedKey} />
             </>
           )}
         </Slide>
       </SwipeArea>
+      {isConfirmingSkip && (
+        <DiscardKeyDialog onDiscard={completeFirstRun} onClose={() => setIsConfirmingSkip(false)} />
+      )}
     </ScreenFrame>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,6 +22,7 @@ export function DataSettingsSection() {
   const { t } = useTranslation();
   const { dates } = useLocale();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const { backup, deletion, i18n } = useServices();
   const { lastExportAt } = useSettings();
   const { showMessage } = useFeedback();
@@ -30,6 +32,8 @@ export function DataSettingsSection() {
 
   async function deleteAllData() {
     await deletion.deleteAllData();
+    // Covered screens still hold their last results, which Home would display until it reloads.
+    await queryClient.resetQueries({ type: 'inactive' });
     // This also replaces a pending Undo, which could bring a deleted memory back.
     showMessage({ text: i18n.t('backup.deletion.done') });
     navigation.reset({ routes: [{ name: 'Home' }] });

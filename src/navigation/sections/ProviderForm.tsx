@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ConsentText } from '../../components/Provider/ConsentText';
@@ -16,16 +16,15 @@ import { useSettings } from '../../hooks/useSettings';
 import { getNextProviderStatus, UNTESTED_STATUS } from '../../rules/organising/failurePolicy';
 import { ProviderKeyField } from './ProviderKeyField';
 import { ProviderModelField } from './ProviderModelField';
-import { UnsavedKeyGuard } from './UnsavedKeyGuard';
 import { WaitingNotesSwitch } from './WaitingNotesSwitch';
 
 interface ProviderFormProps {
   onSaved?: () => void;
-  /** Whether leaving the screen asks before it discards a key that has not failed Test. */
-  confirmsDiscard?: boolean;
+  /** Reports whether the form holds a key that is not saved and has not failed Test. */
+  onUnsavedKeyChange: (hasUnsavedKey: boolean) => void;
 }
 
-export function ProviderForm({ onSaved, confirmsDiscard }: ProviderFormProps) {
+export function ProviderForm({ onSaved, onUnsavedKeyChange }: ProviderFormProps) {
   const { t } = useTranslation();
   const { provider } = useServices();
   const { showMessage } = useFeedback();
@@ -49,6 +48,10 @@ export function ProviderForm({ onSaved, confirmsDiscard }: ProviderFormProps) {
   const typedStatus = test.result && getNextProviderStatus(UNTESTED_STATUS, test.result.errorCode);
   const errorMessage = saving.errorMessage ?? test.errorMessage;
   const hasUnsavedKey = fields.input.key !== '' && !test.result?.errorCode;
+  useEffect(() => {
+    onUnsavedKeyChange(hasUnsavedKey);
+    return () => onUnsavedKeyChange(false);
+  }, [hasUnsavedKey, onUnsavedKeyChange]);
 
   return (
     <View style={styles.form}>
@@ -78,7 +81,6 @@ export function ProviderForm({ onSaved, confirmsDiscard }: ProviderFormProps) {
         isDisabled={isSaved || test.isRunning}
         onPress={saving.run}
       />
-      {confirmsDiscard && <UnsavedKeyGuard hasUnsavedKey={hasUnsavedKey} />}
     </View>
   );
 }
