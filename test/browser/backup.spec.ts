@@ -67,7 +67,7 @@ test('Settings shows when the last export was made', async ({ page }) => {
 test('a restore on the first run schedules the reminders that it previewed', async ({ page }) => {
   await page.goto('/');
   await pickBackup(page, await readFile(FIXTURE_PATH));
-  await expect(getVisibleText(page.getByRole('dialog'), 'Bins out')).toBeVisible();
+  await expect(getVisibleText(page.getByRole('dialog'), 'Turn the dough')).toBeVisible();
   await expect.poll(() => listAccessibilityViolations(page)).toEqual([]);
 
   await getButton(page, 'Restore').click();
@@ -75,7 +75,7 @@ test('a restore on the first run schedules the reminders that it previewed', asy
   await expect.poll(() => getNotificationPermission(page)).toBe('granted');
   await expect
     .poll(() => listScheduledNotifications(page))
-    .toContainEqual(expect.objectContaining({ title: 'Bins out' }));
+    .toContainEqual(expect.objectContaining({ title: 'Turn the dough' }));
 });
 
 test('a cut-off file gets a message that names the cause', async ({ page }) => {
