@@ -7,7 +7,7 @@ export type CorrectionStatement = {
   sentence: string;
   /** Whether the sentence says more than the correction. */
   hasOtherText: boolean;
-} & (MoveStatement | CancelStatement | TickStatement);
+} & (MoveStatement | ShiftStatement | CancelStatement | ItemStatement);
 
 export interface ScheduleSubject {
   subject: string;
@@ -25,20 +25,27 @@ export interface MoveStatement extends ScheduleSubject {
   isMeridiemStated: boolean;
 }
 
+export interface ShiftStatement extends ScheduleSubject {
+  action: 'shift';
+  /** Negative is earlier. There are two when the direction is ambiguous. */
+  minuteOffsets: number[];
+}
+
 export interface CancelStatement extends ScheduleSubject {
   action: 'cancel';
   isPermanent: boolean;
 }
 
-export interface TickStatement {
-  action: 'tick';
+export interface ItemStatement {
+  action: 'tick' | 'remove';
   subjects: string[];
-  /** The verb that an entry must have. It is "buy" for any purchase, and null for "done". */
+  /** The verb that an entry must have. "buy" fits any purchase, "finish" any task, null both. */
   verb: string | null;
 }
 
 export type EntryChange =
   | { type: 'tickItem'; item: ListedItem }
+  | { type: 'removeItem'; item: ListedItem }
   | { type: 'moveItem'; item: ListedItem; dueDate: LocalDate }
   | { type: 'tickOccurrence' | 'cancelOccurrence' | 'cancelRepeat'; listed: ListedOccurrence }
   | { type: 'moveOccurrence'; listed: ListedOccurrence; fireAt: Instant };

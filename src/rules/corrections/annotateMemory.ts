@@ -7,12 +7,11 @@ import { editFields } from '../memories/editFields';
 import { findMentionedTime } from '../reading/findMentionedTime';
 import type { Wording } from '../reminders/describeRepeat';
 import { appendCorrectionLine } from './correctionLines';
-import { describeChanges } from './describeChanges';
 
 /** A change to one occurrence of a repeat leaves "every Tuesday" true, and a tick changes no date. */
 function outdatesText(change: EntryChange): boolean {
   if (change.type === 'moveItem' || change.type === 'cancelRepeat') return true;
-  if (change.type === 'tickItem' || change.type === 'tickOccurrence') return false;
+  if ('item' in change || change.type === 'tickOccurrence') return false;
   return change.listed.reminder.repeat === null;
 }
 
@@ -30,8 +29,8 @@ function removeOldTime(memory: Memory, change: EntryChange, { dates }: Wording):
 }
 
 /** The result comes first, because a card shows only the start. A user's summary is never cut. */
-function prependResult(memory: Memory, change: EntryChange, wording: Wording): string {
-  const { result } = describeChanges([change], wording);
+function prependResult(memory: Memory, result: string, wording: Wording): string {
+  if (memory.summary.startsWith(result)) return memory.summary;
   const summary =
     memory.summary === ''
       ? result
@@ -45,12 +44,13 @@ function prependResult(memory: Memory, change: EntryChange, wording: Wording): s
 export function replaceOutdatedText(
   record: MemoryRecord,
   change: EntryChange,
+  result: string,
   wording: Wording,
 ): MemoryRecord {
   if (!outdatesText(change)) return record;
   return editFields(record, {
     title: removeOldTime(record.memory, change, wording),
-    summary: prependResult(record.memory, change, wording),
+    summary: prependResult(record.memory, result, wording),
   });
 }
 

@@ -3,7 +3,7 @@ import type { EditContext, MemoryRecord } from '../../types/record';
 import type { Reminder } from '../../types/reminder';
 import type { LocalDate } from '../../types/time';
 import { setItemDone } from '../items/completeItem';
-import { editItem } from '../items/editItems';
+import { editItem, removeItem } from '../items/editItems';
 import { completeOccurrence, moveOccurrence, skipOccurrence } from '../reminders/editOccurrences';
 import { cancelReminder } from '../reminders/editReminders';
 import { toLocalDate } from '../time/zones';
@@ -28,6 +28,7 @@ export function applyChange(
   context: EditContext,
 ): MemoryRecord {
   if (change.type === 'tickItem') return setItemDone(record, change.item.id, true, context);
+  if (change.type === 'removeItem') return removeItem(record, change.item.id);
   if (change.type === 'moveItem') return replaceDueDate(record, change.item.id, change.dueDate);
 
   const { reminder, occurrence } = change.listed;

@@ -4,6 +4,7 @@ import type { Wording } from '../reminders/describeRepeat';
 const ACTIONS = {
   tickItem: 'tick',
   tickOccurrence: 'tick',
+  removeItem: 'remove',
   moveItem: 'move',
   moveOccurrence: 'move',
   cancelOccurrence: 'cancel',
@@ -27,7 +28,7 @@ function formatNewTime(change: EntryChange, { dates }: Wording): string {
 
 function describeDetail(change: EntryChange, wording: Wording): string {
   const { t, dates } = wording;
-  if (change.type === 'tickItem') return change.item.memoryTitle;
+  if (change.type === 'tickItem' || change.type === 'removeItem') return change.item.memoryTitle;
   if (change.type === 'cancelRepeat') return t('corrections.everyOccurrence');
   const newTime = formatNewTime(change, wording);
   if (change.type === 'moveItem') return t('corrections.newDueDate', { newTime });

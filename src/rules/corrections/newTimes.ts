@@ -1,5 +1,6 @@
-import type { MoveStatement } from '../../types/correction';
+import type { MoveStatement, ShiftStatement } from '../../types/correction';
 import type { Instant, LocalDate, LocalTime } from '../../types/time';
+import { addMinutes } from '../reading/dates/resolveSchedules';
 import {
   addDays,
   countDaysBetween,
@@ -31,11 +32,15 @@ function listDates({ date, isWeekdayOnly }: MoveStatement, oldDate: LocalDate): 
 
 /** Lists the times that `statement` can mean. What it leaves out is kept from `fireAt`. */
 export function listNewTimes(
-  statement: MoveStatement,
+  statement: MoveStatement | ShiftStatement,
   fireAt: Instant,
   timeZone: string,
 ): Instant[] {
   const oldDateTime = toLocalDateTime(fireAt, timeZone);
+  if (statement.action === 'shift')
+    return statement.minuteOffsets.map((offset) =>
+      toInstant(addMinutes(oldDateTime, offset), timeZone),
+    );
   const clockTime = chooseClockTime(statement, getTimePart(oldDateTime));
   return listDates(statement, getDatePart(oldDateTime)).map((date) =>
     toInstant(joinDateAndTime(date, clockTime), timeZone),

@@ -1,4 +1,9 @@
-import type { CancelStatement, EntryChange, MoveStatement } from '../../types/correction';
+import type {
+  CancelStatement,
+  EntryChange,
+  MoveStatement,
+  ShiftStatement,
+} from '../../types/correction';
 import type { CurrentTime } from '../../types/time';
 import { groupBy } from '../../utils/collections';
 import { matchOccurrences, matchOpenItems, matchReminders } from './matchEntries';
@@ -13,11 +18,12 @@ function listItemMoves({ date }: MoveStatement, matches: SubjectMatches): EntryC
 }
 
 export function listMoveOptions(
-  statement: MoveStatement,
+  statement: MoveStatement | ShiftStatement,
   matches: SubjectMatches,
   time: CurrentTime,
 ): EntryChange[][] {
-  if (matchReminders(matches).length === 0) return listItemMoves(statement, matches);
+  if (statement.action === 'move' && matchReminders(matches).length === 0)
+    return listItemMoves(statement, matches);
   return matchOccurrences(matches, statement.span, time)
     .flatMap((listed) =>
       listNewTimes(statement, listed.occurrence.fireAt, time.timeZone).map((fireAt) => ({

@@ -6,6 +6,7 @@ import type { CurrentTime } from '../../types/time';
 import { getMatchKey } from '../merging/textMatching';
 import { findMissedOccurrence, findNextOccurrence } from '../reminders/occurrences';
 import { namesSubject } from '../search/conceptMatching';
+import { parseProduct } from '../shopping/parseProduct';
 import { getToday, toLocalDate } from '../time/zones';
 import { UNCERTAIN_SUBJECT } from './correctionPatterns';
 import { matchOpenItems, matchReminders } from './matchEntries';
@@ -25,6 +26,8 @@ interface TickSubject extends SubjectMatches {
 /** "paid the plumber" completes "Pay the plumber" and not "Call the plumber". */
 function fitsVerb(text: string, kind: ItemKind, verb: TickVerb): boolean {
   if (verb.text === null) return true;
+  // "finished the milk" says that it has run out, not that it was bought.
+  if (verb.text === 'finish') return kind === 'task';
   if (verb.text === 'buy') return kind === 'buy' || PURCHASE_TASK.test(text);
   return namesSubject(text, verb.concepts);
 }
@@ -50,7 +53,9 @@ function listSubjectOptions(
   const items = matchOpenItems(subject).filter((item) => fitsVerb(item.text, item.kind, verb));
   // One purchase of "milk" completes it on every list, and leaves "oat milk" open.
   const sameProducts = items.filter(
-    (item) => item.kind === 'buy' && getMatchKey(item.text) === getMatchKey(subject.text),
+    (item) =>
+      item.kind === 'buy' &&
+      getMatchKey(parseProduct(item.text).name) === getMatchKey(subject.text),
   );
   if (sameProducts.length > 0) return [sameProducts.map((item) => ({ type: 'tickItem', item }))];
   if (items.length > 0) return items.map((item) => [{ type: 'tickItem', item }]);
@@ -77,4 +82,20 @@ export function listTickOptions(
     options: options.filter((changes) => changes.length > 0),
     hasOtherText: unambiguous.length + (choices ? 1 : 0) < subjects.length,
   };
+}
+
+/** Offers to remove the things to buy that a purchase of `subjects` would tick. */
+export function listRemovalOptions(
+  subjects: TickSubject[],
+  time: CurrentTime,
+): Omit<CorrectionProposal, 'sentence'> {
+  const { options, hasOtherText } = listTickOptions(subjects, { text: 'buy', concepts: [] }, time);
+  const removals = options.map((changes) =>
+    changes.flatMap((change): EntryChange[] =>
+      'item' in change && change.item.kind === 'buy'
+        ? [{ type: 'removeItem', item: change.item }]
+        : [],
+    ),
+  );
+  return { options: removals.filter((changes) => changes.length > 0), hasOtherText };
 }

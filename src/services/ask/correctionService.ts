@@ -1,8 +1,9 @@
 import { appendSentence, replaceOutdatedText } from '../../rules/corrections/annotateMemory';
 import { applyChange, getChangedMemoryId } from '../../rules/corrections/applyChange';
+import { describeChanges } from '../../rules/corrections/describeChanges';
 import { parseCorrections } from '../../rules/corrections/parseCorrection';
 import { listCancelOptions, listMoveOptions } from '../../rules/corrections/scheduleOptions';
-import { listTickOptions } from '../../rules/corrections/tickOptions';
+import { listRemovalOptions, listTickOptions } from '../../rules/corrections/tickOptions';
 import type { CorrectionProposal, CorrectionStatement, EntryChange } from '../../types/correction';
 import type { MemoryRecord, Undo } from '../../types/record';
 import { groupBy } from '../../utils/collections';
@@ -36,16 +37,17 @@ export function createCorrectionService(dependencies: AskDependencies) {
 
   async function matchStatement(statement: CorrectionStatement) {
     const time = clock.getCurrentTime();
-    if (statement.action === 'tick') {
-      const { concepts } = await search.rankIndexedMemories(statement.verb ?? '', {});
+    if ('subjects' in statement) {
       const subjects = await Promise.all(statement.subjects.map(searchSubject));
+      if (statement.action === 'remove') return listRemovalOptions(subjects, time);
+      const { concepts } = await search.rankIndexedMemories(statement.verb ?? '', {});
       return listTickOptions(subjects, { text: statement.verb, concepts }, time);
     }
     const matches = await searchSubject(statement.subject);
     const options =
-      statement.action === 'move'
-        ? listMoveOptions(statement, matches, time)
-        : listCancelOptions(statement, matches, time);
+      statement.action === 'cancel'
+        ? listCancelOptions(statement, matches, time)
+        : listMoveOptions(statement, matches, time);
     return { options, hasOtherText: false };
   }
 
@@ -74,11 +76,14 @@ export function createCorrectionService(dependencies: AskDependencies) {
 
     function annotateRecord(record: MemoryRecord, recordChanges: EntryChange[]) {
       // Text that is kept from the AI must not join a memory that can be sent.
-      if (draft.keptFromAi && !record.memory.keptFromAi) return record;
-      const updated = recordChanges.reduce(
-        (current, change) => replaceOutdatedText(current, change, wording),
-        record,
-      );
+      const isWithheld = draft.keptFromAi && !record.memory.keptFromAi;
+      const updated = recordChanges.reduce((current, change) => {
+        const result = isWithheld
+          ? i18n.t('corrections.withheldResult')
+          : describeChanges([change], wording).result;
+        return replaceOutdatedText(current, change, result, wording);
+      }, record);
+      if (isWithheld) return updated;
       const withSentence = appendSentence(updated, proposal.sentence, wording);
       if (withSentence) isSentenceStored = true;
       return withSentence ?? updated;

@@ -50,6 +50,13 @@ test.each([
   ['move the dentist from Tuesday to Wednesday', '01-13T15:00'],
   ['Tuesday’s dentist moved to Friday', '01-08T15:00'],
   ['dentist is Monday, not Tuesday', '01-11T15:00'],
+  ['dentist pushed back an hour', '01-12T16:00'],
+  ['dentist is half an hour earlier', '01-12T14:30'],
+  ['dentist postponed by a week', '01-19T15:00'],
+  ['move the dentist back 2 days', '01-14T15:00'],
+  ['dentist starts at 4 not 3', '01-12T16:00'],
+  ['dentist -> Monday 4pm', '01-11T16:00'],
+  ['dentist Monday 4pm instead', '01-11T16:00'],
   ['DENTSIT MOVED TO MONDAY', '01-11T15:00'],
 ])('"%s" replaces the old alarm', async (text, expected) => {
   expect((await applyOnlyOption(text)).isTextStored).toBe(true);
@@ -61,7 +68,12 @@ test.each([
   ['no swimming next week', ['01-09T09:00', '01-23T09:00']],
   ['swimming’s off on the 23rd', ['01-09T09:00', '01-16T09:00']],
   ['swimming moved to Sunday', ['01-10T09:00', '01-16T09:00', '01-23T09:00']],
+  ['swimming at 10 this week', ['01-09T10:00', '01-16T09:00', '01-23T09:00']],
+  ['we’re not going swimming next week', ['01-09T09:00', '01-23T09:00']],
+  ['swimming postponed', ['01-16T09:00', '01-23T09:00']],
+  ['swimming cancled', ['01-16T09:00', '01-23T09:00']],
   ['no more swimming', []],
+  ['Leo has quit swimming', []],
 ])('"%s" changes the right occurrences of a repeat', async (text, expected) => {
   await applyOnlyOption(text);
   expect(await listAlarmTimes('Swimming')).toEqual(expected);
@@ -71,6 +83,10 @@ test.each([
   ['got the milk', ['Milk']],
   ['I’ve bought eggs, milk and bread today', ['6 eggs', 'Bread', 'Milk']],
   ['called the plumber', ['Call the plumber']],
+  ['got 2 pints of milk', ['Milk']],
+  ['got eggs but no milk and bread', ['6 eggs']],
+  ['spoke to the plumber', ['Call the plumber']],
+  ['finished the tax return', ['Tax return']],
   ['rang the plumber', ['Call the plumber']],
   ['cancelled the gym', ['Cancel the gym']],
   ['tax return is done', ['Tax return']],
@@ -78,6 +94,30 @@ test.each([
   await applyOnlyOption(text);
   const { rows } = await app.services.items.listCompletedItems();
   expect(rows.map((item) => item.text).sort()).toEqual(expected);
+});
+
+test('one purchase ticks the product in every quantity', async () => {
+  await app.addOrganisedMemory({ items: [buildItem('2 pints of milk', { kind: 'buy' })] });
+  await applyOnlyOption('got the milk');
+  const { rows } = await app.services.items.listCompletedItems();
+  expect(rows.map((item) => item.text).sort()).toEqual(['2 pints of milk', 'Milk']);
+});
+
+test.each(['don’t need the eggs any more', 'take eggs off the list'])(
+  '"%s" removes the item',
+  async (text) => {
+    await applyOnlyOption(text);
+    const { aisles, basket } = await app.services.shopping.getList();
+    const rows = [...aisles.flatMap((aisle) => aisle.rows), ...basket];
+    expect(rows.map((row) => row.name).sort()).toEqual(['Bread', 'Milk', 'Oat milk']);
+  },
+);
+
+test('"moved forward" offers both directions', async () => {
+  const { options } = await app.services.corrections.proposeCorrection(
+    'dentist moved forward a day',
+  );
+  expect(options.map(([change]) => change.fireAt.slice(5, 10))).toEqual(['01-11', '01-13']);
 });
 
 test('moves the due date of an item that has no reminder', async () => {
@@ -91,6 +131,16 @@ test.each([
   'need milk',
   'got no milk',
   'used the eggs',
+  'finished the milk',
+  'bread is finished',
+  'got the milk wrong again',
+  'got everything but the milk',
+  'got to buy milk',
+  'don’t need much milk',
+  'dentist says come back 2 weeks later',
+  'stop by the dentist',
+  'not going to cancel the dentist',
+  'dentist not Tuesday',
   'paid the plumber',
   'dentist Friday 2pm',
   'is swimming cancelled?',
@@ -168,6 +218,8 @@ test.each([
   'dentist moved to Monday 4pm. Buy stamps',
   'dentist moved to Monday 4pm, bring the forms',
   'swimming is cancelled, ask about a refund',
+  'dentist is Monday not Tuesday, bring the forms',
+  'got the milk but the bread was stale',
   'got the milk and a lovely card for Sam',
 ])('"%s" holds more than the correction', async (text) => {
   expect((await applyOnlyOption(text)).isTextStored).toBe(false);
@@ -178,10 +230,21 @@ test('words that do not fit in the memory are reported as not stored', async () 
   expect((await applyOnlyOption('dentist is cancelled')).isTextStored).toBe(false);
 });
 
-test('words that are kept from the AI do not join a memory that can be sent', async () => {
-  const { drafts } = app.services;
-  await drafts.storeDraft({ ...drafts.createDraft('dentist is cancelled'), keptFromAi: true });
-  await applyOnlyOption('dentist is cancelled');
-  const { rawText, summary } = dentist.memory;
-  expect((await app.getRecord(dentist.memory.id)).memory).toMatchObject({ rawText, summary });
+describe('a correction that is kept from the AI', () => {
+  beforeEach(async () => {
+    const { drafts } = app.services;
+    await drafts.storeDraft({ ...drafts.createDraft('dentist moved to Monday'), keptFromAi: true });
+    await applyOnlyOption('dentist moved to Monday');
+  });
+
+  test('does not join a memory that can be sent', async () => {
+    expect((await app.getRecord(dentist.memory.id)).memory.rawText).toBe(dentist.memory.rawText);
+  });
+
+  test('marks the old time as outdated without stating the new one', async () => {
+    expect((await app.getRecord(dentist.memory.id)).memory).toMatchObject({
+      title: 'Dentist',
+      summary: `This has since changed. Before that: ${dentist.memory.summary}`,
+    });
+  });
 });
