@@ -20,6 +20,14 @@ const PREPARATIONS = `
 // It excludes digits, so that ", softened, plus 20g for the tin" keeps its amount.
 const PREPARATION_NOTE = new RegExp(`, (?:\\w+ly )?(?:${PREPARATIONS.join('|')})\\b\\D*$`, 'i');
 const SERVING_NOTE = /,? \(?(?:to taste|to serve|optional|q\.? ?b\.?)\)?$/i;
+const TAP_WATER =
+  /^(?:(?:boiling|cold|hot|iced?|(?:luke)?warm|tap) )?water$|^acqua(?: (?:calda|fredda|tiepida))?$/i;
+const SALT_AND_PEPPER = /^salt (?:and|&) (?:black )?pepper$/i;
+
+/** As one item, "salt and pepper" would merge with neither product, and sort beside the peppers. */
+function splitSeasoning(itemText: string): string[] {
+  return SALT_AND_PEPPER.test(itemText) ? ['Salt', 'Black pepper'] : [itemText];
+}
 
 /** "1 onion, finely chopped" is bought as "1 onion", and merges with other onions. */
 function removeCookingNotes(ingredient: string): string {
@@ -34,7 +42,8 @@ export function listIngredientChoices(
   return ingredients
     .filter((ingredient) => !isGroupHeading(ingredient))
     .map(removeCookingNotes)
-    .filter((itemText) => itemText !== '')
+    .flatMap(splitSeasoning)
+    .filter((itemText) => itemText !== '' && !TAP_WATER.test(parseProduct(itemText).name))
     .map((itemText) => {
       const { productKey } = parseProduct(itemText);
       const basketRow = list.basket.find((row) => row.productKey === productKey);

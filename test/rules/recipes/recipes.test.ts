@@ -46,3 +46,12 @@ test('each choice says whether its product is on the list or in the basket', () 
     { listedRow: null },
   ]);
 });
+
+test.each([
+  ['200ml boiling water', []],
+  ['200ml coconut water', ['200ml coconut water']],
+  ['salt and pepper, to taste', ['Salt', 'Black pepper']],
+])('"%s" offers the products %j', (ingredient, expected) => {
+  const choices = listIngredientChoices([ingredient], buildShoppingList([]));
+  expect(choices.map((choice) => choice.itemText)).toEqual(expected);
+});

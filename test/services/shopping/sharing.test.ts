@@ -81,3 +81,11 @@ test('an unsorted memory with an edited title is shared under that title', async
   await app.services.memories.updateMemory(memoryId, { title: 'Spare key' });
   expect(await shareMemory(memoryId)).toBe(`Spare key\n\n${LONG_TEXT}`);
 });
+
+test('a recipe that was sorted on the phone is shared once, not also as its summary', async () => {
+  const memoryId = await app.saveThought(
+    'Omelette\nIngredients\n3 eggs\n20g butter\nMethod\nBeat the eggs.\nFry.',
+  );
+  await app.services.sorting.sortMemory(memoryId);
+  expect(await shareMemory(memoryId)).toMatch(/^Omelette\n\nIngredients\n/);
+});
