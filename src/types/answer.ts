@@ -13,7 +13,8 @@ export interface AgendaRequest {
 
 export type ListRequest = AgendaRequest | { type: 'toBuy' | 'outstanding' | 'chores' | 'overdue' };
 
-export type FactType = 'lastDone' | 'nextDue' | 'location';
+/** `status` asks whether something is done, so an open item answers it too. */
+export type FactType = 'lastDone' | 'status' | 'nextDue' | 'location';
 
 /** Selects open items. An absent property matches every item. */
 export interface OpenItemFilter {
@@ -27,9 +28,15 @@ export interface AnswerPlan {
   /** Best first. */
   sourceIds: string[];
   concepts: Concept[];
-  list: { request: ListRequest; itemIds: string[]; isTruncated: boolean } | null;
-  /** `memoryIds` are the sources that match well enough to state a fact from. */
-  fact: { type: FactType; memoryIds: string[] } | null;
+  list: {
+    request: ListRequest;
+    itemIds: string[];
+    /** The unsorted sources, whose items exist only after sorting. */
+    unsortedIds: string[];
+    isTruncated: boolean;
+  } | null;
+  /** `memoryIds` are the sources that match `concepts` well enough to state a fact from. */
+  fact: { type: FactType; concepts: Concept[]; memoryIds: string[] } | null;
 }
 
 export interface MemoryMatch extends Pick<Memory, 'id' | 'title' | 'category'> {
@@ -49,7 +56,7 @@ export interface AnswerList {
 
 export type Fact =
   | { type: 'done' | 'bought' | 'next' | 'past' | 'cancelled'; label: string; instant: Instant }
-  | { type: 'due'; label: string; date: LocalDate }
+  | { type: 'due' | 'toDo' | 'toBuy'; label: string; date: LocalDate }
   | { type: 'quote'; text: string; date: LocalDate };
 
 /** The answer that the phone makes without the AI. */

@@ -47,6 +47,15 @@ test('with no key, a spoken question finds an unsorted note under the notice', a
   await expect(exchange.getByTestId('source-card')).toContainText('buy milk and eggs');
 });
 
+test('an unsorted note is sorted from the answer, which then lists its items', async ({ page }) => {
+  await openHome(page);
+  await captureThought(page, 'buy milk and eggs');
+  await openAsk(page);
+  const exchange = await askQuestion(page, 'what do I need to buy?');
+  await getButton(exchange, 'Sort it on this phone').click();
+  await expect(exchange.getByRole('checkbox')).toHaveCount(2);
+});
+
 test('an item in a suggested question’s answer can be ticked', async ({ page }) => {
   await openSampleHousehold(page);
   await openAsk(page);

@@ -1,5 +1,12 @@
 import { DAY_MS, MINUTE_MS } from '../../src/constants/durations';
-import { getButton, getField, getVisibleText, goBack, openHome } from './support/actions';
+import {
+  captureThought,
+  getButton,
+  getField,
+  getVisibleText,
+  goBack,
+  openHome,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { listSharedTexts, setDictationPhrase, setDiskFull } from './support/preview';
 import { addToList, expectListOutline, getCheckbox } from './support/shopping';
@@ -94,4 +101,23 @@ test('Share sends the open rows', async ({ page }) => {
   await expect
     .poll(() => listSharedTexts(page))
     .toEqual(['To buy\n\nFruit & vegetables\n• Lemons (2)\n\nDairy & eggs\n• Milk (3 l)']);
+});
+
+test('Back asks before it discards the text in the composer', async ({ page }) => {
+  await getField(page, 'Add something').fill('rice');
+  await goBack(page);
+  await getButton(page, 'Cancel').click();
+  await expect(getField(page, 'Add something')).toHaveValue('rice');
+  await goBack(page);
+  await getButton(page, 'Discard').click();
+  await expect(getButton(page, 'Capture a thought')).toBeVisible();
+});
+
+test('an unsorted note’s things to buy join the list with one tap', async ({ page }) => {
+  await goBack(page);
+  await captureThought(page, 'we’re out of rice');
+  await getButton(page, 'To buy').click();
+  await getButton(page, 'Sort it on this phone').click();
+  await expect(getCheckbox(page, 'Rice')).toBeVisible();
+  await expect(getButton(page, 'Sort it on this phone')).toBeHidden();
 });

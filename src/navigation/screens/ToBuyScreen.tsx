@@ -17,6 +17,7 @@ import { resolveAisleOrder } from '../../rules/shopping/aisles';
 import type { AisleRow } from '../../rules/shopping/buildList';
 import { ShareTextButton } from '../sections/ShareTextButton';
 import { ShoppingComposer } from '../sections/ShoppingComposer';
+import { UnsortedShoppingOffer } from '../sections/UnsortedShoppingOffer';
 
 export function ToBuyScreen() {
   const { t } = useTranslation();
@@ -48,13 +49,20 @@ export function ToBuyScreen() {
       )}
     </>
   );
+  // The offer loads after the list. In the footer it moves no row.
+  const footer = list && (
+    <>
+      <UnsortedShoppingOffer onSorted={unfreezeList} />
+      <ShoppingComposer list={list} onAdded={unfreezeList} />
+    </>
+  );
 
   return (
     <ScreenFrame
       title={t('shopping.title')}
       onBack={goBack}
       actions={actions}
-      footer={list && <ShoppingComposer list={list} onAdded={unfreezeList} />}
+      footer={footer}
       isScrollable={false}
     >
       {list ? (

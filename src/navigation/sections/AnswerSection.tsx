@@ -12,17 +12,20 @@ import { useOpenMemory } from '../../hooks/useOpenMemory';
 import { useStoredData } from '../../hooks/useStoredData';
 import type { PreparedAnswer } from '../../types/answer';
 import { AnswerListSection } from './AnswerListSection';
+import { SortNotesOffer } from './SortNotesOffer';
 
 interface AnswerSectionProps extends PreparedAnswer {
   onCancel: () => void;
+  onSourcesSorted: () => void;
 }
 
-export function AnswerSection({ plan, aiAnswer, onCancel }: AnswerSectionProps) {
+export function AnswerSection({ plan, aiAnswer, onCancel, onSourcesSorted }: AnswerSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openMemory = useOpenMemory();
-  const deviceAnswer = useStoredData(['deviceAnswer', useId()], ({ ask }) =>
-    ask.loadDeviceAnswer(plan),
+  const deviceAnswer = useStoredData(
+    ['deviceAnswer', useId(), plan.sourceIds, plan.list?.itemIds],
+    ({ ask }) => ask.loadDeviceAnswer(plan),
   );
   if (!deviceAnswer.data) return <QueryFallback query={deviceAnswer} />;
 
@@ -30,6 +33,10 @@ export function AnswerSection({ plan, aiAnswer, onCancel }: AnswerSectionProps) 
   const request = 'request' in aiAnswer ? aiAnswer.request : null;
   const sentIds = new Set(request?.memories.map((memory) => memory.id));
   if (!list && !request && sources.length === 0) return <AnswerText text={t('ask.noMatch')} />;
+
+  // Sorting answers the question again, which must not repeat a request to the AI.
+  const canOfferSorting = !request && list?.request.type !== 'agenda';
+  const unsortedIds = plan.list?.unsortedIds ?? [];
 
   return (
     <>
@@ -41,6 +48,13 @@ export function AnswerSection({ plan, aiAnswer, onCancel }: AnswerSectionProps) 
       {request && (list ?? fact) && <AnswerLabel text={t('ask.fromDevice')} />}
       {fact && <FactAnswer fact={fact} />}
       {list && <AnswerListSection list={list} hasSources={sources.length > 0} />}
+      {canOfferSorting && unsortedIds.length > 0 && (
+        <SortNotesOffer
+          message={t('ask.unsortedItems', { count: unsortedIds.length })}
+          memoryIds={unsortedIds}
+          onSorted={onSourcesSorted}
+        />
+      )}
       <SourceList
         sources={sources}
         citedIds={aiAnswer.status === 'answered' ? aiAnswer.reply.citedIds : []}

@@ -22,7 +22,13 @@ export const ExchangeSection = memo(function ExchangeSection({
     <View testID="exchange">
       <QuestionBubble question={question} />
       <QueryFallback query={{ status, refetch: () => onRetry(exchange) }}>
-        {answer && <AnswerSection {...answer} onCancel={() => onCancel(exchange)} />}
+        {answer && (
+          <AnswerSection
+            {...answer}
+            onCancel={() => onCancel(exchange)}
+            onSourcesSorted={() => onRetry(exchange)}
+          />
+        )}
       </QueryFallback>
     </View>
   );

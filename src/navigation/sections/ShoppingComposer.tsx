@@ -16,6 +16,7 @@ import { suggestProducts } from '../../rules/shopping/suggestions';
 import type { Suggestion } from '../../rules/shopping/suggestions';
 import type { Draft } from '../../types/draft';
 import { describeError } from '../../utils/describeError';
+import { UnsavedInputGuard } from './UnsavedInputGuard';
 
 interface ShoppingComposerProps {
   list: ShoppingList;
@@ -91,6 +92,12 @@ export function ShoppingComposer({ list, onAdded }: ShoppingComposerProps) {
         submitLabel={t('shopping.composer.add')}
         submitIcon="add"
         onSubmit={() => addItems(input.text, splitIntoItemTexts(input.text, input.source))}
+      />
+      <UnsavedInputGuard
+        hasUnsavedInput={input.text.trim() !== ''}
+        title={t('shopping.unsavedInput.title')}
+        message={t('shopping.unsavedInput.message')}
+        discardLabel={t('shopping.unsavedInput.discard')}
       />
     </>
   );

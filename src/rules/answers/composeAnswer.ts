@@ -21,10 +21,15 @@ function composeList(
       items.map((item) => [item.id, { ...item, memoryTitle: memory.title }] as const),
     ),
   );
+  const occurrences =
+    request.type === 'agenda' ? listAgendaOccurrences(records, request, time) : [];
+  const remindedItemIds = new Set(occurrences.map(({ reminder }) => reminder.itemId));
   return {
     request,
-    occurrences: request.type === 'agenda' ? listAgendaOccurrences(records, request, time) : [],
-    items: itemIds.flatMap((id) => itemsById.get(id) ?? []),
+    occurrences,
+    items: itemIds
+      .filter((id) => !remindedItemIds.has(id))
+      .flatMap((id) => itemsById.get(id) ?? []),
     isTruncated,
   };
 }
@@ -51,7 +56,7 @@ export function composeAnswer(
   );
   return {
     list: list && composeList(list, records, time),
-    fact: fact && findFact(fact.type, factRecords, concepts, time),
+    fact: fact && findFact(fact.type, factRecords, fact.concepts, time),
     sources: orderSources(plan, records, factRecords).map((record) =>
       describeMatch(record, concepts),
     ),

@@ -3,15 +3,28 @@ import type { MemoryRecord } from '../../types/record';
 import type { Concept } from '../../types/search';
 import type { CurrentTime, Instant } from '../../types/time';
 import { listNamedConcepts, namesSubject } from '../search/conceptMatching';
+import { toLocalDate } from '../time/zones';
 import { describeMatch, getExcerptText } from './describeMatch';
-import { findEndedReminder, findLastCompletion, findNextDue, hasMatchingEntry } from './timeFacts';
+import {
+  findEndedReminder,
+  findLastCompletion,
+  findNextDue,
+  hasMatchingEntry,
+  listMatchingOpenItems,
+} from './timeFacts';
 
 const PLACE_PATTERNS = [
   /\b(?:in|on|at|by|to|into) (?:the|our|my|his|her|an?|top|\w+['’]s)\b(?! \d)/i,
-  /\b(?:is|are|was|were|lives?|now|kept) (?:in|on|at|with)\b/i,
+  /\b(?:is|are|r|was|were|lives?|now|kept) (?:in|on|at|with)\b/i,
   /\b(?:under|behind|inside|above|below|beside|next to|upstairs|downstairs|has (?:the|our|my))\b/i,
+  /\b(?:lent|loaned|borrowed)\b|\b(?:gave|left) .+ (?:to|with|at)\b/i,
+  /\bin (?:\w+ )?(?:drawer|cupboard|cabinet|closet|box|loft|attic|garage|shed|basement|safe|car)\b/i,
+  /\bat (?!Christmas|Easter)[A-Z]/,
   /\b(?:nel\w*|sul\w*|sotto|dietro|sopra)\b|[在里裡に中]/i,
 ];
+/** "take the passports to the post office" names a place where they are not. */
+const INTENTION =
+  /^(?:(?:i|we) )?(?:need|must|remember to|remind me|don['’]?t forget to|buy|get|order|take|bring|renew|look for)\b/i;
 
 type Quote = Extract<Fact, { type: 'quote' }>;
 
@@ -29,11 +42,15 @@ function listQuotes(records: MemoryRecord[], concepts: Concept[]): Quote[] {
     .filter((quote) => namesSubject(quote.text, concepts));
 }
 
-/** Of a tick and a plain note, the one with more of the question's words wins, and then the later. */
-function findLastDone(records: MemoryRecord[], concepts: Concept[]): Fact | null {
+/** The original text still asks for an item that the user has since removed. */
+function hasRemovedItem({ memory }: MemoryRecord, concepts: Concept[]): boolean {
+  return memory.rejectedSuggestions.itemTexts.some((text) => namesSubject(text, concepts));
+}
+
+function listDoneEvidence(records: MemoryRecord[], concepts: Concept[]): Evidence[] {
   const completion = findLastCompletion(records, concepts);
   const evidence = records
-    .filter((record) => !hasMatchingEntry(record, concepts))
+    .filter((record) => !hasMatchingEntry(record, concepts) && !hasRemovedItem(record, concepts))
     .flatMap((record) =>
       listQuotes([record], concepts).map((quote): Evidence => ({
         fact: quote,
@@ -43,7 +60,27 @@ function findLastDone(records: MemoryRecord[], concepts: Concept[]): Fact | null
     );
   if (completion)
     evidence.push({ fact: completion, text: completion.label, instant: completion.instant });
+  return evidence;
+}
 
+function listOpenEvidence(
+  records: MemoryRecord[],
+  concepts: Concept[],
+  { timeZone }: CurrentTime,
+): Evidence[] {
+  return listMatchingOpenItems(records, concepts).map(({ text, kind, createdAt }) => ({
+    fact: {
+      type: kind === 'buy' ? 'toBuy' : 'toDo',
+      label: text,
+      date: toLocalDate(createdAt, timeZone),
+    },
+    text,
+    instant: createdAt,
+  }));
+}
+
+/** The evidence with more of the question's words wins, and then the later. */
+function chooseFact(evidence: Evidence[], concepts: Concept[]): Fact | undefined {
   const [best] = evidence
     .map(({ fact, text, instant }) => ({
       fact,
@@ -51,7 +88,11 @@ function findLastDone(records: MemoryRecord[], concepts: Concept[]): Fact | null
       timeMs: Date.parse(instant),
     }))
     .sort((first, second) => second.score - first.score || second.timeMs - first.timeMs);
-  return best?.fact ?? findEndedReminder(records, concepts);
+  return best?.fact;
+}
+
+function statesLocation({ text }: Quote): boolean {
+  return !INTENTION.test(text) && PLACE_PATTERNS.some((pattern) => pattern.test(text));
 }
 
 /** `records` are ordered newest first. */
@@ -61,17 +102,17 @@ export function findFact(
   concepts: Concept[],
   time: CurrentTime,
 ): Fact | null {
-  if (type === 'lastDone') return findLastDone(records, concepts);
-  if (type === 'location') {
+  if (type === 'location') return listQuotes(records, concepts).find(statesLocation) ?? null;
+  if (type === 'nextDue') {
     return (
-      listQuotes(records, concepts).find((quote) =>
-        PLACE_PATTERNS.some((pattern) => pattern.test(quote.text)),
-      ) ?? null
+      findNextDue(records, concepts, time) ??
+      findEndedReminder(records, concepts) ??
+      findFact('lastDone', records, concepts, time)
     );
   }
-  return (
-    findNextDue(records, concepts, time) ??
-    findEndedReminder(records, concepts) ??
-    findLastDone(records, concepts)
-  );
+  const evidence = [
+    ...listDoneEvidence(records, concepts),
+    ...(type === 'status' ? listOpenEvidence(records, concepts, time) : []),
+  ];
+  return chooseFact(evidence, concepts) ?? findEndedReminder(records, concepts);
 }

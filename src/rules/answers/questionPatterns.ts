@@ -13,12 +13,14 @@ export const TO_BUY = matchAny([
   '(?:food )?(?:do|should|must) (?:i|we) (?:still )?(?:need to |have to )?buy',
   '(?:need|have|got) to (?:buy|get|pick up)|to buy|needs? buying',
   '(?:are we|am i|have we run|did we run) out of|(?:running )?low on|running (?:low|out)',
-  '^what (?:food |else )?do (?:i|we) (?:still )?need$',
+  '^what (?:food |else )?do (?:i|we) (?:still )?need$|^do (?:i|we) need anything(?: else)?$',
+  '^what(?:s| is| else is) (?:still |left )?on (?:the|our) list$',
   'spesa|comprare',
 ]);
 
 export const OVERDUE = matchAny([
   'overdue|past due|behind (?:on|with)|(?:have|did) (?:i|we) miss(?:ed)?',
+  '(?:whats|what is|anything) late$|(?:am i|are we) late (?:with|on|for)',
   'in ritardo|scadut[aeio]',
 ]);
 
@@ -30,11 +32,15 @@ export const CHORES = matchAny([
 export const OUTSTANDING = matchAny([
   'outstanding|unfinished|pending|tasks?|jobs|errands?|to[ -]?dos?',
   'needs? (?:doing|to be done|to get done)|(?:havent (?:i|we)|not) done',
+  '(?:am i|are we) forgetting|have (?:i|we) forgotten|^what(?:s| is) (?:left|on my list)$',
+  '^what (?:should|must|shall) (?:i|we) do(?: next| now)?$',
   'da fare|devo fare|attivita',
 ]);
 
 export const UPCOMING = matchAny([
   'coming up|upcoming|appointments|whats (?:on|next|due)$|what is (?:on|next|due)$',
+  '^what(?:s| is) (?:happening|going on|planned)$|^(?:any|my) (?:reminders|plans|events)$',
+  '^what (?:have (?:i|we) got|do (?:i|we) have) on$',
   'in programma|in arrivo|impegni|appuntamenti',
 ]);
 
@@ -53,16 +59,34 @@ export const HOLIDAY_TOPIC =
   /(?:^|\b(?:for|about|the|our|my) )(?:christmas|xmas|easter|halloween|thanksgiving|valentine|new year)/;
 
 export const OPEN_ENDED = /^(?:what(?! time| day)|any|cosa|che)|\banything\b/;
-export const LOCATION = /\b(?:wheres?|whereabouts|dove)\b|在哪|どこ/;
-export const LAST_DONE =
-  /\bwhen (?:did|was|were)\b|\bhow long (?:ago|since)\b|\blast (?:time|done)\b|^(?:did|have) (?:i|we)\b|ultima volta/;
-export const NEXT_DUE =
-  /\b(?:whens?|quando|due|next)\b|\b(?:what|which) (?:time|day|date)\b|什么时候|いつ/;
+/** In "what's left this week?" the days that have passed are not meant. */
+export const REMAINDER = /\b(?:left|remaining|still|coming up|upcoming)\b/;
+export const SAVED_NOTES =
+  /^what (?:did|have) (?:i|we) (?:(?:note|save|capture)d?|add(?:ed)?|writ(?:e|ten)|jot(?:ted)?)(?: down)?\b|^(?:show (?:me )?)?(?:my )?(?:notes|memories)\b/;
 
-/** Rewrites possessive and Italian dates into the English that the date reader knows. */
+export const LOCATION = matchAny([
+  'wheres?|whereabouts|dove|^find|cant find|cannot find|(?:anyone|you) seen',
+  'who(?: has| has got|s got| borrowed) (?:the|my|our)',
+  '(?:which|what) (?:drawer|cupboard|cabinet|closet|shelf|box|room) (?:is|are|did|do|has)',
+]);
+export const CJK_LOCATION = /在哪|どこ/;
+/** Verbs that frame a question about a place. An older note must not win by sharing one. */
+export const STORAGE_VERB = matchAny([
+  'keep|kept|stored?|leave|left|hid(?:e|den)?|stash(?:ed)?|moved?|find|end(?:ed)? up',
+]);
+export const STATUS =
+  /^(?:did|have|has) |^do (?:i|we) (?:still )?need\b|^(?:is|are) .+ (?:on the list|done|paid)(?: yet)?$/;
+export const LAST_DONE =
+  /\bwhen (?:did|was|were)\b|\bhow long (?:ago|since)\b|\blast (?:time|done)\b|ultima volta/;
+export const NEXT_DUE =
+  /\b(?:whens?|quando|due|next)\b|\b(?:what|which) (?:time|day|date)\b|^is it .+ day$|^how (?:long|many \w+) (?:until|till)\b|什么时候|いつ/;
+
+/** Rewrites colloquial and Italian dates into the English that the date reader knows. */
 export const DATE_REWRITES: [RegExp, string][] = [
   [/\b(today|tonight|tomorrow|weekend|(?:this|next) week)s\b/, '$1'],
   [/\b(?:my|our) (week|weekend)\b(?! (?:on|after))|(?:any )?\b(weekend)(?= plans)/, 'this $1$2'],
+  [/\b(is|does|hows) the (week|weekend)\b(?! (?:of|after))/, '$1 this $2'],
+  [/\bbetween (.+?) and /, 'from $1 to '],
   [/\b(?:my|our) day(?= look|$)/, 'today'],
   [/\bdopodomani\b/, 'the day after tomorrow'],
   [/\bdomani\b/, 'tomorrow'],

@@ -39,6 +39,10 @@ function selectEntries(records: MemoryRecord[], concepts: Concept[]) {
 
 type Entries = ReturnType<typeof selectEntries>;
 
+export function listMatchingOpenItems(records: MemoryRecord[], concepts: Concept[]) {
+  return selectEntries(records, concepts).items.filter((item) => !item.done);
+}
+
 export function hasMatchingEntry(record: MemoryRecord, concepts: Concept[]): boolean {
   const { items, reminders } = selectEntries([record], concepts);
   return items.length + reminders.length > 0;

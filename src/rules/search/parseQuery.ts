@@ -62,7 +62,11 @@ function listPhrases(segments: string[][], endsWithPrefix: boolean, lexicon: Lex
 function markOwners(phrases: Phrase[], text: string): Phrase[] {
   const owners = new Set(text.match(POSSESSIVE)?.flatMap(extractQueryWords));
   return phrases.map((phrase, index) => {
-    const ownsTopic = owners.has(phrase.words.join(' ')) && phrases[index + 1]?.kind === 'topic';
+    const ownedPhrase = phrases.slice(index + 1).find(({ kind }) => kind !== 'modifier');
+    const ownsTopic =
+      owners.has(phrase.words.join(' ')) &&
+      ownedPhrase?.kind === 'topic' &&
+      ownedPhrase.precedingText === '';
     return ownsTopic ? { ...phrase, kind: 'person' } : phrase;
   });
 }

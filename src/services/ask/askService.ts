@@ -1,11 +1,7 @@
 import { buildAskRequest } from '../../rules/answers/buildAskRequest';
 import { composeAnswer } from '../../rules/answers/composeAnswer';
 import { describeMatch } from '../../rules/answers/describeMatch';
-import {
-  findFactType,
-  parseListQuestion,
-  QUESTION_CONSTRAINTS,
-} from '../../rules/answers/parseQuestion';
+import { parseListQuestion, QUESTION_CONSTRAINTS } from '../../rules/answers/parseQuestion';
 import { validateText } from '../../rules/memories/validation';
 import { extractQueryWords, isStopWord } from '../../rules/search/words';
 import type { AskRequest } from '../../types/ai';
@@ -20,12 +16,13 @@ import { truncateText } from '../../utils/text';
 import { settleRequest } from '../organising/settleRequest';
 import { selectCompleteRecords } from '../storage/records';
 import type { AskDependencies } from './dependencies';
-import { planList } from './planList';
+import { findUnsortedSourceIds, planList } from './planList';
+import { planCaptureSearch, planSearch } from './planSearch';
 import { getReadingContext } from './readingContext';
 import { selectSuggestedQuestions } from './suggestions';
 
 const MAX_LIVE_MATCH_COUNT = 8;
-const MIN_FACT_RELEVANCE = 0.8;
+const SHOPPING_QUERY = 'buy shopping groceries';
 
 export function createAskService(dependencies: AskDependencies) {
   const { clock, database, provider, search } = dependencies;
@@ -42,27 +39,15 @@ export function createAskService(dependencies: AskDependencies) {
     return records.map((record) => describeMatch(record, concepts));
   }
 
-  async function planSearch(question: string): Promise<AnswerPlan> {
-    const { concepts, hits } = await search.rankMemories(question);
-    const type = findFactType(question);
-    const memoryIds = hits
-      .filter((hit) => hit.relevance >= MIN_FACT_RELEVANCE)
-      .map((hit) => hit.id);
-    return {
-      sourceIds: hits.map((hit) => hit.id),
-      concepts,
-      list: null,
-      fact: type && { type, memoryIds },
-    };
-  }
-
   async function planAnswer(question: string): Promise<AnswerPlan> {
+    const capturePlan = await planCaptureSearch(question, dependencies);
+    if (capturePlan) return capturePlan;
     const listQuestion = parseListQuestion(question, getReadingContext(dependencies));
     const listPlan = listQuestion && (await planList(question, listQuestion, dependencies));
     // Keywords such as "groceries" still find their notes when the list is empty.
     const isSentence = extractQueryWords(question).some(isStopWord);
     const isAnsweredByList = listPlan && (isSentence || listPlan.sourceIds.length > 0);
-    return isAnsweredByList ? listPlan : planSearch(question);
+    return isAnsweredByList ? listPlan : planSearch(question, dependencies);
   }
 
   async function prepareAiAnswer(question: string, { sourceIds }: AnswerPlan): Promise<AiAnswer> {
@@ -101,6 +86,8 @@ export function createAskService(dependencies: AskDependencies) {
     prepareAnswer,
     loadDeviceAnswer,
     requestAiAnswer,
+    listUnsortedShoppingIds: () =>
+      findUnsortedSourceIds(SHOPPING_QUERY, { type: 'toBuy' }, dependencies),
     listSuggestedQuestions: () =>
       database.read((connection) => selectSuggestedQuestions(connection, clock.getCurrentTime())),
   };

@@ -26,7 +26,7 @@ async function listAgenda(
 }
 
 /** An unsorted note has no items or reminders yet, so it is read here, without being changed. */
-async function findUnsortedSourceIds(
+export async function findUnsortedSourceIds(
   question: string,
   request: ListRequest,
   dependencies: AskDependencies,
@@ -71,10 +71,11 @@ export async function planList(
     selectOpenItemReferences(connection, itemFilter, MAX_ITEM_COUNT),
   );
   const occurrences = await listAgenda(request, dependencies);
+  const unsortedIds = await findUnsortedSourceIds(question, request, dependencies);
   const listedIds = new Set([
     ...occurrences.filter(({ reminder }) => !reminder.repeat).map(({ memory }) => memory.id),
     ...items.map((item) => item.memoryId),
-    ...(await findUnsortedSourceIds(question, request, dependencies)),
+    ...unsortedIds,
     ...occurrences.map(({ memory }) => memory.id),
   ]);
 
@@ -97,7 +98,12 @@ export async function planList(
   return {
     sourceIds,
     concepts: isNarrowed ? concepts : [],
-    list: { request, itemIds, isTruncated },
+    list: {
+      request,
+      itemIds,
+      unsortedIds: unsortedIds.filter((id) => sourceIds.includes(id)),
+      isTruncated,
+    },
     fact: null,
   };
 }

@@ -11,6 +11,7 @@ somewhere still such than that thats the their theirs them then there theres the
 this those though through till to too under until up upon us very was wasnt we went were weve what
 whats whatever when whens where whereabouts wheres whether which while who whom whos whose why with
 without wont would yes yet you your stuff
+hey pls plz r u ur wat wen wer wot
 ad agli ai al alla alle allo anche ancora abbiamo che chi ci ce col cosa cose da dal dalla degli dei
 del dell della delle dello devo di dobbiamo dove e ed fare fatto gli ha hanno ho il l la le lo ma
 messo mi mia mie miei mio nel nella nei non o qual quale quali quando quanto quanti questa questo si

@@ -30,11 +30,11 @@ password, passcode, passphrase, pw, pwd, login, log in > code, pin, username
 code, pin, combination, combo, passcode > password, lock, padlock, keypad, lockbox
 reference, ref, confirmation > tracking, booking
 size, measurement, dimensions, measure > wide, width, inch, cm, mm, ft, tall
-width, wide
-height, tall, high
+width, wide > cm, mm, inch
+height, tall, high > cm, inch, ft
 length, long
 weight, weigh, heavy > kg, lb, lbs, stone, pounds
-address > street, st, road, rd, avenue, ave, lane, close, postcode, zip, apt
+address > street, st, road, rd, avenue, ave, lane, close, postcode, zip, apt, apartment, flat, boulevard, blvd, terrace, crescent
 postcode, zip, zip code, postal code > address
 colour, shade > paint
 dose, dosage > ml, mg, puff, tablet

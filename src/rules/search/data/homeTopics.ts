@@ -53,8 +53,8 @@ blocked, clogged, blockage, clog, unblock, unclog > drain, plunger
 damp, mould, mildew, condensation > dehumidifier
 gutter, guttering, downpipe, downspout
 roof, roofer > slate, shingle
-plumber, plumbing > leak, pipe, drain
-electrician, sparky > wiring, rewire
+plumber, plumbing > leak, pipe, drain, unblock
+electrician, sparky > wiring, rewire, electrical, socket
 handyman, odd job man > builder, carpenter
 builder, contractor > extension, renovation
 carpenter, joiner
@@ -109,7 +109,7 @@ backpack, rucksack, school bag, book bag
 wallet, purse
 umbrella, brolly
 jewellery > necklace, bracelet, earring, ring, brooch
-clothes, clothing, outfit > coat, jacket, dress, shirt, trousers, pants, jumper, sweater, uniform, jeans, shorts
+clothes, clothing, outfit > coat, jacket, dress, shirt, trousers, pants, jumper, sweater, uniform, jeans, shorts, skirt, leggings, hoodie, pyjamas, shoe
 jumper, sweater, pullover, sweatshirt > hoodie, cardigan, fleece
 coat, jacket, parka, anorak, raincoat
 trousers, pants, slacks > jeans, leggings, waist

@@ -16,8 +16,8 @@ receipt, proof of purchase > invoice
 refund, money back, reimburse, rebate > return, send back
 tax > hmrc, irs, self assessment, accountant, w2, p60
 council tax, property tax
-accountant, cpa, tax preparer, bookkeeper
-solicitor, lawyer, attorney, legal
+accountant, cpa, tax preparer, bookkeeper > tax return, self assessment
+solicitor, lawyer, attorney, legal > conveyancing, probate
 national insurance, ni number, nino
 social security, ssn
 credit card > visa, mastercard, amex
@@ -25,7 +25,7 @@ debit card, bank card
 voucher, coupon, gift card, gift certificate, promo code, discount code
 loyalty card, rewards card > clubcard, nectar, points
 pocket money, allowance
-charity, donate, donation > goodwill, oxfam, sponsor, fundraiser
+charity, donate, donation > goodwill, oxfam, sponsor, fundraiser, food bank, red cross, salvation army, hospice, gofundme, justgiving
 quote, estimate, bid
 document, paperwork, papers > certificate, passport, deed, folder, filing
 boss, manager, supervisor
@@ -41,7 +41,7 @@ car, vehicle, auto, motor, van, minivan, truck, suv > mot, tyre, brake, mechanic
 mot, inspection, smog, emissions
 tyre, wheel > psi, puncture
 petrol, fuel, gasoline, diesel, unleaded > gas
-mechanic, auto shop, body shop > garage
+mechanic, auto shop, body shop > garage, auto, motors, brake, clutch, exhaust, tyre, oil change
 windscreen, windshield > wiper
 boot, trunk
 glovebox, glove box, glove compartment
@@ -49,7 +49,7 @@ number plate, licence plate, registration, reg, plate, tags
 driving licence, driver licence > dvla, dmv
 breakdown, break down, roadside, tow > aa, rac, aaa, green flag
 parking, car park, parking lot > permit, multistorey
-speeding, penalty, parking ticket, parking fine, pcn, citation
+speeding, speeding ticket, speeding fine, penalty, parking ticket, parking fine, pcn, citation > pulled over, speed camera, traffic warden, clamped, towed
 bike, bicycle, cycle > stabilisers, training wheels, pedal
 stabilisers, training wheels
 train, rail, railway > railcard, station, platform, amtrak
