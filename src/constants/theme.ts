@@ -11,6 +11,8 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 } 
 export const RADIUS = { tag: 8, button: 12, card: 16, dialog: 24, pill: 32 } as const;
 export const TOUCH_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 680;
+/** The system's text size enlarges no text beyond this, so a title's longest word fits a line. */
+export const MAX_SCALED_FONT_SIZE = 48;
 export const MOTION_DURATION_MS = 200;
 
 export const SHADOW = {
@@ -30,6 +32,7 @@ function defineTextStyle(
 }
 
 export const TEXT_STYLES = {
+  clock: defineTextStyle('light', 40, 48),
   screenTitle: defineTextStyle('regular', 30, 36, -1.2),
   display: defineTextStyle('light', 28, 36, -0.8),
   dialogTitle: defineTextStyle('light', 24, 30),

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
+import { DialogHost } from '../components/UI/DialogHost';
 import { MessageBar } from '../components/UI/MessageBar';
 import { FeedbackContext } from '../hooks/useFeedback';
 import type { Feedback, FeedbackMessage } from '../hooks/useFeedback';
@@ -37,7 +37,7 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
   return (
     <FeedbackContext value={feedback}>
       {/* Dialogs render in this host, so they can use the context and lie below the snackbar. */}
-      <Portal.Host>{children}</Portal.Host>
+      <DialogHost>{children}</DialogHost>
       {message && (
         <MessageBar key={message.id} message={message} onDismiss={() => setMessage(null)} />
       )}

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { DialogHost } from '../components/UI/DialogHost';
 import { renderPaperIcon } from '../components/UI/renderPaperIcon';
 import { DARK_THEME, LIGHT_THEME } from '../constants/theme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -35,7 +36,9 @@ export function ThemeProvider({ preference, systemUi, children }: ThemeProviderP
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       {/* PaperProvider resets the animation scale of a custom theme to 1. */}
-      <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
+      <PaperThemeProvider theme={theme}>
+        <DialogHost>{children}</DialogHost>
+      </PaperThemeProvider>
     </PaperProvider>
   );
 }

@@ -72,7 +72,7 @@ test('an item takes a due date and a priority', async ({ page }) => {
   await getButton(page, 'Order bulbs').click();
   await page.getByRole('radio', { name: 'High' }).click();
   await getButton(page, 'Due date: None').click();
-  await page.getByTestId('react-native-paper-dates-day-2027-0-11').click();
+  await getButton(page, 'Monday 11 January').click();
   await getButton(page, 'OK').click();
   await getButton(page, 'Save').click();
 

@@ -5,6 +5,7 @@ import {
   listSpeechStartOptions,
   setSpeechSupport,
 } from './support/preview';
+import { enterTime } from './support/timePicker';
 
 test.beforeEach(async ({ page }) => {
   await openHome(page);
@@ -26,13 +27,7 @@ test('the briefing returns at its chosen time after being switched off', async (
   const briefingSwitch = page.getByRole('switch', { name: 'Daily briefing' });
   const timeRow = page.getByRole('button', { name: 'Briefing time' });
   await timeRow.click();
-  await page.getByRole('button', { name: 'toggle keyboard' }).click();
-  const hourField = page.getByRole('dialog').getByRole('textbox').first();
-  // The field drops its leading zero on focus, which would cancel the selection that `fill` makes.
-  await hourField.focus();
-  await expect(hourField).toHaveValue('7');
-  await hourField.fill('6');
-  await getButton(page, 'OK').click();
+  await enterTime(page, 6, 30);
   await expect(timeRow).toContainText('06:30');
 
   await briefingSwitch.click();

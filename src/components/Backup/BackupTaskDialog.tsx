@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { BackupTask } from '../../hooks/useBackupTask';
 import { DialogFrame } from '../UI/DialogFrame';
 import { PillButton } from '../UI/PillButton';
@@ -19,7 +18,6 @@ interface BackupTaskDialogProps {
 export function BackupTaskDialog({ task, progressTitle, errorTitle }: BackupTaskDialogProps) {
   const { t } = useTranslation();
   const { percentage, errorMessage, cancelOperation, dismissError } = task;
-  useAnnouncement(percentage === null ? null : progressTitle);
 
   if (errorMessage) {
     return <MessageDialog title={errorTitle} message={errorMessage} onClose={dismissError} />;

@@ -1,6 +1,5 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { DialogFrame } from '../UI/DialogFrame';
 import { PillButton } from '../UI/PillButton';
 import { Typography } from '../UI/Typography';
@@ -13,10 +12,10 @@ interface MessageDialogProps extends PropsWithChildren {
 
 export function MessageDialog({ title, message, onClose, children }: MessageDialogProps) {
   const { t } = useTranslation();
-  useAnnouncement(`${title}. ${message}`);
   return (
     <DialogFrame
       title={title}
+      announcement={`${title}. ${message}`}
       onDismiss={onClose}
       buttons={<PillButton label={t('common.ok')} onPress={onClose} />}
     >

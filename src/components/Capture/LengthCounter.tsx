@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { Typography } from '../UI/Typography';
@@ -8,8 +9,15 @@ interface LengthCounterProps {
 }
 
 export function LengthCounter({ length, maxLength }: LengthCounterProps) {
+  const { t } = useTranslation();
   return (
-    <Typography variant="caption" tone={length > maxLength ? 'error' : 'muted'} style={styles.text}>
+    <Typography
+      role="note"
+      aria-label={t('common.characterCount', { length, maxLength })}
+      variant="caption"
+      tone={length > maxLength ? 'error' : 'muted'}
+      style={styles.text}
+    >
       {`${length} / ${maxLength}`}
     </Typography>
   );

@@ -28,12 +28,17 @@ export function ItemDialog({ title, initialFields, onSubmit, onRemove, onClose }
   const [priority, setPriority] = useState(initialFields.priority);
   const [dueDate, setDueDate] = useState(initialFields.dueDate);
   const [isPickingDate, setIsPickingDate] = useState(false);
+  const hasChanges =
+    textField.hasChanges ||
+    kind !== initialFields.kind ||
+    priority !== initialFields.priority ||
+    dueDate !== initialFields.dueDate;
 
   return (
     <FormDialog
       title={title}
       canSubmit={textField.isValid}
-      hasChanges={textField.hasChanges}
+      hasChanges={hasChanges}
       onSubmit={() => onSubmit({ text: textField.text, kind, priority, dueDate })}
       onClose={onClose}
     >

@@ -32,11 +32,27 @@ export function MemoryCard({ overview, status, onPress, children }: MemoryCardPr
     medium: colors.outline,
     low: colors.elevation.level0,
   }[memory.priority];
+  const categoryName = t(`common.categories.${memory.category}`);
+  // The badge and the tags rely on their position and icons, so the name spells them out.
+  const accessibleName = [
+    memory.title,
+    t('common.labelledValue', {
+      label: t('memory.fields.priority'),
+      value: t(`common.priorities.${memory.priority}`),
+    }),
+    categoryName,
+    itemCount > 0 && t('common.checklistProgress', { doneCount: doneItemCount, itemCount }),
+    nextReminder && t('common.nextReminder', { time: dates.formatDateTime(nextReminder.fireAt) }),
+    status && t(`memory.status.${status}`),
+    memory.summary,
+  ]
+    .filter(Boolean)
+    .join('. ');
 
   return (
     <OutlinedCard testID="memory-card" style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: stripeColour }]} />
-      <PressableArea onPress={() => onPress()} style={styles.body}>
+      <PressableArea aria-label={accessibleName} onPress={() => onPress()} style={styles.body}>
         <View style={styles.header}>
           <Typography variant="cardTitle" numberOfLines={2} style={styles.title}>
             {memory.title}
@@ -50,10 +66,7 @@ export function MemoryCard({ overview, status, onPress, children }: MemoryCardPr
         )}
         <View style={styles.tags}>
           <WrappingRow rowGap={6}>
-            <Tag
-              icon={CATEGORY_ICONS[memory.category]}
-              label={t(`common.categories.${memory.category}`)}
-            />
+            <Tag icon={CATEGORY_ICONS[memory.category]} label={categoryName} />
             {itemCount > 0 && (
               <Tag icon="checkbox-outline" label={`${doneItemCount}/${itemCount}`} />
             )}

@@ -1,34 +1,87 @@
-import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
-import { useLocale } from '../../hooks/useLocale';
-import { usePickerLocale } from '../../hooks/usePickerLocale';
-import { fromPickerDate, toPickerDate } from '../../rules/time/pickerValues';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { useWording } from '../../hooks/useWording';
+import { parseLocalDate } from '../../rules/time/calendar';
+import { getFirstDateOfMonth } from '../../rules/time/pickerValues';
 import type { LocalDate } from '../../types/time';
+import { capitaliseFirstLetter } from '../../utils/text';
+import { MonthGrid } from '../Calendar/MonthGrid';
+import { WeekdayInitials } from '../Calendar/WeekdayInitials';
+import { MonthList } from '../Pickers/MonthList';
+import { PeriodStepper } from '../Pickers/PeriodStepper';
+import { PickerDialog } from '../Pickers/PickerDialog';
+import { Typography } from './Typography';
 
 interface DatePickerDialogProps {
+  /** Null preselects today. */
   date: LocalDate | null;
   onSelect: (date: LocalDate) => void;
   onClose: () => void;
 }
 
-const MONDAY = 1;
-
 export function DatePickerDialog({ date, onSelect, onClose }: DatePickerDialogProps) {
-  const { t } = useTranslation();
-  const { firstWeekday } = useLocale();
+  const { t, dates } = useWording();
+  const [selectedDate, setSelectedDate] = useState(date ?? dates.today);
+  const [firstDate, setFirstDate] = useState(() => getFirstDateOfMonth(selectedDate));
+  const [isYearView, setIsYearView] = useState(false);
+
+  function showMonth(nextFirstDate: LocalDate) {
+    setFirstDate(nextFirstDate);
+    setIsYearView(false);
+  }
+
+  const yearStepperProps = {
+    title: String(parseLocalDate(firstDate).year()),
+    previousLabel: t('common.datePicker.previousYear'),
+    nextLabel: t('common.datePicker.nextYear'),
+    onStep: (yearCount: number) => setFirstDate(getFirstDateOfMonth(firstDate, yearCount * 12)),
+  };
+  const monthStepperProps = {
+    title: capitaliseFirstLetter(dates.formatMonth(firstDate)),
+    previousLabel: t('calendar.previousMonth'),
+    nextLabel: t('calendar.nextMonth'),
+    onStep: (monthCount: number) => setFirstDate(getFirstDateOfMonth(firstDate, monthCount)),
+  };
+
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={usePickerLocale()}
-      startWeekOnMonday={firstWeekday === MONDAY}
-      saveLabel={t('common.ok')}
-      date={date ? toPickerDate(date) : undefined}
-      onDismiss={onClose}
-      onConfirm={(selection) => {
-        onClose();
-        if (selection.date) onSelect(fromPickerDate(selection.date));
-      }}
-    />
+    <PickerDialog
+      title={t('common.datePicker.title')}
+      onConfirm={() => onSelect(selectedDate)}
+      onClose={onClose}
+    >
+      <Typography tone="muted" style={styles.selectedDate}>
+        {capitaliseFirstLetter(dates.formatDate(selectedDate))}
+      </Typography>
+      <View style={styles.calendar}>
+        <PeriodStepper
+          {...(isYearView ? yearStepperProps : monthStepperProps)}
+          monthList={{ isExpanded: isYearView, onToggle: () => setIsYearView(!isYearView) }}
+        />
+        <View style={styles.grid}>
+          {isYearView ? (
+            <MonthList firstDate={firstDate} onSelect={showMonth} />
+          ) : (
+            <>
+              <WeekdayInitials />
+              <MonthGrid
+                firstDate={firstDate}
+                selectedDate={selectedDate}
+                busyDates={[]}
+                onSelect={setSelectedDate}
+              />
+            </>
+          )}
+        </View>
+      </View>
+    </PickerDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  selectedDate: { marginTop: -SPACE.m },
+  // The days' touch targets extend into the dialog's padding.
+  calendar: { margin: -SPACE.m },
+  // Six weeks and their heading fit, so the arrows stay in position from month to month.
+  grid: { minHeight: 6 * TOUCH_TARGET_SIZE + 26 },
+});

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { DialogFrame } from './DialogFrame';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 import { NoticeBanner } from './NoticeBanner';
 import { PillButton } from './PillButton';
 
@@ -13,7 +15,7 @@ interface FormDialogProps extends PropsWithChildren {
   submitLabel?: string;
   isDestructive?: boolean;
   canSubmit?: boolean;
-  /** While true, only Cancel discards the input. */
+  /** While true, any dismissal other than Cancel asks for confirmation. */
   hasChanges?: boolean;
 }
 
@@ -21,15 +23,16 @@ interface FormDialogProps extends PropsWithChildren {
 export function FormDialog(props: FormDialogProps) {
   const { title, onSubmit, onClose, isDestructive, canSubmit = true, hasChanges } = props;
   const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const submission = useAsyncAction(async () => {
     await onSubmit();
     onClose();
   });
+  const notice = submission.errorMessage && (
+    <NoticeBanner variant="error" message={submission.errorMessage} />
+  );
   const buttons = (
     <>
-      {submission.errorMessage && (
-        <NoticeBanner variant="error" message={submission.errorMessage} />
-      )}
       <PillButton
         label={props.submitLabel ?? t('common.save')}
         variant={isDestructive ? 'destructive' : 'solid'}
@@ -46,13 +49,19 @@ export function FormDialog(props: FormDialogProps) {
     </>
   );
   return (
-    <DialogFrame
-      title={title}
-      onDismiss={onClose}
-      isDismissable={!hasChanges && !submission.isRunning}
-      buttons={buttons}
-    >
-      {props.children}
-    </DialogFrame>
+    <>
+      <DialogFrame
+        title={title}
+        onDismiss={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
+        isDismissable={!submission.isRunning}
+        notice={notice}
+        buttons={buttons}
+      >
+        {props.children}
+      </DialogFrame>
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
+      )}
+    </>
   );
 }

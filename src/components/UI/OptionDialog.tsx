@@ -35,7 +35,7 @@ export function OptionDialog<Value extends string | number | null>(
       onDismiss={onClose}
       buttons={<PillButton label={t('common.cancel')} variant="text" onPress={onClose} />}
     >
-      <View role="radiogroup">
+      <View role="radiogroup" aria-label={title}>
         {values.map((value) => (
           <PressableArea
             key={String(value)}

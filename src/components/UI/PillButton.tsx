@@ -5,6 +5,7 @@ import { RADIUS, SPACE, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import type { AppTheme } from '../../constants/theme';
 import { useAppTheme, useToneColour } from '../../hooks/useAppTheme';
 import type { Tone } from '../../hooks/useAppTheme';
+import { useButtonFocusProps } from '../../hooks/useFocusLayer';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -45,8 +46,10 @@ export function PillButton(props: PillButtonProps) {
   const theme = useAppTheme();
   const tone = TONES[variant];
   const contentColour = useToneColour(tone);
+  const focusProps = useButtonFocusProps();
   return (
     <TouchableRipple
+      {...focusProps}
       role="button"
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isBusy}
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.pill, maxWidth: '100%' },
   disabled: { opacity: 0.35 },
   content: {
+    minWidth: 80,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { TEXT_STYLES } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsCovered } from '../../hooks/useFocusLayer';
 
 export interface PlainInputProps extends TextInputProps {
   accessibilityLabel: string;
@@ -12,8 +13,10 @@ export interface PlainInputProps extends TextInputProps {
 /** A themed text input without a border or a visible label. */
 export function PlainInput({ accessibilityLabel, style, ...rest }: PlainInputProps) {
   const { colors, dark } = useAppTheme();
+  const isCovered = useIsCovered();
   return (
     <TextInput
+      readOnly={isCovered}
       aria-label={accessibilityLabel}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}

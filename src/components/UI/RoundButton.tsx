@@ -3,6 +3,7 @@ import { IconButton } from 'react-native-paper';
 import type { IconName } from '../../constants/icons';
 import { TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useButtonFocusProps } from '../../hooks/useFocusLayer';
 
 interface RoundButtonProps {
   icon: IconName;
@@ -16,8 +17,10 @@ export function RoundButton(props: RoundButtonProps) {
   const { icon, accessibilityLabel, onPress, variant = 'plain', isDisabled } = props;
   const { colors } = useAppTheme();
   const isSolid = variant === 'solid';
+  const focusProps = useButtonFocusProps();
   return (
     <IconButton
+      {...focusProps}
       icon={icon}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}

@@ -6,20 +6,23 @@ import { Typography } from './Typography';
 
 interface SegmentedChoiceProps<Value> {
   label: string;
+  isLabelHidden?: boolean;
   values: readonly Value[];
   selectedValue: Value;
   getLabel: (value: Value) => string;
   onSelect: (value: Value) => void;
 }
 
-/** A labelled row of equally wide buttons, of which one is selected. */
+/** A labelled row of equally wide buttons, of which one is selected. Large text wraps the row. */
 export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProps<Value>) {
-  const { label, values, selectedValue, getLabel, onSelect } = props;
+  const { label, isLabelHidden, values, selectedValue, getLabel, onSelect } = props;
   const { colors } = useAppTheme();
   const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
+  // Every label that fits this share of the row gives its button the same width.
+  const minWidth = `${90 / values.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      <Typography variant="label">{label}</Typography>
+      {!isLabelHidden && <Typography variant="label">{label}</Typography>}
       <View style={styles.segments}>
         {values.map((value) => {
           const isSelected = value === selectedValue;
@@ -29,7 +32,11 @@ export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProp
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(value)}
-              style={[styles.segment, { borderColor: colors.outline }, isSelected && selectedStyle]}
+              style={[
+                styles.segment,
+                { minWidth, borderColor: colors.outline },
+                isSelected && selectedStyle,
+              ]}
             >
               <Typography variant="bodySmall" tone={isSelected ? 'onPrimary' : 'default'}>
                 {getLabel(value)}
@@ -47,7 +54,7 @@ const styles = StyleSheet.create({
   segments: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   segment: {
     flexGrow: 1,
-    minWidth: 72,
+    maxWidth: '100%',
     alignItems: 'center',
     paddingHorizontal: SPACE.s,
     borderRadius: RADIUS.card,

@@ -1,9 +1,22 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { useLocale } from '../../hooks/useLocale';
-import { usePickerLocale } from '../../hooks/usePickerLocale';
-import { fromPickerTime, toPickerTime } from '../../rules/time/pickerValues';
+import {
+  createTimeForm,
+  DAY_PERIODS,
+  getPartRange,
+  getTimeOfForm,
+  listInvalidParts,
+  stepTime,
+} from '../../rules/time/pickerValues';
+import type { TimePart } from '../../rules/time/pickerValues';
 import type { LocalTime } from '../../types/time';
+import { PickerDialog } from '../Pickers/PickerDialog';
+import { TimePartField } from '../Pickers/TimePartField';
+import { SegmentedChoice } from './SegmentedChoice';
+import { Typography } from './Typography';
 
 interface TimePickerDialogProps {
   time: LocalTime;
@@ -13,21 +26,57 @@ interface TimePickerDialogProps {
 
 export function TimePickerDialog({ time, onSelect, onClose }: TimePickerDialogProps) {
   const { t } = useTranslation();
-  const { uses24HourClock } = useLocale();
-  return (
-    <TimePickerModal
-      visible
-      {...toPickerTime(time)}
-      locale={usePickerLocale()}
-      use24HourClock={uses24HourClock}
-      label={t('common.selectTime')}
-      cancelLabel={t('common.cancel')}
-      confirmLabel={t('common.ok')}
-      onDismiss={onClose}
-      onConfirm={(selection) => {
-        onClose();
-        onSelect(fromPickerTime(selection));
-      }}
+  const { dates, uses24HourClock } = useLocale();
+  const [form, setForm] = useState(() => createTimeForm(time, uses24HourClock));
+  const invalidParts = listInvalidParts(form);
+  const errorMessages = invalidParts.map((part) =>
+    t(`common.timePicker.${part}.error`, getPartRange(form, part)),
+  );
+
+  function stepPart(part: TimePart, direction: 1 | -1) {
+    const nextTime = stepTime(getTimeOfForm(form), part, direction);
+    setForm(createTimeForm(nextTime, uses24HourClock));
+    AccessibilityInfo.announceForAccessibility(dates.formatLocalTime(nextTime));
+  }
+
+  const renderField = (part: TimePart) => (
+    <TimePartField
+      part={part}
+      text={form[part]}
+      isInvalid={invalidParts.includes(part)}
+      onChangeText={(text) => setForm((current) => ({ ...current, [part]: text }))}
+      onStep={(direction) => stepPart(part, direction)}
     />
   );
+
+  return (
+    <PickerDialog
+      title={t('common.timePicker.title')}
+      errorMessage={errorMessages.join(' ')}
+      onConfirm={() => onSelect(getTimeOfForm(form))}
+      onClose={onClose}
+    >
+      <View style={styles.fields}>
+        {renderField('hour')}
+        <Typography variant="clock" aria-hidden>
+          :
+        </Typography>
+        {renderField('minute')}
+      </View>
+      {form.period && (
+        <SegmentedChoice
+          label={t('common.timePicker.period')}
+          isLabelHidden
+          values={DAY_PERIODS}
+          selectedValue={form.period}
+          getLabel={(period) => t(`common.timePicker.periods.${period}`)}
+          onSelect={(period) => setForm({ ...form, period })}
+        />
+      )}
+    </PickerDialog>
+  );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.m },
+});

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
-import { TEXT_STYLES } from '../../constants/theme';
+import { MAX_SCALED_FONT_SIZE, TEXT_STYLES } from '../../constants/theme';
 import { useToneColour } from '../../hooks/useAppTheme';
 import type { Tone } from '../../hooks/useAppTheme';
 
@@ -16,5 +16,12 @@ export function Typography({
   ...rest
 }: TypographyProps) {
   const color = useToneColour(tone);
-  return <Text {...rest} style={[TEXT_STYLES[variant], { color }, style]} />;
+  const textStyle = TEXT_STYLES[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / textStyle.fontSize}
+      {...rest}
+      style={[textStyle, { color }, style]}
+    />
+  );
 }

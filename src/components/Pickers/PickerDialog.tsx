@@ -1,0 +1,36 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DialogFrame } from '../UI/DialogFrame';
+import { NoticeBanner } from '../UI/NoticeBanner';
+import { PillButton } from '../UI/PillButton';
+
+interface PickerDialogProps extends PropsWithChildren {
+  title: string;
+  /** While it is set, OK is disabled. */
+  errorMessage?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function PickerDialog(props: PickerDialogProps) {
+  const { title, errorMessage, onConfirm, onClose, children } = props;
+  const { t } = useTranslation();
+
+  function closeAndConfirm() {
+    onClose();
+    onConfirm();
+  }
+
+  const notice = errorMessage ? <NoticeBanner variant="error" message={errorMessage} /> : null;
+  const buttons = (
+    <>
+      <PillButton label={t('common.ok')} isDisabled={notice !== null} onPress={closeAndConfirm} />
+      <PillButton label={t('common.cancel')} variant="text" onPress={onClose} />
+    </>
+  );
+  return (
+    <DialogFrame title={title} onDismiss={onClose} notice={notice} buttons={buttons}>
+      {children}
+    </DialogFrame>
+  );
+}
