@@ -37,7 +37,7 @@ export const LIGHT_COLOURS = {
   elevation: {
     level0: 'transparent',
     level1: '#FFFFFF',
-    level2: '#F8F9FA',
+    level2: '#F5F6F7',
     level3: '#FFFFFF',
     level4: '#F0F0F0',
     level5: '#F0F0F0',

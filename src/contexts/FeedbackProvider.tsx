@@ -5,11 +5,13 @@ import { DialogHost } from '../components/UI/DialogHost';
 import { MessageBar } from '../components/UI/MessageBar';
 import { FeedbackContext } from '../hooks/useFeedback';
 import type { Feedback, FeedbackMessage } from '../hooks/useFeedback';
+import { FooterHeightContext, useTopFooterHeight } from '../hooks/useFooterHeight';
 import { describeError } from '../utils/describeError';
 
 export function FeedbackProvider({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const [message, setMessage] = useState<(FeedbackMessage & { id: number }) | null>(null);
+  const { footerHeight, reportFooterHeight } = useTopFooterHeight();
 
   const feedback = useMemo((): Feedback => {
     function showMessage(nextMessage: FeedbackMessage) {
@@ -37,9 +39,16 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
   return (
     <FeedbackContext value={feedback}>
       {/* Dialogs render in this host, so they can use the context and lie below the snackbar. */}
-      <DialogHost>{children}</DialogHost>
+      <DialogHost>
+        <FooterHeightContext value={reportFooterHeight}>{children}</FooterHeightContext>
+      </DialogHost>
       {message && (
-        <MessageBar key={message.id} message={message} onDismiss={() => setMessage(null)} />
+        <MessageBar
+          key={message.id}
+          message={message}
+          footerHeight={footerHeight}
+          onDismiss={() => setMessage(null)}
+        />
       )}
     </FeedbackContext>
   );

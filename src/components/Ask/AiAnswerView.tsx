@@ -6,6 +6,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import type { AiAnswer } from '../../types/answer';
 import { NoticeBanner } from '../UI/NoticeBanner';
 import { PillButton } from '../UI/PillButton';
+import { SplitRow } from '../UI/SplitRow';
 import { Typography } from '../UI/Typography';
 import { AnswerText } from './AnswerText';
 
@@ -56,13 +57,16 @@ export function AiAnswerView({ aiAnswer, onCancel, onOpenSettings }: AiAnswerVie
       );
     case 'waiting':
       return (
-        <View style={styles.waiting}>
-          <ActivityIndicator color={colors.outline} aria-hidden />
-          <Typography tone="muted" role="status" style={styles.waitingText}>
-            {t('ask.waiting')}
-          </Typography>
-          <PillButton variant="outlined" label={t('common.cancel')} onPress={onCancel} />
-        </View>
+        <SplitRow
+          trailing={<PillButton variant="outlined" label={t('common.cancel')} onPress={onCancel} />}
+        >
+          <View style={styles.waiting}>
+            <ActivityIndicator color={colors.outline} aria-hidden />
+            <Typography tone="muted" role="status" style={styles.waitingText}>
+              {t('ask.waiting')}
+            </Typography>
+          </View>
+        </SplitRow>
       );
   }
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 import { screenPadding } from '../UI/ScreenFrame';
 
@@ -32,10 +32,16 @@ export function Conversation({ blocks }: { blocks: ConversationBlock[] }) {
       contentContainerStyle={screenPadding}
     >
       {blocks.map(({ key, content }) => (
-        <View key={key} onLayout={(event) => revealBlock(key, event)}>
+        <View
+          key={key}
+          onLayout={(event) => revealBlock(key, event)}
+          style={blocks.length === 1 && styles.onlyBlock}
+        >
           {content}
         </View>
       ))}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({ onlyBlock: { flexGrow: 1 } });

@@ -35,7 +35,13 @@ export function Slide({ drawing, headline, text, children }: SlideProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: 480, alignSelf: 'center', justifyContent: 'center' },
+  content: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    paddingBottom: SPACE.xl,
+  },
   texts: { gap: SPACE.m, paddingTop: SPACE.xl, paddingBottom: SPACE.m },
   headline: { maxWidth: 280, alignSelf: 'center' },
   centred: { textAlign: 'center' },

@@ -23,25 +23,21 @@ export function HomeHeader({ onNavigate }: HomeHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <Typography
-          variant="screenTitle"
-          role="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.flexible}
-        >
+        <Typography variant="screenTitle" role="heading">
           {t('common.appName')}
         </Typography>
-        <RoundButton
-          icon="newspaper-outline"
-          accessibilityLabel={t('home.briefing')}
-          onPress={() => onNavigate('Briefing')}
-        />
-        <RoundButton
-          icon="settings-outline"
-          accessibilityLabel={t('home.settings')}
-          onPress={() => onNavigate('Settings')}
-        />
+        <View style={styles.titleButtons}>
+          <RoundButton
+            icon="newspaper-outline"
+            accessibilityLabel={t('home.briefing')}
+            onPress={() => onNavigate('Briefing')}
+          />
+          <RoundButton
+            icon="settings-outline"
+            accessibilityLabel={t('home.settings')}
+            onPress={() => onNavigate('Settings')}
+          />
+        </View>
       </View>
       <PressableArea
         onPress={() => onNavigate('Ask')}
@@ -71,7 +67,13 @@ export function HomeHeader({ onNavigate }: HomeHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACE.m, paddingTop: SPACE.l },
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.m },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    marginRight: -SPACE.m,
+  },
+  titleButtons: { flexDirection: 'row', marginLeft: 'auto' },
   flexible: { flex: 1 },
   searchBar: {
     flexDirection: 'row',

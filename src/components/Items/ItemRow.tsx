@@ -24,11 +24,18 @@ export const ItemRow = memo(function ItemRow({ item, onToggle, onOpenMemory }: I
     return item.dueDate ? dates.formatRelativeDate(item.dueDate) : undefined;
   }
 
+  function describeTiming() {
+    if (item.doneAt) return t('memory.item.doneAt', { time: dates.formatDateTime(item.doneAt) });
+    if (isItemOverdue || !item.dueDate) return undefined;
+    return t('memory.item.dueOn', { date: dates.formatDate(item.dueDate) });
+  }
+
   return (
     <CheckboxRow
       title={item.text}
       subtitle={item.memoryTitle === item.text ? undefined : item.memoryTitle}
       value={formatTiming()}
+      valueLabel={describeTiming()}
       valueTone={isItemOverdue ? 'error' : 'muted'}
       isChecked={item.done}
       onChange={(done) => onToggle(item, done)}

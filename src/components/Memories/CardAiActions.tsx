@@ -6,6 +6,7 @@ import type { AiAvailability } from '../../types/ai';
 import type { AiErrorCode } from '../../types/aiError';
 import { PillButton } from '../UI/PillButton';
 import { TextLink } from '../UI/TextLink';
+import { SplitRow } from '../UI/SplitRow';
 import { Typography } from '../UI/Typography';
 
 interface CardAiActionsProps {
@@ -32,19 +33,20 @@ export function CardAiActions(props: CardAiActionsProps) {
   const isAwaitingRetry = availability === 'ready' && errorCode !== 'rateLimited';
   if (!errorCode || status === 'processing') return null;
   if (status !== 'failed' && !isAwaitingRetry) return null;
+  const retryButton = (
+    <PillButton label={t('ai.memory.retry')} variant="outlined" onPress={onRetry} />
+  );
   return (
-    <View style={styles.failure}>
-      <Typography variant="caption" tone="muted" style={styles.cause}>
+    <SplitRow trailing={retryButton} style={styles.failure}>
+      <Typography variant="caption" tone="muted">
         {t(`ai.errors.${errorCode}`)}
       </Typography>
-      <PillButton label={t('ai.memory.retry')} variant="outlined" onPress={onRetry} />
-    </View>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
   // The link's touch target overlaps the card's padding.
   link: { marginTop: -SPACE.l },
-  failure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, paddingBottom: SPACE.m },
-  cause: { flex: 1 },
+  failure: { paddingBottom: SPACE.m },
 });

@@ -10,6 +10,7 @@ import type { MemoryOverview } from '../../types/memory';
 import { OutlinedCard } from '../UI/OutlinedCard';
 import { PressableArea } from '../UI/PressableArea';
 import { Tag } from '../UI/Tag';
+import { SplitRow } from '../UI/SplitRow';
 import { Typography } from '../UI/Typography';
 import { WrappingRow } from '../UI/WrappingRow';
 import { PriorityBadge } from './PriorityBadge';
@@ -53,12 +54,11 @@ export function MemoryCard({ overview, status, onPress, children }: MemoryCardPr
     <OutlinedCard testID="memory-card" style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: stripeColour }]} />
       <PressableArea aria-label={accessibleName} onPress={() => onPress()} style={styles.body}>
-        <View style={styles.header}>
-          <Typography variant="cardTitle" numberOfLines={2} style={styles.title}>
+        <SplitRow trailing={<PriorityBadge priority={memory.priority} />} style={styles.header}>
+          <Typography variant="cardTitle" numberOfLines={2}>
             {memory.title}
           </Typography>
-          <PriorityBadge priority={memory.priority} />
-        </View>
+        </SplitRow>
         {memory.summary !== '' && (
           <Typography variant="bodySmall" tone="muted" numberOfLines={2}>
             {memory.summary}
@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
   card: { marginVertical: 6 },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   body: { gap: SPACE.xs, padding: SPACE.l },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.m },
-  title: { flex: 1 },
+  header: { alignItems: 'flex-start' },
   tags: { marginTop: SPACE.xs },
 });

@@ -44,7 +44,9 @@ export function MemoryHeader({ memory, status, onEditText, onChange }: MemoryHea
         <Typography variant="screenTitle" role="heading" style={styles.title}>
           {memory.title}
         </Typography>
-        <Icon name="pencil-outline" size={18} tone="muted" />
+        <View style={styles.editIcon}>
+          <Icon name="create-outline" size={24} />
+        </View>
       </PressableArea>
       <PressableArea
         aria-label={describeControl(t('memory.edit.summary'), summaryText)}
@@ -101,7 +103,13 @@ export function MemoryHeader({ memory, status, onEditText, onChange }: MemoryHea
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.s },
-  titleButton: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  titleButton: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.m,
+    paddingBottom: SPACE.s,
+  },
+  editIcon: { paddingTop: SPACE.xs },
   title: { flex: 1 },
   summaryButton: { paddingBottom: SPACE.s },
 });

@@ -6,7 +6,6 @@ import { PillButton } from '../UI/PillButton';
 
 interface PickerDialogProps extends PropsWithChildren {
   title: string;
-  /** While it is set, OK is disabled. */
   errorMessage?: string;
   onConfirm: () => void;
   onClose: () => void;
@@ -15,16 +14,10 @@ interface PickerDialogProps extends PropsWithChildren {
 export function PickerDialog(props: PickerDialogProps) {
   const { title, errorMessage, onConfirm, onClose, children } = props;
   const { t } = useTranslation();
-
-  function closeAndConfirm() {
-    onClose();
-    onConfirm();
-  }
-
   const notice = errorMessage ? <NoticeBanner variant="error" message={errorMessage} /> : null;
   const buttons = (
     <>
-      <PillButton label={t('common.ok')} isDisabled={notice !== null} onPress={closeAndConfirm} />
+      <PillButton label={t('common.ok')} onPress={onConfirm} />
       <PillButton label={t('common.cancel')} variant="text" onPress={onClose} />
     </>
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { PillButton } from '../UI/PillButton';
+import { SplitRow } from '../UI/SplitRow';
 import { Typography } from '../UI/Typography';
 
 interface SuggestionSummaryProps {
@@ -12,21 +13,20 @@ interface SuggestionSummaryProps {
 export function SuggestionSummary({ summary, onApply }: SuggestionSummaryProps) {
   const { t } = useTranslation();
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <Typography variant="bodySmall" numberOfLines={3}>
-          {summary}
-        </Typography>
-        <Typography variant="caption" tone="muted">
-          {t('sorting.suggested')}
-        </Typography>
-      </View>
-      <PillButton label={t('sorting.apply')} onPress={onApply} />
-    </View>
+    <SplitRow
+      trailing={<PillButton label={t('sorting.apply')} onPress={onApply} />}
+      style={styles.row}
+    >
+      <Typography variant="bodySmall" numberOfLines={3}>
+        {summary}
+      </Typography>
+      <Typography variant="caption" tone="muted">
+        {t('sorting.suggested')}
+      </Typography>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, paddingVertical: SPACE.m },
-  texts: { flex: 1 },
+  row: { paddingVertical: SPACE.m },
 });

@@ -31,6 +31,11 @@ export function DatePickerDialog({ date, onSelect, onClose }: DatePickerDialogPr
     setIsYearView(false);
   }
 
+  function confirmDate() {
+    onClose();
+    onSelect(selectedDate);
+  }
+
   const yearStepperProps = {
     title: String(parseLocalDate(firstDate).year()),
     previousLabel: t('common.datePicker.previousYear'),
@@ -45,11 +50,7 @@ export function DatePickerDialog({ date, onSelect, onClose }: DatePickerDialogPr
   };
 
   return (
-    <PickerDialog
-      title={t('common.datePicker.title')}
-      onConfirm={() => onSelect(selectedDate)}
-      onClose={onClose}
-    >
+    <PickerDialog title={t('common.datePicker.title')} onConfirm={confirmDate} onClose={onClose}>
       <Typography tone="muted" style={styles.selectedDate}>
         {capitaliseFirstLetter(dates.formatDate(selectedDate))}
       </Typography>

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsCovered } from '../../hooks/useFocusLayer';
 import { Typography } from './Typography';
 
 export interface DialogSurfaceProps extends PropsWithChildren {
@@ -18,6 +19,7 @@ const MIN_HEIGHT_FOR_STACKED_BUTTONS = 620;
 
 export function DialogSurface({ title, buttons, notice, children }: DialogSurfaceProps) {
   const { colors } = useAppTheme();
+  const isCovered = useIsCovered();
   const [viewportHeight, setViewportHeight] = useState(useWindowDimensions().height);
   const [visibleHeight, setVisibleHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -44,7 +46,11 @@ export function DialogSurface({ title, buttons, notice, children }: DialogSurfac
         aria-label={title}
         tabIndex={-1}
         onFocus={() => (hasFocusRef.current = true)}
-        style={[styles.dialog, { backgroundColor: colors.elevation.level3 }]}
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.elevation.level3 },
+          isCovered && styles.covered,
+        ]}
       >
         <ScrollView
           tabIndex={isScrollable ? 0 : undefined}
@@ -72,7 +78,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACE.m,
+    paddingHorizontal: '4%',
+    paddingVertical: SPACE.m,
     pointerEvents: 'box-none',
   },
   dialog: {
@@ -84,6 +91,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  covered: { opacity: 0 },
   content: { gap: SPACE.l, padding: SPACE.gutter, paddingTop: SPACE.xl, paddingBottom: SPACE.m },
   footer: {
     gap: SPACE.xs,
@@ -91,6 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.m,
     borderTopWidth: 1,
   },
-  buttons: { gap: SPACE.xs },
+  buttons: { gap: 6 },
   buttonRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
 });

@@ -30,7 +30,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.l,
-    padding: SPACE.xxl,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xxl,
   },
-  message: { textAlign: 'center' },
+  message: { width: '100%', maxWidth: 300, textAlign: 'center' },
 });

@@ -28,6 +28,8 @@ export function LabelledField({ label, error, hint, ...inputProps }: LabelledFie
       <PlainInput
         {...inputProps}
         accessibilityLabel={label}
+        accessibilityHint={message}
+        aria-invalid={Boolean(error)}
         onFocus={(event) => {
           setIsFocused(true);
           inputProps.onFocus?.(event);

@@ -2,17 +2,22 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import type { FeedbackMessage } from '../../hooks/useFeedback';
+import { Typography } from './Typography';
 
 interface MessageBarProps {
   message: FeedbackMessage;
+  /** The height of the composer or button that the screen docks at the bottom. */
+  footerHeight: number;
   onDismiss: () => void;
 }
 
-// Clears the composer or button that a screen docks at the bottom.
-const FOOTER_CLEARANCE = 80;
+// A message with Undo can quote a long item. Any other message is displayed in full.
+const MAX_LINE_COUNT_WITH_ACTION = 3;
 
-export function MessageBar({ message, onDismiss }: MessageBarProps) {
+export function MessageBar({ message, footerHeight, onDismiss }: MessageBarProps) {
+  const { colors } = useAppTheme();
   useAnnouncement(message.text);
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -21,10 +26,16 @@ export function MessageBar({ message, onDismiss }: MessageBarProps) {
           visible
           action={message.action}
           onDismiss={onDismiss}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={{ bottom: Math.max(footerHeight, SPACE.s) }}
           style={styles.bar}
         >
-          {message.text}
+          <Typography
+            variant="bodySmall"
+            style={{ color: colors.inverseOnSurface }}
+            numberOfLines={message.action && MAX_LINE_COUNT_WITH_ACTION}
+          >
+            {message.text}
+          </Typography>
         </Snackbar>
       </View>
     </KeyboardAvoidingView>
@@ -34,6 +45,5 @@ export function MessageBar({ message, onDismiss }: MessageBarProps) {
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none' },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  wrapper: { bottom: FOOTER_CLEARANCE },
   bar: { marginHorizontal: SPACE.gutter, borderRadius: RADIUS.button },
 });

@@ -23,14 +23,14 @@ export function NoticeBanner({ message, variant, icon, action, onDismiss }: Noti
   const { colors } = useAppTheme();
   const isError = variant === 'error';
   const tone = isError ? 'onErrorContainer' : 'default';
-  const backgroundColor = isError ? colors.errorContainer : colors.surfaceVariant;
+  const backgroundColor = isError ? colors.errorContainer : colors.elevation.level2;
   const defaultIcon = isError ? 'alert-circle-outline' : 'information-circle-outline';
   useAnnouncement(isError ? message : null);
 
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.banner, { backgroundColor }]}>
       <View style={styles.content}>
-        <Icon name={icon ?? defaultIcon} size={20} tone={tone} />
+        <Icon name={icon ?? defaultIcon} size={20} tone={isError ? tone : 'muted'} />
         <View style={styles.body}>
           <Typography variant="bodySmall" tone={tone}>
             {message}
@@ -50,9 +50,15 @@ export function NoticeBanner({ message, variant, icon, action, onDismiss }: Noti
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', borderRadius: RADIUS.card, marginVertical: 6 },
-  content: { flex: 1, flexDirection: 'row', gap: SPACE.m, padding: 14 },
+  banner: { flexDirection: 'row', borderRadius: RADIUS.card, marginVertical: SPACE.xs },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACE.m,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.m,
+  },
   body: { flex: 1 },
   // The link's touch target overlaps the surrounding padding.
-  action: { marginTop: -SPACE.s, marginBottom: -14 },
+  action: { marginVertical: -SPACE.m },
 });

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
   },
   value: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
 import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
 import { Typography } from './Typography';
 
 export interface RowContentProps {
@@ -9,6 +10,8 @@ export interface RowContentProps {
   subtitle?: string;
   /** Short text at the end of the row, such as a time or a quantity. */
   value?: string;
+  /** What a screen reader speaks instead of `value`. */
+  valueLabel?: string;
   valueTone?: 'muted' | 'error';
   icon?: IconName;
   tone?: 'default' | 'muted' | 'error';
@@ -19,10 +22,20 @@ export interface RowContentProps {
 
 export function RowContent(props: RowContentProps) {
   const { title, subtitle, value, valueTone = 'muted', icon, tone, isStruckThrough } = props;
+  const valueText = value ? (
+    <Typography
+      variant="caption"
+      tone={valueTone}
+      aria-label={props.valueLabel}
+      style={styles.value}
+    >
+      {value}
+    </Typography>
+  ) : null;
   return (
     <View style={styles.content}>
       {icon && <Icon name={icon} tone={tone} />}
-      <View style={styles.texts}>
+      <SplitRow trailing={valueText} style={styles.texts}>
         <Typography
           tone={isStruckThrough ? 'muted' : tone}
           style={isStruckThrough && styles.struckThrough}
@@ -34,12 +47,7 @@ export function RowContent(props: RowContentProps) {
             {subtitle}
           </Typography>
         ) : null}
-      </View>
-      {value ? (
-        <Typography variant="caption" tone={valueTone} style={styles.value}>
-          {value}
-        </Typography>
-      ) : null}
+      </SplitRow>
       {props.children}
     </View>
   );
@@ -51,9 +59,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 13,
-    paddingVertical: 6,
+    paddingVertical: 7,
   },
   texts: { flex: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  value: { maxWidth: '100%' },
 });

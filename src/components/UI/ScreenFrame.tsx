@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACE } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useFooterHeightReport } from '../../hooks/useFooterHeight';
 import { RoundButton } from './RoundButton';
 import { Typography } from './Typography';
 
@@ -25,6 +27,8 @@ export function ScreenFrame(props: ScreenFrameProps) {
   const { title, onBack, backVariant = 'back', actions, footer, isScrollable = true } = props;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useFooterHeightReport(footer ? footerHeight : 0);
   const heading = title ? (
     <Typography variant="screenTitle" role="heading" style={!isScrollable && styles.fixedTitle}>
       {title}
@@ -45,7 +49,10 @@ export function ScreenFrame(props: ScreenFrameProps) {
           </View>
         )}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenPadding}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[screenPadding, footer ? styles.contentAboveFooter : null]}
+          >
             {heading}
             {props.children}
           </ScrollView>
@@ -55,7 +62,14 @@ export function ScreenFrame(props: ScreenFrameProps) {
             {props.children}
           </View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -65,9 +79,17 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   topBar: { flexDirection: 'row', alignItems: 'center', padding: SPACE.s, paddingBottom: SPACE.xs },
-  actions: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   fixedTitle: { paddingHorizontal: SPACE.gutter },
-  content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.xl },
+  // The bottom padding lets the last row scroll clear of the snackbar.
+  content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingBottom: 72 },
+  contentAboveFooter: { paddingBottom: SPACE.xl },
   footer: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.s, paddingBottom: SPACE.l },
 });
 

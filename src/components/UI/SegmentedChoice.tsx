@@ -13,13 +13,15 @@ interface SegmentedChoiceProps<Value> {
   onSelect: (value: Value) => void;
 }
 
+const GAP_PERCENTAGE = 2.5;
+
 /** A labelled row of equally wide buttons, of which one is selected. Large text wraps the row. */
 export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProps<Value>) {
   const { label, isLabelHidden, values, selectedValue, getLabel, onSelect } = props;
   const { colors } = useAppTheme();
   const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
   // Every label that fits this share of the row gives its button the same width.
-  const minWidth = `${90 / values.length}%` as const;
+  const minWidth = `${(100 + GAP_PERCENTAGE) / values.length - GAP_PERCENTAGE}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {!isLabelHidden && <Typography variant="label">{label}</Typography>}
@@ -51,9 +53,14 @@ export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProp
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
-  segments: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.xs,
+    rowGap: SPACE.s,
+  },
   segment: {
-    flexGrow: 1,
     maxWidth: '100%',
     alignItems: 'center',
     paddingHorizontal: SPACE.s,

@@ -18,5 +18,5 @@ export function TextLink({ label, onPress }: LabelledAction) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', maxWidth: '100%' },
+  link: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: 14 },
 });

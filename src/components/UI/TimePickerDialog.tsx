@@ -28,8 +28,11 @@ export function TimePickerDialog({ time, onSelect, onClose }: TimePickerDialogPr
   const { t } = useTranslation();
   const { dates, uses24HourClock } = useLocale();
   const [form, setForm] = useState(() => createTimeForm(time, uses24HourClock));
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const invalidParts = listInvalidParts(form);
-  const errorMessages = invalidParts.map((part) =>
+  // A field with fewer than two characters may still be in the middle of an edit.
+  const flaggedParts = invalidParts.filter((part) => wasSubmitted || form[part].length === 2);
+  const errorMessages = flaggedParts.map((part) =>
     t(`common.timePicker.${part}.error`, getPartRange(form, part)),
   );
 
@@ -39,11 +42,18 @@ export function TimePickerDialog({ time, onSelect, onClose }: TimePickerDialogPr
     AccessibilityInfo.announceForAccessibility(dates.formatLocalTime(nextTime));
   }
 
+  function confirmTime() {
+    setWasSubmitted(true);
+    if (invalidParts.length > 0) return;
+    onClose();
+    onSelect(getTimeOfForm(form));
+  }
+
   const renderField = (part: TimePart) => (
     <TimePartField
       part={part}
       text={form[part]}
-      isInvalid={invalidParts.includes(part)}
+      isInvalid={flaggedParts.includes(part)}
       onChangeText={(text) => setForm((current) => ({ ...current, [part]: text }))}
       onStep={(direction) => stepPart(part, direction)}
     />
@@ -53,7 +63,7 @@ export function TimePickerDialog({ time, onSelect, onClose }: TimePickerDialogPr
     <PickerDialog
       title={t('common.timePicker.title')}
       errorMessage={errorMessages.join(' ')}
-      onConfirm={() => onSelect(getTimeOfForm(form))}
+      onConfirm={confirmTime}
       onClose={onClose}
     >
       <View style={styles.fields}>
