@@ -41,7 +41,9 @@ export function listHorizontalOverflows(page: Page): Promise<string[]> {
       element.matches('[dir]:not(input)') && element.scrollWidth > element.clientWidth + 1;
 
     return [...document.querySelectorAll('.preview-phone :is([dir], [role], input, textarea)')]
-      .filter((element) => element.checkVisibility() && (isClipped(element) || isTruncated(element)))
+      .filter(
+        (element) => element.checkVisibility() && (isClipped(element) || isTruncated(element)),
+      )
       .map((element) => element.ariaLabel ?? element.textContent);
   });
 }

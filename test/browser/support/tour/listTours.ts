@@ -46,7 +46,7 @@ export async function tourAnswers(context: TourContext) {
   await askQuestion('Where are the passports?');
   await inspectScreen('waiting for an answer', t('ask.waiting'));
   releaseResponses();
-  await inspectScreen('answer', t('ask.sources'));
+  await inspectScreen('answer', /^In the blue box/);
   await pressRow(t('ask.sent.link', { count: aiServer.listAskRequests().at(-1).memories.length }));
   await context.inspectDialog(t('ask.sent.title'));
 

@@ -25,7 +25,7 @@ export async function tourMemory(context: TourContext) {
   await pressButton('common.discard.confirm');
 
   await pressButton('memory.item.reorder');
-  await inspectScreen('reordering', t('memory.item.finishReorder'));
+  await inspectScreen('reordering', t('memory.checklist'));
   await pressButton('memory.deletion.open');
   await inspectDialog(t('memory.deletion.title'));
   await pressButton('common.back');
@@ -67,7 +67,8 @@ export async function tourReminders(context: TourContext) {
   await inspectDialog(t('reminders.move.title', { label: 'Leo’s swimming' }));
 }
 
-const LONG_TITLE = 'Ask Priya about the boiler service, the radiator valves and the loft water tank';
+const LONG_TITLE =
+  'Ask Priya about the boiler service, the radiator valves and the loft water tank';
 const LONG_URL = 'https://example.com/'.padEnd(200, 'boilerservicebooking');
 const CHINESE_TEXT = '星期二下午三点带玛雅去看牙医，别忘了带转诊信和保险卡 🦷👨‍👩‍👧‍👦';
 

@@ -32,8 +32,8 @@ export async function tourSettings(context: TourContext) {
   await setNotificationPermission(page, 'denied');
   await pressButton('home.settings');
   await inspectScreen('settings', t('reminders.access.denied'));
-  await pressRow(t('settings.appearance.theme'));
-  await inspectDialog(t('settings.appearance.theme'));
+  await pressRow(t('settings.appearance.language'));
+  await inspectDialog(t('settings.appearance.language'));
   await visitAiSettings(context);
 
   await pickBackup(context, await readFile('test/fixtures/export-v1.json'));

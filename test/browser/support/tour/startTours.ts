@@ -1,4 +1,9 @@
-import { setDatabaseFault, setMicrophonePermission, setScreenCrash, setSpeechSupport } from '../preview';
+import {
+  setDatabaseFault,
+  setMicrophonePermission,
+  setScreenCrash,
+  setSpeechSupport,
+} from '../preview';
 import type { TourContext } from './tourContext';
 
 export async function tourFreshInstall(context: TourContext) {
@@ -47,13 +52,16 @@ export async function tourCapture(context: TourContext) {
 }
 
 export async function tourRecovery(context: TourContext) {
-  const { page, t, pressButton, inspectScreen, inspectDialog } = context;
+  const { page, locale, t, pressButton, inspectScreen, inspectDialog } = context;
   await page.goto('/');
   await pressButton('common.skip');
   await pressButton('home.settings');
-  await setScreenCrash(page, true);
-  await inspectScreen('screen crash', t('recovery.screenCrash.title'));
-  await setScreenCrash(page, false);
+  // The crash comes from an invalid English language tag, which another language does not use.
+  if (locale.startsWith('en')) {
+    await setScreenCrash(page, true);
+    await inspectScreen('screen crash', t('recovery.screenCrash.title'));
+    await setScreenCrash(page, false);
+  }
 
   await setDatabaseFault(page, 'unmigratable');
   await page.reload();

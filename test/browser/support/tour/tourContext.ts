@@ -25,7 +25,7 @@ export function createTourContext({ page, aiServer, locale, inspectView }: TourO
   /** Presses the first button whose name contains `text`. */
   const pressRow = (text: string) => page.getByRole('button', { name: text }).first().click();
 
-  async function inspectScreen(viewName: string, expectedText: string) {
+  async function inspectScreen(viewName: string, expectedText: string | RegExp) {
     await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
     await inspectView(viewName);
   }
@@ -60,6 +60,7 @@ export function createTourContext({ page, aiServer, locale, inspectView }: TourO
   return {
     page,
     aiServer,
+    locale,
     t,
     pressButton,
     pressRow,
