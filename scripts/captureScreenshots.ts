@@ -3,7 +3,11 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import type { Locator, Page } from '@playwright/test';
 import { getButton, getCard, getField, goBack, openMemory } from '../test/browser/support/actions';
-import { emitSpeechEvents, openSampleHousehold, setDictationPhrase } from '../test/browser/support/preview';
+import {
+  emitSpeechEvents,
+  openSampleHousehold,
+  setDictationPhrase,
+} from '../test/browser/support/preview';
 import { TEST_TIME } from '../test/support/builders';
 import { findChromium } from '../test/support/chromium';
 import { startPreviewServer } from '../test/support/previewServer';

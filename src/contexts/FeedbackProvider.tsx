@@ -38,18 +38,18 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
 
   return (
     <FeedbackContext value={feedback}>
-      {/* Dialogs render in this host, so they can use the context and lie below the snackbar. */}
+      {/* Dialogs render in this host, so they can use the context and cover the snackbar. */}
       <DialogHost>
         <FooterHeightContext value={reportFooterHeight}>{children}</FooterHeightContext>
+        {message && (
+          <MessageBar
+            key={message.id}
+            message={message}
+            footerHeight={footerHeight}
+            onDismiss={() => setMessage(null)}
+          />
+        )}
       </DialogHost>
-      {message && (
-        <MessageBar
-          key={message.id}
-          message={message}
-          footerHeight={footerHeight}
-          onDismiss={() => setMessage(null)}
-        />
-      )}
     </FeedbackContext>
   );
 }

@@ -2,7 +2,8 @@ import { useId, useLayoutEffect } from 'react';
 import { createRequiredContext } from '../contexts/createRequiredContext';
 
 interface DialogStack {
-  topDialogId: string | undefined;
+  /** In the order that the dialogs opened. */
+  dialogIds: string[];
   /** Returns a function that removes `dialogId` from the stack. */
   pushDialog: (dialogId: string) => () => void;
 }
@@ -15,7 +16,7 @@ export { DialogStackContext };
 /** Keeps a dialog on the stack while it is mounted. */
 export function useDialogRegistration() {
   const dialogId = useId();
-  const { topDialogId, pushDialog } = useDialogStack();
+  const { dialogIds, pushDialog } = useDialogStack();
   useLayoutEffect(() => pushDialog(dialogId), [dialogId, pushDialog]);
-  return { isTopDialog: topDialogId === dialogId };
+  return { isCovered: dialogIds.slice(0, -1).includes(dialogId) };
 }

@@ -19,7 +19,9 @@ async function openBriefingTime(page: Page) {
   return timeRow;
 }
 
-test('the screen behind a dialog is out of reach of the keyboard and the screen reader', async ({ page }) => {
+test('the screen behind a dialog is out of reach of the keyboard and the screen reader', async ({
+  page,
+}) => {
   await openNewItemDialog(page);
 
   await expect(getButton(page, 'Back')).toHaveCount(0);

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import type { Request } from '@playwright/test';
 import { expect } from './support/fixtures';
 import { test } from './support/provider';
-import { runConnectedTour } from './support/tour';
+import { TOURS } from './support/tour';
 
 test.use({ reducedMotion: 'reduce' });
 test.slow();
@@ -13,7 +13,12 @@ function isStaticFileRequest(request: Request, previewUrl: string): boolean {
   return request.isNavigationRequest() || existsSync(`dev/dist${decodeURIComponent(pathname)}`);
 }
 
-test('every screen sends requests to the provider only', async ({ page, aiServer, locale, previewUrl }) => {
+test('every screen sends requests to the provider only', async ({
+  page,
+  aiServer,
+  locale,
+  previewUrl,
+}) => {
   const contactedOrigins = new Set<string>();
   const recordUrl = (url: string) => contactedOrigins.add(new URL(url).origin);
   page.context().on('request', (request) => {
@@ -21,7 +26,7 @@ test('every screen sends requests to the provider only', async ({ page, aiServer
   });
   page.on('websocket', (socket) => recordUrl(socket.url()));
 
-  await runConnectedTour({ page, aiServer, locale });
+  for (const { runTour } of TOURS) await runTour({ page, aiServer, locale });
 
   expect([...contactedOrigins]).toEqual([new URL(aiServer.address).origin]);
 });

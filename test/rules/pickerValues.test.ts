@@ -7,10 +7,15 @@ import {
   stepTime,
 } from '../../src/rules/time/pickerValues';
 
-test.each([true, false])('every hour survives the form when uses24HourClock is %s', (uses24HourClock) => {
-  const times = Array.from({ length: 24 }, (_, hours) => fromPickerTime({ hours, minutes: 7 }));
-  expect(times.map((time) => getTimeOfForm(createTimeForm(time, uses24HourClock)))).toEqual(times);
-});
+test.each([true, false])(
+  'every hour survives the form when uses24HourClock is %s',
+  (uses24HourClock) => {
+    const times = Array.from({ length: 24 }, (_, hours) => fromPickerTime({ hours, minutes: 7 }));
+    expect(times.map((time) => getTimeOfForm(createTimeForm(time, uses24HourClock)))).toEqual(
+      times,
+    );
+  },
+);
 
 test.each([
   ['7', '5', null, []],
@@ -19,9 +24,12 @@ test.each([
   ['-1', '1.', null, ['hour', 'minute']],
   ['0', '30', 'am', ['hour']],
   ['13', '30', 'pm', ['hour']],
-])('hour "%s", minute "%s" and period %s have the invalid parts %j', (hour, minute, period, expected) => {
-  expect(listInvalidParts({ hour, minute, period })).toEqual(expected);
-});
+])(
+  'hour "%s", minute "%s" and period %s have the invalid parts %j',
+  (hour, minute, period, expected) => {
+    expect(listInvalidParts({ hour, minute, period })).toEqual(expected);
+  },
+);
 
 test.each([
   ['23:30', 'hour', 1, '00:30'],

@@ -5,6 +5,7 @@ import type { DateData } from 'react-native-calendars';
 import { useLocale } from '../../hooks/useLocale';
 import type { LocalDate } from '../../types/time';
 import { DayCell } from './DayCell';
+import { WeekdayInitials } from './WeekdayInitials';
 
 interface MonthGridProps {
   firstDate: LocalDate;
@@ -29,18 +30,21 @@ export function MonthGrid({ firstDate, selectedDate, busyDates, onSelect }: Mont
     [selectedDate]: { selected: true, marked: busyDates.includes(selectedDate) },
   };
   return (
-    <Calendar
-      key={firstDate}
-      current={firstDate}
-      firstDay={firstWeekday}
-      hideExtraDays
-      markedDates={markedDates}
-      onDayPress={selectDay}
-      customHeader={EmptyHeader}
-      dayComponent={DayCell}
-      theme={CALENDAR_THEME}
-      style={styles.grid}
-    />
+    <>
+      <WeekdayInitials />
+      <Calendar
+        key={firstDate}
+        current={firstDate}
+        firstDay={firstWeekday}
+        hideExtraDays
+        markedDates={markedDates}
+        onDayPress={selectDay}
+        customHeader={EmptyHeader}
+        dayComponent={DayCell}
+        theme={CALENDAR_THEME}
+        style={styles.grid}
+      />
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../hooks/useAppTheme';
+import { useAppTheme, useMotionDuration } from '../../hooks/useAppTheme';
 import { Icon } from '../UI/Icon';
 import { PressableArea } from '../UI/PressableArea';
 import { Typography } from '../UI/Typography';
@@ -23,7 +23,10 @@ const OUTER_RING_SCALE = 1.7;
 
 function LevelRing({ level, minScale, maxScale }: LevelRingProps) {
   const { colors } = useAppTheme();
-  const scale = level.interpolate({ inputRange: [0, 1], outputRange: [minScale, maxScale] });
+  const isMotionReduced = useMotionDuration() === 0;
+  const scale = isMotionReduced
+    ? minScale
+    : level.interpolate({ inputRange: [0, 1], outputRange: [minScale, maxScale] });
   return (
     <Animated.View
       testID="level-ring"

@@ -15,9 +15,7 @@ export function CaptureComposer({ onType, onSpeak }: CaptureComposerProps) {
   return (
     <ComposerPill>
       <PressableArea aria-label={t('home.capture')} onPress={() => onType()} style={styles.prompt}>
-        <Typography tone="muted" numberOfLines={1}>
-          {t('home.capturePlaceholder')}
-        </Typography>
+        <Typography tone="muted">{t('home.capturePlaceholder')}</Typography>
       </PressableArea>
       <RoundButton
         icon="mic"

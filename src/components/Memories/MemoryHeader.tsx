@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CATEGORY_ICONS } from '../../constants/icons';
-import { SPACE } from '../../constants/theme';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import type { MemoryChanges } from '../../rules/memories/editFields';
 import type { SortingStatus } from '../../rules/memories/sortingStatus';
 import { CATEGORIES, PRIORITIES } from '../../types/memory';
@@ -25,6 +26,7 @@ interface MemoryHeaderProps {
 
 export function MemoryHeader({ memory, status, onEditText, onChange }: MemoryHeaderProps) {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const [openDialog, setOpenDialog] = useState<'category' | 'priority' | null>(null);
   const categoryLabel = t(`common.categories.${memory.category}`);
   const priorityLabel = t(`common.priorities.${memory.priority}`);
@@ -44,8 +46,8 @@ export function MemoryHeader({ memory, status, onEditText, onChange }: MemoryHea
         <Typography variant="screenTitle" role="heading" style={styles.title}>
           {memory.title}
         </Typography>
-        <View style={styles.editIcon}>
-          <Icon name="create-outline" size={24} />
+        <View style={[styles.editIcon, { backgroundColor: colors.surfaceVariant }]}>
+          <Icon name="create-outline" size={18} />
         </View>
       </PressableArea>
       <PressableArea
@@ -106,10 +108,11 @@ const styles = StyleSheet.create({
   titleButton: {
     flexDirection: 'row',
     alignItems: 'flex-start',
+    justifyContent: 'flex-start',
     gap: SPACE.m,
     paddingBottom: SPACE.s,
   },
-  editIcon: { paddingTop: SPACE.xs },
-  title: { flex: 1 },
+  editIcon: { padding: SPACE.s, borderRadius: RADIUS.pill },
+  title: { flexShrink: 1 },
   summaryButton: { paddingBottom: SPACE.s },
 });

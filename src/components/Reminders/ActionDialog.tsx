@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../constants/icons';
+import { SPACE } from '../../constants/theme';
 import { DialogFrame } from '../UI/DialogFrame';
 import { ListRow } from '../UI/ListRow';
 import { PillButton } from '../UI/PillButton';
@@ -30,7 +31,7 @@ export function ActionDialog({ title, details, mainAction, actions, onClose }: A
   );
   return (
     <DialogFrame title={title} onDismiss={onClose} buttons={buttons}>
-      <View>
+      <View style={styles.details}>
         {details.map((detail) => (
           <Typography key={detail} tone="muted">
             {detail}
@@ -45,3 +46,5 @@ export function ActionDialog({ title, details, mainAction, actions, onClose }: A
     </DialogFrame>
   );
 }
+
+const styles = StyleSheet.create({ details: { marginTop: -SPACE.m, marginBottom: -SPACE.s } });

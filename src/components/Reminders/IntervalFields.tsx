@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { REPEAT_LIMITS } from '../../rules/reminders/repeatPattern';
 import { changeUnit, setCountsFromCompletion } from '../../rules/reminders/scheduleForm';
 import { REPEAT_UNITS } from '../../types/repeatPattern';
@@ -17,7 +18,7 @@ interface IntervalFieldsProps {
 export function IntervalFields({ pattern, onChange }: IntervalFieldsProps) {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={styles.fields}>
       <NumberField
         label={t('reminders.editor.interval')}
         initialValue={pattern.interval}
@@ -42,3 +43,5 @@ export function IntervalFields({ pattern, onChange }: IntervalFieldsProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.xs } });

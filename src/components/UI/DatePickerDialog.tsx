@@ -7,7 +7,6 @@ import { getFirstDateOfMonth } from '../../rules/time/pickerValues';
 import type { LocalDate } from '../../types/time';
 import { capitaliseFirstLetter } from '../../utils/text';
 import { MonthGrid } from '../Calendar/MonthGrid';
-import { WeekdayInitials } from '../Calendar/WeekdayInitials';
 import { MonthList } from '../Pickers/MonthList';
 import { PeriodStepper } from '../Pickers/PeriodStepper';
 import { PickerDialog } from '../Pickers/PickerDialog';
@@ -63,15 +62,12 @@ export function DatePickerDialog({ date, onSelect, onClose }: DatePickerDialogPr
           {isYearView ? (
             <MonthList firstDate={firstDate} onSelect={showMonth} />
           ) : (
-            <>
-              <WeekdayInitials />
-              <MonthGrid
-                firstDate={firstDate}
-                selectedDate={selectedDate}
-                busyDates={[]}
-                onSelect={setSelectedDate}
-              />
-            </>
+            <MonthGrid
+              firstDate={firstDate}
+              selectedDate={selectedDate}
+              busyDates={[]}
+              onSelect={setSelectedDate}
+            />
           )}
         </View>
       </View>

@@ -15,18 +15,15 @@ export function DialogHost({ children }: PropsWithChildren) {
     setDialogIds((ids) => [...ids, dialogId]);
     return () => setDialogIds((ids) => ids.filter((id) => id !== dialogId));
   }, []);
-  const topDialogId = dialogIds.at(-1);
-  const stack = useMemo(() => ({ topDialogId, pushDialog }), [pushDialog, topDialogId]);
+  const stack = useMemo(() => ({ dialogIds, pushDialog }), [dialogIds, pushDialog]);
 
   return (
     <DialogStackContext value={stack}>
       <Portal.Host>
-        <FocusLayer isCovered={topDialogId !== undefined} style={styles.screens}>
+        <FocusLayer isCovered={dialogIds.length > 0} style={StyleSheet.absoluteFill}>
           {children}
         </FocusLayer>
       </Portal.Host>
     </DialogStackContext>
   );
 }
-
-const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -16,7 +16,7 @@ interface DialogOverlayProps extends PropsWithChildren {
 /** Covers the screen, and lays `children` out inside the safe area and above the keyboard. */
 export function DialogOverlay({ onDismiss, children }: DialogOverlayProps) {
   const { colors } = useAppTheme();
-  const { isTopDialog } = useDialogRegistration();
+  const { isCovered } = useDialogRegistration();
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   const handleBackPress = useEffectEvent(() => {
@@ -30,7 +30,7 @@ export function DialogOverlay({ onDismiss, children }: DialogOverlayProps) {
 
   return (
     <Portal>
-      <FocusLayer isCovered={!isTopDialog} style={StyleSheet.absoluteFill}>
+      <FocusLayer isCovered={isCovered} style={StyleSheet.absoluteFill}>
         <FadeInView
           onAccessibilityEscape={onDismiss}
           onKeyUp={({ nativeEvent }) => nativeEvent.key === 'Escape' && onDismiss()}

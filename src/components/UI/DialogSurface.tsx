@@ -96,7 +96,8 @@ const styles = StyleSheet.create({
   footer: {
     gap: SPACE.xs,
     paddingHorizontal: SPACE.gutter,
-    paddingVertical: SPACE.m,
+    paddingTop: SPACE.m,
+    paddingBottom: SPACE.l,
     borderTopWidth: 1,
   },
   buttons: { gap: 6 },

@@ -5,7 +5,7 @@ import { useMotionDuration } from '../../hooks/useAppTheme';
 
 export function FadeInView({ style, ...rest }: ViewProps) {
   const duration = useMotionDuration();
-  const [opacity] = useState(() => new Animated.Value(0));
+  const [opacity] = useState(() => new Animated.Value(duration === 0 ? 1 : 0));
   useEffect(() => {
     Animated.timing(opacity, { toValue: 1, duration, useNativeDriver: true }).start();
   }, [duration, opacity]);

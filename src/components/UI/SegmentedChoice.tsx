@@ -20,8 +20,9 @@ export function SegmentedChoice<Value extends string>(props: SegmentedChoiceProp
   const { label, isLabelHidden, values, selectedValue, getLabel, onSelect } = props;
   const { colors } = useAppTheme();
   const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
-  // Every label that fits this share of the row gives its button the same width.
-  const minWidth = `${(100 + GAP_PERCENTAGE) / values.length - GAP_PERCENTAGE}%` as const;
+  // Every label that fits this share of the row gives its button the same width. The shares total
+  // just under 100%, so that rounding cannot wrap the row.
+  const minWidth = `${(99.9 + GAP_PERCENTAGE) / values.length - GAP_PERCENTAGE}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {!isLabelHidden && <Typography variant="label">{label}</Typography>}
@@ -56,11 +57,11 @@ const styles = StyleSheet.create({
   segments: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.xs,
+    columnGap: `${GAP_PERCENTAGE}%`,
     rowGap: SPACE.s,
   },
   segment: {
+    flexGrow: 1,
     maxWidth: '100%',
     alignItems: 'center',
     paddingHorizontal: SPACE.s,

@@ -5,7 +5,7 @@ export function doubleTextSize(page: Page): Promise<void> {
   return page.evaluate(() => {
     const textElements = [...document.querySelectorAll<HTMLElement>('.preview-phone *')].filter(
       (element) =>
-        element.matches('input, textarea, [dir]') &&
+        element.matches('input, textarea, span, [dir]') &&
         !element.hasAttribute('data-is-doubled') &&
         !getComputedStyle(element).fontFamily.includes('Ionicons'),
     );

@@ -13,8 +13,8 @@ export async function tourLists(context: TourContext) {
 
   await pressButton('home.toBuy');
   await inspectScreen('to buy', t('shopping.aisles.produce'));
-  await pressRow('Milk');
-  await inspectDialog('Milk');
+  await pressRow('Nappies');
+  await inspectDialog('Nappies');
   await pressButton('shopping.aisleOrder.title');
   await inspectDialog(t('shopping.aisleOrder.title'));
   await pressButton('common.back');

@@ -86,8 +86,7 @@ export async function tourLongText(context: TourContext) {
     ],
     reminders: [],
   });
-  await page.goto('/');
-  await pressButton('common.skip');
+  await openSampleHousehold(page);
   await context.connectProvider();
   await pressButton('home.capture');
   await fillField('capture.fieldLabel', LONG_URL);

@@ -1,4 +1,5 @@
 import {
+  openSampleHousehold,
   setDatabaseFault,
   setMicrophonePermission,
   setScreenCrash,
@@ -6,7 +7,7 @@ import {
 } from '../preview';
 import type { TourContext } from './tourContext';
 
-export async function tourFreshInstall(context: TourContext) {
+async function visitEmptyScreens(context: TourContext) {
   const { page, t, pressButton, inspectScreen } = context;
   await page.goto('/');
   for (const slide of ['intro', 'notifications', 'ai']) {
@@ -29,10 +30,8 @@ export async function tourFreshInstall(context: TourContext) {
   }
 }
 
-export async function tourCapture(context: TourContext) {
+async function captureFirstThought(context: TourContext) {
   const { page, t, pressButton, fillField, inspectScreen, inspectDialog } = context;
-  await page.goto('/');
-  await pressButton('common.skip');
   await pressButton('home.capture');
   await setSpeechSupport(page, 'downloadable');
   await pressButton('dictation.start');
@@ -51,10 +50,14 @@ export async function tourCapture(context: TourContext) {
   await inspectScreen('home with a banner', t('sorting.offer'));
 }
 
+export async function tourFreshInstall(context: TourContext) {
+  await visitEmptyScreens(context);
+  await captureFirstThought(context);
+}
+
 export async function tourRecovery(context: TourContext) {
   const { page, locale, t, pressButton, inspectScreen, inspectDialog } = context;
-  await page.goto('/');
-  await pressButton('common.skip');
+  await openSampleHousehold(page);
   await pressButton('home.settings');
   // The crash comes from an invalid English language tag, which another language does not use.
   if (locale.startsWith('en')) {

@@ -4,14 +4,14 @@ import type { AiServer } from '../../../support/aiServer';
 import { getButton, getField } from '../actions';
 
 /** Called once the screen or dialog `viewName` is visible. */
-export type InspectView = (viewName: string) => Promise<void>;
+type InspectView = (viewName: string) => Promise<void>;
 
 export interface TourOptions {
   page: Page;
   aiServer: AiServer;
   /** The language tag of the browser. */
   locale: string;
-  inspectView: InspectView;
+  inspectView?: InspectView;
 }
 
 export type TourContext = ReturnType<typeof createTourContext>;
@@ -27,14 +27,14 @@ export function createTourContext({ page, aiServer, locale, inspectView }: TourO
 
   async function inspectScreen(viewName: string, expectedText: string | RegExp) {
     await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-    await inspectView(viewName);
+    await inspectView?.(viewName);
   }
 
   /** Inspects the dialog named `title`, runs `interact` and closes the dialog with Escape. */
   async function inspectDialog(title: string, interact?: () => Promise<void>) {
     const dialog = page.getByRole('dialog', { name: title });
     await dialog.waitFor();
-    await inspectView(`dialog: ${title}`);
+    await inspectView?.(`dialog: ${title}`);
     await interact?.();
     await dialog.press('Escape');
     await dialog.waitFor({ state: 'hidden' });
