@@ -10,9 +10,15 @@ const TEXT_COLOURS = { light: 'rgb(0, 0, 0)', dark: 'rgb(242, 242, 247)' };
 test.use({ reducedMotion: 'reduce' });
 test.slow();
 
+/** Chromium drops the change event if a render reads the media query first, so this retries. */
 async function setTheme(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  await expect(page.locator('h1').first()).toHaveCSS('color', TEXT_COLOURS[colorScheme]);
+  const heading = page.locator('h1').first();
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await expect(heading).toHaveCSS('color', TEXT_COLOURS[colorScheme], { timeout: 3000 });
+  }).toPass();
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {

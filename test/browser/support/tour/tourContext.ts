@@ -52,7 +52,7 @@ export function createTourContext({ page, aiServer, locale, inspectView }: TourO
     await pressRow(t('settings.sorting.ai'));
     await fillProviderForm();
     await pressButton('ai.form.save');
-    await getButton(page, t('ai.removal.open')).waitFor();
+    await page.getByText(t('ai.form.saved')).waitFor();
     await pressButton('common.back');
     await pressButton('common.back');
   }
