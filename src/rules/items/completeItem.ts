@@ -1,7 +1,7 @@
 import type { ChecklistItem } from '../../types/memory';
 import type { EditContext, MemoryRecord } from '../../types/record';
 import type { Occurrence, OccurrenceReference, Reminder } from '../../types/reminder';
-import type { CurrentTime } from '../../types/time';
+import type { CurrentTime, Instant } from '../../types/time';
 import { removeDuplicates } from '../../utils/collections';
 import {
   completeOccurrence,
@@ -9,39 +9,58 @@ import {
   setItemDoneAt,
   skipOccurrence,
 } from '../reminders/editOccurrences';
-import { findMissedOccurrence, findNextOccurrence } from '../reminders/occurrences';
+import {
+  findMissedOccurrence,
+  findNextOccurrence,
+  isNearlyDue,
+  listRecentSkips,
+} from '../reminders/occurrences';
 import { compareFireTimes } from '../reminders/series';
 import { getTodayRange } from '../time/zones';
 
-/**
- * Chooses the one occurrence of `reminders` that a completion answers: the missed one, unless it
- * is from an earlier day and today's is closer in time.
- */
-function findCurrentOccurrence(
+type Candidate = OccurrenceReference & Pick<Occurrence, 'fireAt' | 'status'>;
+
+function listCandidates(
   reminders: Reminder[],
+  findOccurrences: (reminder: Reminder, time: CurrentTime) => Occurrence[] | Occurrence | null,
   time: CurrentTime,
-): OccurrenceReference | undefined {
-  function listCandidates(find: (reminder: Reminder, time: CurrentTime) => Occurrence | null) {
-    const candidates = reminders.flatMap((reminder) => {
-      const occurrence = find(reminder, time);
-      if (!occurrence) return [];
-      return { reminderId: reminder.id, occurrenceKey: occurrence.key, fireAt: occurrence.fireAt };
-    });
-    return candidates.sort(compareFireTimes);
+): Candidate[] {
+  const candidates = reminders.flatMap((reminder) =>
+    [findOccurrences(reminder, time) ?? []].flat().map(({ key, fireAt, status }) => ({
+      reminderId: reminder.id,
+      occurrenceKey: key,
+      fireAt,
+      status,
+    })),
+  );
+  return candidates.sort(compareFireTimes);
+}
+
+/** Of two that are equally near to `now`, it returns the first. */
+function findNearest(candidates: Candidate[], now: Instant): Candidate | undefined {
+  const getDistance = ({ fireAt }: Candidate) => Math.abs(Date.parse(fireAt) - Date.parse(now));
+  return [...candidates].sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+/**
+ * Chooses the one occurrence of `reminders` that a completion answers: the nearest of the missed,
+ * the skipped and the next one. A missed one yields only to one that is today's or nearly due.
+ */
+function findCurrentOccurrence(reminders: Reminder[], time: CurrentTime): Candidate | undefined {
+  const missed = listCandidates(reminders, findMissedOccurrence, time).at(-1);
+  const upcoming = listCandidates(reminders, findNextOccurrence, time);
+  if (!missed) {
+    const skipped = listCandidates(reminders, listRecentSkips, time);
+    return findNearest([...skipped, ...upcoming], time.now);
   }
-
-  const missed = listCandidates(findMissedOccurrence).at(-1);
-  const [next] = listCandidates(findNextOccurrence);
-  if (!missed || !next) return missed ?? next;
-
-  const today = getTodayRange(time);
-  const nowMs = Date.parse(time.now);
-  const isNextCloser = Date.parse(next.fireAt) - nowMs < nowMs - Date.parse(missed.fireAt);
-  return missed.fireAt < today.start && next.fireAt < today.end && isNextCloser ? next : missed;
+  const imminent = upcoming.filter(
+    ({ fireAt }) => fireAt < getTodayRange(time).end || isNearlyDue(fireAt, time.now),
+  );
+  return findNearest([missed, ...imminent], time.now);
 }
 
 // The repeats form one group, so that completing a morning dose never silences the evening's.
-function listOccurrencesToSilence(reminders: Reminder[], time: CurrentTime): OccurrenceReference[] {
+function listOccurrencesToSilence(reminders: Reminder[], time: CurrentTime): Candidate[] {
   const repeats = reminders.filter((reminder) => reminder.repeat);
   const oneOffs = reminders.filter((reminder) => !reminder.repeat);
   const groups = [repeats, ...oneOffs.map((reminder) => [reminder])];
@@ -87,8 +106,9 @@ export function setItemDone(
   let changed = record;
   if (done) {
     const linkedReminders = record.reminders.filter((reminder) => reminder.itemId === itemId);
-    for (const reference of listOccurrencesToSilence(linkedReminders, context)) {
-      changed = completeOccurrence(changed, reference, context);
+    for (const candidate of listOccurrencesToSilence(linkedReminders, context)) {
+      if (candidate.status === 'skipped') changed = restoreOccurrence(changed, candidate, context);
+      changed = completeOccurrence(changed, candidate, context);
     }
     changed = skipMissedOccurrences(changed, itemId, context);
   } else {

@@ -79,15 +79,26 @@ export function getAdvanceNoticeTime(
   return toInstant(joinDateAndTime(previousDate, DAY_PART_TIMES.evening), timeZone);
 }
 
+/** Returns the time that advance notices announce. A snooze delays an alert, not its event. */
+export function getEventTime(
+  { key, fireAt, rescheduledBy }: Occurrence,
+  timeZone: string,
+): Instant {
+  if (rescheduledBy !== 'snoozed') return fireAt;
+  const regularTime = key.endsWith('Z') ? key : toInstant(key, timeZone);
+  return regularTime < fireAt ? regularTime : fireAt;
+}
+
 /** A day with several occurrences has one notice on the evening before, for the first of them. */
 function listAdvanceAlerts(listed: ListedReminder, end: Instant, time: CurrentTime): Alert[] {
   const { advanceNotices } = listed.reminder;
   if (advanceNotices.length === 0) return [];
   const alerts = listOccurrences(listed.reminder, { start: time.now, end }, time)
-    .filter(({ status, rescheduledBy }) => status === 'upcoming' && rescheduledBy !== 'snoozed')
+    .filter(({ status }) => status === 'upcoming')
     .flatMap((occurrence) =>
       advanceNotices.map((advanceNotice) => {
-        const fireAt = getAdvanceNoticeTime(advanceNotice, occurrence.fireAt, time.timeZone);
+        const eventTime = getEventTime(occurrence, time.timeZone);
+        const fireAt = getAdvanceNoticeTime(advanceNotice, eventTime, time.timeZone);
         return { ...listed, occurrence, advanceNotice, fireAt };
       }),
     )

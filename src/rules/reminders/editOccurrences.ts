@@ -10,6 +10,7 @@ import type {
 import type { CurrentTime, Instant } from '../../types/time';
 import { addMilliseconds } from '../time/calendar';
 import { changeReminder, editReminder, getReminderFields } from './editReminders';
+import { updateLinkedDueDate } from './linkedDueDate';
 import { findOccurrence, isAnswered } from './occurrences';
 import { applyAnswer, revertAnswer, setOverride } from './overrides';
 import { refreshReminder } from './refreshReminder';
@@ -82,7 +83,8 @@ function rescheduleOccurrence(
   const rescheduled = changeReminder(record, target.reminder.id, (reminder) =>
     setOverride({ ...reminder, state: 'scheduled' }, override, context),
   );
-  return logAction(rescheduled, target, change.action, context);
+  const logged = logAction(rescheduled, target, change.action, context);
+  return updateLinkedDueDate(logged, target.reminder, context);
 }
 
 /** Marks an occurrence as done. The missed or the next one also completes the linked item. */
@@ -107,10 +109,16 @@ export function skipOccurrence(
 ): MemoryRecord {
   const target = findTarget(record, reference, context);
   if (!target || isAnswered(target.occurrence)) return record;
-  return answerOccurrence(record, target, 'skipped', context);
+  const skipped = answerOccurrence(record, target, 'skipped', context);
+  return updateLinkedDueDate(skipped, target.reminder, context);
 }
 
-/** Delays an occurrence by `minutes` from now, or from its own time if that is later. */
+/** Returns `minutes` from `now`, or from the time of `occurrence` if that is later. */
+export function getSnoozeTime({ fireAt }: Occurrence, minutes: number, now: Instant): Instant {
+  return addMilliseconds(fireAt > now ? fireAt : now, minutes * MINUTE_MS);
+}
+
+/** Delays the alert of an occurrence until `getSnoozeTime`. */
 export function snoozeOccurrence(
   record: MemoryRecord,
   reference: OccurrenceReference,
@@ -119,9 +127,12 @@ export function snoozeOccurrence(
 ): MemoryRecord {
   const target = findTarget(record, reference, context);
   if (!target || isAnswered(target.occurrence)) return record;
-  const from = target.occurrence.fireAt > context.now ? target.occurrence.fireAt : context.now;
-  const fireAt = addMilliseconds(from, minutes * MINUTE_MS);
-  return rescheduleOccurrence(record, target, { action: 'snoozed', fireAt }, context);
+  const { occurrence } = target;
+  const fireAt = getSnoozeTime(occurrence, minutes, context.now);
+  // As `snoozed`, a moved occurrence would get the advance notices of its regular time.
+  const staysMoved = occurrence.rescheduledBy === 'moved' && occurrence.status === 'upcoming';
+  const action = staysMoved ? 'moved' : 'snoozed';
+  return rescheduleOccurrence(record, target, { action, fireAt }, context);
 }
 
 /** Moves one occurrence of a repeat, or a one-off reminder, to `fireAt`. */
@@ -146,19 +157,21 @@ export function restoreOccurrence(
   { reminderId, occurrenceKey }: OccurrenceReference,
   time: CurrentTime,
 ): MemoryRecord {
+  const reminder = record.reminders.find(({ id }) => id === reminderId);
   const answer = record.log.find(
     (entry) =>
       entry.reminderId === reminderId &&
       entry.occurrenceKey === occurrenceKey &&
       (entry.action === 'done' || entry.action === 'skipped'),
   );
-  const restored = changeReminder(record, reminderId, (reminder) => {
-    const isStoppedRepeat = reminder.repeat !== null && reminder.state === 'cancelled';
-    return isStoppedRepeat ? reminder : revertAnswer(reminder, occurrenceKey, time);
+  const restored = changeReminder(record, reminderId, (answered) => {
+    const isStoppedRepeat = answered.repeat !== null && answered.state === 'cancelled';
+    return isStoppedRepeat ? answered : revertAnswer(answered, occurrenceKey, time);
   });
   const withoutAnswer = { ...restored, log: record.log.filter((entry) => entry !== answer) };
   const hasCompletedItem =
     answer?.action === 'done' &&
     record.items.some(({ id, doneAt }) => id === answer.itemId && doneAt === answer.recordedAt);
-  return hasCompletedItem ? setItemDoneAt(withoutAnswer, answer.itemId, null) : withoutAnswer;
+  if (hasCompletedItem) return setItemDoneAt(withoutAnswer, answer.itemId, null);
+  return reminder ? updateLinkedDueDate(withoutAnswer, reminder, time) : withoutAnswer;
 }

@@ -8,7 +8,10 @@ import type { CurrentTime, Instant } from '../../types/time';
 import { updateById } from '../../utils/collections';
 import { validateText } from '../memories/validation';
 import { rejectReminder } from '../merging/rejectSuggestions';
+import { addMilliseconds } from '../time/calendar';
 import { getTodayRange, toInstant, toLocalDateTime } from '../time/zones';
+import { continueCourse } from './continueCourse';
+import { updateLinkedDueDate } from './linkedDueDate';
 import { findMissedOccurrence } from './occurrences';
 import { setOverride } from './overrides';
 import { parseRepeat } from './parseRepeat';
@@ -107,6 +110,23 @@ export function addReminder(
   return { ...record, reminders: [...record.reminders, reminder] };
 }
 
+/** Gives `reminder` the fields and the schedule of `created`, and carries its answers over. */
+function replaceSchedule(reminder: Reminder, created: Reminder, time: CurrentTime): Reminder {
+  const { id, proposedAt, notificationId } = reminder;
+  const edited: Reminder = { ...created, id, proposedAt, notificationId, state: 'scheduled' };
+  const course = continueCourse(reminder, edited.repeat, time);
+  if (course) {
+    const { resumesAt, ...schedule } = course;
+    return settleNewSchedule({ ...edited, ...schedule }, addMilliseconds(resumesAt, -1), time);
+  }
+
+  const overrides = transferOverrides(reminder, edited.repeat, time);
+  // Moving today's dose to a time that has passed must leave it missed, not drop it.
+  const isStillRepeating = reminder.repeat !== null && edited.repeat !== null;
+  const activeSince = isStillRepeating ? getTodayRange(time).start : time.now;
+  return settleNewSchedule({ ...edited, overrides }, activeSince, time);
+}
+
 /** Replaces a reminder's fields. For a repeat, `fields.fireAt` is the start of the whole series. */
 export function editReminder(
   record: MemoryRecord,
@@ -115,31 +135,20 @@ export function editReminder(
   context: EditContext,
 ): MemoryRecord {
   const created = createReminder(record.memory, fields, 'user', context);
+  const reminder = record.reminders.find(({ id }) => id === reminderId);
   // An AI result can remove the reminder while its editor is open.
-  if (!record.reminders.some(({ id }) => id === reminderId)) {
-    return { ...record, reminders: [...record.reminders, created] };
-  }
-  return changeReminder(record, reminderId, (reminder) => {
-    const { id, proposedAt, notificationId } = reminder;
-    const { label, itemId, advanceNotices } = created;
-    const previous = getReminderFields(reminder, context.timeZone);
-    if (previous.fireAt === fields.fireAt && isSameRepeat(previous.repeat, fields.repeat)) {
-      return { ...reminder, label, itemId, advanceNotices };
-    }
-    const overrides = transferOverrides(reminder, created.repeat, context);
-    const edited: Reminder = {
-      ...created,
-      id,
-      proposedAt,
-      notificationId,
-      overrides,
-      state: 'scheduled',
-    };
-    // Moving today's dose to a time that has passed must leave it missed, not drop it.
-    const isStillRepeating = reminder.repeat !== null && edited.repeat !== null;
-    const activeSince = isStillRepeating ? getTodayRange(context).start : context.now;
-    return settleNewSchedule(edited, activeSince, context);
-  });
+  if (!reminder) return { ...record, reminders: [...record.reminders, created] };
+
+  const { label, itemId, advanceNotices } = created;
+  const previous = getReminderFields(reminder, context.timeZone);
+  const hasSameSchedule =
+    previous.fireAt === fields.fireAt && isSameRepeat(previous.repeat, fields.repeat);
+  const edited = changeReminder(record, reminderId, () =>
+    hasSameSchedule
+      ? { ...reminder, label, itemId, advanceNotices }
+      : replaceSchedule(reminder, created, context),
+  );
+  return updateLinkedDueDate(edited, reminder, context);
 }
 
 /** Silences every remaining occurrence and keeps the reminder on its memory. */

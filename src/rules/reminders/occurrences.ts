@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../constants/durations';
 import type {
   Occurrence,
   OccurrenceOverride,
@@ -9,6 +10,8 @@ import { addMilliseconds } from '../time/calendar';
 import { compareFireTimes, createSeries } from './series';
 import type { Series, Slot } from './series';
 import { takeFirst } from './takeFirst';
+
+const NEARLY_DUE_MS = HOUR_MS;
 
 function applyOverride(
   slot: Slot,
@@ -119,6 +122,42 @@ export function findMissedOccurrence(reminder: Reminder, time: CurrentTime): Occ
   return occurrences.filter(({ status }) => status === 'missed').at(-1) ?? null;
 }
 
+/** Lists a repeat's skipped occurrences from the latest that has passed to the next that fires. */
+export function listRecentSkips(reminder: Reminder, time: CurrentTime): Occurrence[] {
+  const series = createSeries(reminder.repeat, time.timeZone);
+  if (!series) return [];
+  const start = series.findLatest(time.now)?.fireAt ?? time.now;
+  const skipped: Occurrence[] = [];
+  for (const occurrence of iterateOccurrences(reminder, start, time)) {
+    if (occurrence.status === 'upcoming') break;
+    if (occurrence.status === 'skipped') skipped.push(occurrence);
+  }
+  return skipped;
+}
+
+/** Counts the unanswered occurrences directly before the one with `key`, up to `maxCount`. */
+export function countEarlierUnanswered(
+  reminder: Reminder,
+  key: string,
+  maxCount: number,
+  timeZone: string,
+): number {
+  const series = createSeries(reminder.repeat, timeZone);
+  const answeredKeys = listAnsweredKeys(reminder);
+  let slot = series?.findByKey(key);
+  for (let count = 0; count < maxCount; count += 1) {
+    slot = slot && series?.findLatest(addMilliseconds(slot.fireAt, -1));
+    if (!slot || answeredKeys.includes(slot.key)) return count;
+  }
+  return maxCount;
+}
+
+export function listAnsweredKeys({ overrides }: Reminder): string[] {
+  return overrides
+    .filter(({ action }) => action === 'done' || action === 'skipped')
+    .map(({ occurrenceKey }) => occurrenceKey);
+}
+
 export function findOccurrence(
   reminder: Reminder,
   key: string,
@@ -141,4 +180,8 @@ export function findDisplayedOccurrence(reminder: Reminder, time: CurrentTime): 
 
 export function isAnswered({ status }: Occurrence): boolean {
   return status === 'done' || status === 'skipped';
+}
+
+export function isNearlyDue(fireAt: Instant, now: Instant): boolean {
+  return fireAt <= addMilliseconds(now, NEARLY_DUE_MS);
 }

@@ -1,4 +1,3 @@
-import { setItemDone } from '../../../src/rules/items/completeItem';
 import {
   completeOccurrence,
   moveOccurrence,
@@ -12,16 +11,8 @@ import {
   getReminderFields,
   resumeReminder,
 } from '../../../src/rules/reminders/editReminders';
-import {
-  findDisplayedOccurrence,
-  listNextOccurrences,
-} from '../../../src/rules/reminders/occurrences';
+import { findDisplayedOccurrence } from '../../../src/rules/reminders/occurrences';
 import { refreshRecord } from '../../../src/rules/reminders/refreshRecord';
-import {
-  changeTimesOfDay,
-  createScheduleForm,
-  readSchedule,
-} from '../../../src/rules/reminders/scheduleForm';
 import { buildEditContext } from '../../support/builders';
 import {
   BINS_NOTE,
@@ -31,6 +22,7 @@ import {
   COURSE_NOTE,
   PLUMBER_NOTE,
 } from '../../support/reminderBuilders';
+import { buildContextAt, getReference, listNextTimes, tickItem } from './recordActions';
 
 const FILTER_NOTE = buildChoreNote(
   'Change the filter',
@@ -38,31 +30,6 @@ const FILTER_NOTE = buildChoreNote(
   buildRepeat('FREQ=MONTHLY;INTERVAL=3', { fromCompletion: true }),
 );
 const context = buildEditContext();
-
-const buildContextAt = (time) => buildEditContext({ now: `2027-${time}:00.000Z` });
-const getReference = ({ reminders }, occurrenceKey) => ({
-  reminderId: reminders[0].id,
-  occurrenceKey,
-});
-const tickItem = (record, editContext, done = true) =>
-  setItemDone(record, record.items[0].id, done, editContext);
-
-function listNextTimes({ reminders }, count, time = context) {
-  return listNextOccurrences(reminders[0], count, time).map(({ fireAt }) => fireAt.slice(5, 16));
-}
-
-function adjustTimes(record, times, editContext) {
-  const [reminder] = record.reminders;
-  const { timeZone } = editContext;
-  const fields = getReminderFields(reminder, timeZone);
-  const form = changeTimesOfDay(createScheduleForm(fields, timeZone), times, editContext);
-  return editReminder(
-    record,
-    reminder.id,
-    { ...fields, ...readSchedule(form, fields, timeZone) },
-    editContext,
-  );
-}
 
 test('skipping one occurrence leaves the others', () => {
   const record = buildOrganisedRecord(BINS_NOTE);
@@ -125,7 +92,13 @@ test.each([
   ['only the next occurrence', BINS_NOTE, '01-12T17:00', ['01-19T19:00']],
   ['the missed occurrence and not the next', BINS_NOTE, '01-13T07:00', ['01-19T19:00']],
   ['today’s occurrence when last week’s was missed', BINS_NOTE, '01-19T17:00', ['01-26T19:00']],
-  ['a late dose and not the next one', COURSE_NOTE, '01-07T19:00', ['01-07T20:00']],
+  ['a late dose and not the next one', COURSE_NOTE, '01-07T16:30', ['01-07T20:00']],
+  [
+    'the next dose when it is nearer than the missed one',
+    COURSE_NOTE,
+    '01-08T13:54',
+    ['01-08T20:00'],
+  ],
   ['the wait since completion, which restarts', FILTER_NOTE, '01-31T12:00', ['04-30T08:00']],
 ])('a tick answers %s', (_, note, time, expectedNextTimes) => {
   const editContext = buildContextAt(time);
@@ -176,33 +149,6 @@ test.each([
     expect(refreshRecord(ticked, buildContextAt(reopeningTime)).items[0].done).toBe(false);
   },
 );
-
-test.each(['13:00', '15:00'])(
-  'moving a given dose’s time to %s neither repeats nor adds a dose',
-  (time) => {
-    const editContext = buildContextAt('01-07T14:05');
-    const ticked = tickItem(buildOrganisedRecord(COURSE_NOTE), editContext);
-
-    const { reminders } = adjustTimes(ticked, ['08:00', time, '20:00'], editContext);
-
-    expect(findDisplayedOccurrence(reminders[0], editContext)).toMatchObject({
-      key: '2027-01-07T20:00',
-      dose: { number: 2, count: 21 },
-    });
-  },
-);
-
-test('moving a dose that was not given to a time that has passed leaves it missed', () => {
-  const times = ['08:00', '13:00', '20:00'];
-
-  const { reminders } = adjustTimes(
-    buildOrganisedRecord(COURSE_NOTE),
-    times,
-    buildContextAt('01-08T13:30'),
-  );
-
-  expect(reminders[0].missedAt).toBe('2027-01-08T13:00:00.000Z');
-});
 
 test('the overrides of a long-running repeat stay bounded', () => {
   let record = buildOrganisedRecord(BINS_NOTE);

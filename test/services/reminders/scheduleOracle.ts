@@ -58,6 +58,10 @@ function parseLocal(local: string, timeZone: string): number {
   return candidates.find((ms) => ms + getOffsetMs(ms, timeZone) === wallMs) ?? candidates[0];
 }
 
+export function parseKey(key: string, timeZone: string): number {
+  return key.endsWith('Z') ? Date.parse(key) : parseLocal(key, timeZone);
+}
+
 function isSelectedDay({ kind, interval, weekdays }: Schedule, first: Date, dayIndex: number) {
   const day = new Date(first.getTime() + dayIndex * DAY_MS);
   if (kind === 'daily') return dayIndex % interval === 0;
@@ -104,7 +108,7 @@ export function listOpenOccurrences(model: ModelReminder, nowMs: number, timeZon
   let futureCount = 0;
   for (let index = 0; index < slotCount && futureCount < FUTURE_SLOT_COUNT; index += 1) {
     const key = getKey(model, index);
-    const ms = key.endsWith('Z') ? Date.parse(key) : parseLocal(key, timeZone);
+    const ms = parseKey(key, timeZone);
     if (ms <= nowMs) latestPastMs = Math.max(latestPastMs, ms);
     else futureCount += 1;
     if (!model.changes.has(key)) open.push({ key, ms });
@@ -112,6 +116,7 @@ export function listOpenOccurrences(model: ModelReminder, nowMs: number, timeZon
   for (const [key, ms] of model.changes) if (ms !== null) open.push({ key, ms });
   open.sort((first, second) => first.ms - second.ms);
   return {
+    latestPastMs,
     missed: open.filter(({ ms }) => ms >= latestPastMs && ms <= nowMs),
     upcoming: open.filter(({ ms }) => ms > nowMs),
   };
@@ -120,8 +125,8 @@ export function listOpenOccurrences(model: ModelReminder, nowMs: number, timeZon
 function listAlerts(model: ModelReminder, nowMs: number, timeZone: string) {
   const { upcoming } = listOpenOccurrences(model, nowMs, timeZone);
   const noticeTimes = upcoming
-    .filter(({ key }) => !model.changes.has(key))
-    .flatMap(({ ms }) =>
+    .map(({ key, ms }) => Math.min(ms, parseKey(key, timeZone)))
+    .flatMap((ms) =>
       model.advanceNotices.map((notice) => {
         if (notice === 'hourBefore') return ms - HOUR_MS;
         const previousDayMs = Date.parse(formatLocal(ms, timeZone).slice(0, 10)) - DAY_MS;

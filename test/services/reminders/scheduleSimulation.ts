@@ -2,11 +2,18 @@
 import { buildItem } from '../../support/builders';
 import { startTestApp } from '../../support/testApp';
 import { createTestDevice } from '../../support/testDevice';
-import { formatInstant, formatLocal, listOpenOccurrences, predictWindow } from './scheduleOracle';
+import {
+  formatInstant,
+  formatLocal,
+  listOpenOccurrences,
+  parseKey,
+  predictWindow,
+} from './scheduleOracle';
 import type { Schedule } from './scheduleOracle';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 const SNOOZE_MS = 10 * MINUTE_MS;
 const WEEKDAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
 
@@ -65,9 +72,10 @@ export async function startSimulation(now: string, timeZone: string) {
       startLocal,
       advanceNotices,
       changes: new Map(),
+      skips: new Map(),
     });
     if (schedule.kind !== 'afterDone') {
-      for (const { key } of listOpen(model).missed) model.changes.set(key, null);
+      for (const { key } of listOpen(model).missed) skipInModel(model, key);
     }
     return {
       label,
@@ -78,7 +86,31 @@ export async function startSimulation(now: string, timeZone: string) {
     };
   }
 
+  /** `skips` maps a key to its snoozed time, or to undefined if it has its regular time. */
+  function skipInModel(model, key: string) {
+    if (model.kind !== 'once') model.skips.set(key, model.changes.get(key));
+    model.changes.set(key, null);
+  }
+
+  function chooseTickedOccurrence(model) {
+    const { latestPastMs, missed, upcoming } = listOpen(model);
+    const nowMs = getNowMs();
+    const next = upcoming.slice(0, 1);
+    const earliestMs = Number.isFinite(latestPastMs) ? latestPastMs : nowMs;
+    const skipped = [...model.skips]
+      .map(([key, ms]) => ({ key, ms: ms ?? parseKey(key, getZone()) }))
+      .filter(({ ms }) => ms >= earliestMs && ms <= (next[0]?.ms ?? Infinity))
+      .sort((first, second) => first.ms - second.ms);
+    const imminent = next.filter(
+      ({ ms }) => getDate(ms) === getDate(nowMs) || ms - nowMs <= HOUR_MS,
+    );
+    const candidates = missed.length > 0 ? [missed.at(-1), ...imminent] : [...skipped, ...next];
+    const getDistance = ({ ms }) => Math.abs(ms - nowMs);
+    return candidates.sort((first, second) => getDistance(first) - getDistance(second))[0];
+  }
+
   function completeInModel(model, key: string) {
+    model.skips.delete(key);
     if (model.kind !== 'afterDone') return model.changes.set(key, null);
     const nextDate = formatInstant(Date.parse(getDate(getNowMs())) + model.interval * DAY_MS).slice(
       0,
@@ -117,21 +149,10 @@ export async function startSimulation(now: string, timeZone: string) {
       const [item] = (await app.getRecord(model.memoryId)).items;
       if (item.done) return;
       await app.services.items.setItemDone(item, true);
-      const {
-        missed,
-        upcoming: [next],
-      } = listOpen(model);
-      const latest = missed.at(-1);
-      const today = getDate(getNowMs());
-      const answersNext =
-        !latest ||
-        (next &&
-          getDate(latest.ms) < today &&
-          getDate(next.ms) === today &&
-          next.ms - getNowMs() < getNowMs() - latest.ms);
-      if (latest) completeInModel(model, latest.key);
-      if (next && answersNext) completeInModel(model, next.key);
-      else if (missed.length > 1) model.changes.set(missed.at(-2).key, null);
+      const ticked = chooseTickedOccurrence(model);
+      if (ticked) completeInModel(model, ticked.key);
+      const stillMissed = listOpen(model).missed.at(-1);
+      if (stillMissed) skipInModel(model, stillMissed.key);
     },
     async done(model) {
       const listed = chooseOccurrence(model);
