@@ -71,9 +71,42 @@ test('a course shows its dose number and when the last was given', async ({ page
 
   await getRow(page, /Dose 1 of 21/).click();
   await getButton(page, 'Mark as done').click();
+  await getButton(page, 'Yes, it was given').click();
 
   await expect(getRow(page, /Dose 2 of 21 · Last dose given: Today 10:0/)).toBeVisible();
   await expect(getHeading(page, 'Done before')).toBeVisible();
+});
+
+test('a dose that is not nearly due stays open unless the user confirms it', async ({ page }) => {
+  await addReminder(page, 'Amoxicillin', ['Medicine course']);
+  await getRow(page, /Dose 1 of 21/).click();
+
+  await getButton(page, 'Mark as done').click();
+  await expect(page.getByRole('dialog')).toContainText('It isn’t due until Thu 7 Jan, 14:00.');
+  await getButton(page, 'Cancel').click();
+
+  await expect(getRow(page, /Dose 1 of 21/)).toBeVisible();
+});
+
+test('Snooze names its time for an occurrence that is not due', async ({ page }) => {
+  await addReminder(page, 'Book club');
+  await getRow(page, /Fri 8 Jan, 09:00/).click();
+
+  await getButton(page, 'Snooze until Fri 8 Jan, 09:10').click();
+
+  await expect.poll(() => listFireTimes(page, 'Book club')).toEqual(['2027-01-08T09:10']);
+});
+
+test('Home explains denied notifications after each new reminder', async ({ page }) => {
+  const banner = page.getByRole('status').filter({ hasText: 'Notifications are off' });
+  await setNotificationPermission(page, 'denied');
+  await captureThought(page, 'oven in 10 minutes');
+  await getButton(banner, 'Dismiss').click();
+  await expect(banner).toBeHidden();
+
+  await captureThought(page, 'call the plumber tomorrow at 3pm');
+
+  await expect(banner).toBeVisible();
 });
 
 test('a reminder is changed, removed and restored with Undo', async ({ page }) => {

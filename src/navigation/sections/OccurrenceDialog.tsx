@@ -2,13 +2,16 @@ import { useState } from 'react';
 import { ActionDialog } from '../../components/Reminders/ActionDialog';
 import type { DialogAction } from '../../components/Reminders/ActionDialog';
 import { MoveDialog } from '../../components/Reminders/MoveDialog';
+import { FormDialog } from '../../components/UI/FormDialog';
+import { Typography } from '../../components/UI/Typography';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useStoredData } from '../../hooks/useStoredData';
 import { useWording } from '../../hooks/useWording';
 import { describeRecurrence, describeStatus } from '../../rules/reminders/describeOccurrence';
-import { describeLastCompletion } from '../../rules/reminders/history';
+import { getSnoozeTime } from '../../rules/reminders/editOccurrences';
+import { describeLastCompletion, isEarlyDose } from '../../rules/reminders/history';
 import { isAnswered } from '../../rules/reminders/occurrences';
 import type { Undo } from '../../types/record';
 import type { ListedOccurrence } from '../../types/reminder';
@@ -31,21 +34,36 @@ export function OccurrenceDialog({ listed, extraActions, onClose }: OccurrenceDi
   const { clock, reminders, systemUi } = useServices();
   const { snoozeMinutes } = useSettings();
   const { runAction, offerUndo } = useFeedback();
-  const [isMoving, setIsMoving] = useState(false);
+  const [step, setStep] = useState<'menu' | 'move' | 'earlyDose'>('menu');
   const { data: record } = useStoredData(['occurrenceRecord', memoryId], ({ memories }) =>
     memories.getRecord(memoryId),
   );
+  const time = clock.getCurrentTime();
+  const log = record?.log ?? [];
+  const lastCompletion = describeLastCompletion(listed, log, wording);
 
   function applyEdit(message: string, edit: () => Promise<Undo>) {
     onClose();
     return runAction(async () => offerUndo(message, await edit()));
   }
 
-  function completeOccurrence() {
+  async function completeOccurrence() {
     systemUi.playHaptic();
-    return applyEdit(t('reminders.feedback.done', { label }), () =>
-      reminders.completeOccurrence(listed),
-    );
+    offerUndo(t('reminders.feedback.done', { label }), await reminders.completeOccurrence(listed));
+  }
+
+  function requestCompletion() {
+    if (isEarlyDose(listed, log, clock.getCurrentTime().now)) return setStep('earlyDose');
+    onClose();
+    return runAction(completeOccurrence);
+  }
+
+  function describeSnooze() {
+    if (occurrence.status !== 'upcoming') {
+      return t('reminders.actions.snoozeFor', { count: snoozeMinutes });
+    }
+    const snoozeTime = getSnoozeTime(occurrence, snoozeMinutes, time.now);
+    return t('reminders.actions.snoozeUntil', { time: dates.formatDateTime(snoozeTime) });
   }
 
   async function moveOccurrence(fireAt: Instant) {
@@ -53,21 +71,30 @@ export function OccurrenceDialog({ listed, extraActions, onClose }: OccurrenceDi
     offerUndo(t('reminders.feedback.moved', { time: dates.formatDateTime(fireAt) }), undo);
   }
 
-  if (isMoving) {
+  if (step === 'earlyDose') {
     return (
-      <MoveDialog
-        listed={listed}
-        time={clock.getCurrentTime()}
-        onSubmit={moveOccurrence}
+      <FormDialog
+        title={t('reminders.earlyDose.title')}
+        submitLabel={t('reminders.earlyDose.confirm')}
+        onSubmit={completeOccurrence}
         onClose={onClose}
-      />
+      >
+        <Typography>
+          {t('reminders.earlyDose.message', { time: dates.formatDateTime(occurrence.fireAt) })}
+        </Typography>
+        {lastCompletion && <Typography tone="muted">{lastCompletion}</Typography>}
+      </FormDialog>
     );
+  }
+
+  if (step === 'move') {
+    return <MoveDialog listed={listed} time={time} onSubmit={moveOccurrence} onClose={onClose} />;
   }
 
   const skipName = reminder.repeat ? 'skip' : 'dismiss';
   const unansweredActions: DialogAction[] = [
     {
-      label: t('reminders.actions.snoozeFor', { count: snoozeMinutes }),
+      label: describeSnooze(),
       icon: 'alarm-outline',
       onPress: () =>
         applyEdit(t('reminders.feedback.snooze', { label }), () =>
@@ -77,7 +104,7 @@ export function OccurrenceDialog({ listed, extraActions, onClose }: OccurrenceDi
     {
       label: t('reminders.actions.move'),
       icon: 'calendar-outline',
-      onPress: () => setIsMoving(true),
+      onPress: () => setStep('move'),
     },
     {
       label: t(`reminders.actions.${skipName}`),
@@ -103,7 +130,7 @@ export function OccurrenceDialog({ listed, extraActions, onClose }: OccurrenceDi
   const details = [
     joinDetails([dates.formatDateTime(occurrence.fireAt), describeStatus(listed, wording)]),
     describeRecurrence(listed, wording),
-    describeLastCompletion(listed, record?.log ?? [], wording),
+    lastCompletion,
   ];
   const canAnswer = !isAnswered(occurrence);
 
@@ -113,7 +140,7 @@ export function OccurrenceDialog({ listed, extraActions, onClose }: OccurrenceDi
       details={details.filter((detail) => detail !== null)}
       mainAction={
         canAnswer
-          ? { label: t('reminders.actions.markDone'), onPress: completeOccurrence }
+          ? { label: t('reminders.actions.markDone'), onPress: requestCompletion }
           : undefined
       }
       actions={[...(canAnswer ? unansweredActions : [restoreAction]), ...extraActions]}

@@ -1,12 +1,14 @@
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionBanner } from '../../components/Reminders/PermissionBanner';
 import { NoticeBanner } from '../../components/UI/NoticeBanner';
 import { useReminderAccess } from '../../hooks/useReminderAccess';
+import { useServices } from '../../hooks/useServices';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { useStoredData } from '../../hooks/useStoredData';
 
 interface ReminderAccessBannerProps {
-  /** Home omits it, because a user who refused notifications would see the banner every day. */
+  /** Without it, a denial is explained only after a new reminder, and can be dismissed. */
   explainsDenial?: boolean;
 }
 
@@ -16,17 +18,21 @@ export function ReminderAccessBanner({ explainsDenial = false }: ReminderAccessB
   const { wereExactAlarmsOffered } = useSettings();
   const updateSettings = useSettingsUpdate();
   const access = useReminderAccess();
+  const { newReminderFlag } = useServices().notifications;
+  const hasNewReminder = useSyncExternalStore(newReminderFlag.subscribe, newReminderFlag.isSet);
   const { data: hasReminder } = useStoredData(['hasScheduledReminder'], ({ reminders }) =>
     reminders.hasScheduledReminder(),
   );
 
-  if (!hasReminder || (access.permission === 'denied' && !explainsDenial)) return null;
+  const isDismissible = access.permission === 'denied' && !explainsDenial;
+  if (!hasReminder || (isDismissible && !hasNewReminder)) return null;
   if (access.permission !== 'granted') {
     return (
       <PermissionBanner
         permission={access.permission}
         onRequest={access.requestPermission}
         onOpenSettings={access.openAppSettings}
+        onDismiss={isDismissible ? newReminderFlag.clearFlag : undefined}
       />
     );
   }

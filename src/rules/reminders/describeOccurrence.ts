@@ -1,8 +1,12 @@
 import type { ListedOccurrence, ListedReminder } from '../../types/reminder';
 import { describeRepeat } from './describeRepeat';
 import type { Wording } from './describeRepeat';
+import { countEarlierUnanswered } from './occurrences';
+import { mayBePruned } from './overrides';
 import { parseRepeat } from './parseRepeat';
 import { isSeveralTimesADay } from './repeatCoverage';
+
+const MAX_EARLIER_COUNT = 20;
 
 /** Whether occurrences are called doses. A course in a memory that is not sorted yet counts. */
 export function hasDoses({ reminder, memory }: ListedReminder): boolean {
@@ -28,13 +32,29 @@ export function describeRecurrence(listed: ListedOccurrence, wording: Wording): 
   return describeDose(listed, wording) ?? (repeat && describeRepeat(repeat, wording));
 }
 
+/** "Missed", or "Missed, and 2 earlier". */
+function describeMissed({ reminder, occurrence }: ListedOccurrence, { t, dates }: Wording): string {
+  const count = countEarlierUnanswered(
+    reminder,
+    occurrence.key,
+    MAX_EARLIER_COUNT + 1,
+    dates.timeZone,
+  );
+  if (count === 0) return t('reminders.status.missed');
+  return count > MAX_EARLIER_COUNT
+    ? t('reminders.status.missedWithMany', { max: MAX_EARLIER_COUNT })
+    : t('reminders.status.missedWithEarlier', { count });
+}
+
 /** "Missed", "Snoozed" and so on, or null where there is nothing to say. */
-export function describeStatus(
-  { reminder, occurrence }: ListedOccurrence,
-  { t }: Wording,
-): string | null {
-  const { status, rescheduledBy } = occurrence;
-  if (status === 'past') return null;
+export function describeStatus(listed: ListedOccurrence, wording: Wording): string | null {
+  const { reminder, occurrence } = listed;
+  const { key, status, rescheduledBy } = occurrence;
+  const { t } = wording;
+  if (status === 'missed') return describeMissed(listed, wording);
+  if (status === 'past') {
+    return reminder.repeat && !mayBePruned(reminder, key) ? t('reminders.status.unanswered') : null;
+  }
   if (status === 'upcoming') return rescheduledBy && t(`reminders.status.${rescheduledBy}`);
   const isDismissed = status === 'skipped' && !reminder.repeat;
   return t(`reminders.status.${isDismissed ? 'dismissed' : status}`);

@@ -1,8 +1,30 @@
+import { HOUR_MS } from '../../constants/durations';
 import type { MemoryRecord } from '../../types/record';
-import type { OccurrenceLogEntry, ListedReminder } from '../../types/reminder';
+import type { ListedOccurrence, ListedReminder, OccurrenceLogEntry } from '../../types/reminder';
 import type { Instant } from '../../types/time';
+import { addMilliseconds } from '../time/calendar';
 import { hasDoses } from './describeOccurrence';
 import type { Wording } from './describeRepeat';
+import { isNearlyDue } from './occurrences';
+
+const RECENT_DOSE_AGE_MS = HOUR_MS / 2;
+
+function findLastCompletion(reminderId: string, log: OccurrenceLogEntry[]) {
+  return log.find((entry) => entry.reminderId === reminderId && entry.action === 'done');
+}
+
+/** Whether an upcoming dose is not nearly due, or directly follows another in `log`. */
+export function isEarlyDose(
+  listed: ListedOccurrence,
+  log: OccurrenceLogEntry[],
+  now: Instant,
+): boolean {
+  const { status, fireAt } = listed.occurrence;
+  if (!hasDoses(listed) || status !== 'upcoming') return false;
+  if (!isNearlyDue(fireAt, now)) return true;
+  const lastDose = findLastCompletion(listed.reminder.id, log);
+  return lastDose !== undefined && lastDose.recordedAt > addMilliseconds(now, -RECENT_DOSE_AGE_MS);
+}
 
 /** "Last dose: Today 08:05", or null for a one-off reminder or a repeat that was never done. */
 export function describeLastCompletion(
@@ -11,7 +33,7 @@ export function describeLastCompletion(
   { t, dates }: Wording,
 ): string | null {
   const { id, repeat } = listed.reminder;
-  const entry = log.find(({ reminderId, action }) => reminderId === id && action === 'done');
+  const entry = findLastCompletion(id, log);
   if (!repeat || !entry) return null;
   const time = dates.formatRelativeDateTime(entry.recordedAt);
   return t(hasDoses(listed) ? 'reminders.lastDose' : 'reminders.lastDone', { time });

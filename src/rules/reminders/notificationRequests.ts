@@ -1,8 +1,12 @@
 import type { TFunction } from 'i18next';
+import { MINUTE_MS } from '../../constants/durations';
 import type { NotificationRequest } from '../../types/notification';
+import { ADVANCE_NOTICES } from '../../types/reminder';
 import type { AdvanceNotice, Occurrence, Reminder } from '../../types/reminder';
 import type { CurrentTime, Instant, LocalTime } from '../../types/time';
+import { groupBy } from '../../utils/collections';
 import { joinDetails } from '../../utils/text';
+import { getEventTime } from './alertWindow';
 import type { Alert } from './alertWindow';
 import { describeDose } from './describeOccurrence';
 import type { Wording } from './describeRepeat';
@@ -25,6 +29,13 @@ export function getRequestId(
 
 export function getRequestMemoryId({ payload }: NotificationRequest): string | null {
   return 'memoryId' in payload ? payload.memoryId : null;
+}
+
+/** Returns the id of the reminder that is due when `request` fires, or null for any notice. */
+export function getDueReminderId(request: NotificationRequest): string | null {
+  const [reminderId = null, ...otherParts] = request.id.split(ID_SEPARATOR);
+  const isAdvanceNotice = ADVANCE_NOTICES.some((notice) => otherParts.includes(notice));
+  return getRequestMemoryId(request) && !isAdvanceNotice ? reminderId : null;
 }
 
 /** Whether `request` stands for an occurrence of `reminders` that still awaits an answer. */
@@ -51,7 +62,7 @@ function describeAlert(alert: Alert, isPrivate: boolean, wording: Wording): stri
   const { reminder, memory, occurrence, advanceNotice } = alert;
   if (advanceNotice) {
     return t(`reminders.notification.${advanceNotice}`, {
-      time: dates.formatTime(occurrence.fireAt),
+      time: dates.formatTime(getEventTime(occurrence, dates.timeZone)),
     });
   }
   if (isPrivate) return t('reminders.notification.privateBody');
@@ -62,7 +73,7 @@ function describeAlert(alert: Alert, isPrivate: boolean, wording: Wording): stri
 }
 
 /** With `isPrivate`, the request holds none of the user's text. */
-export function buildAlertRequest(
+function buildAlertRequest(
   alert: Alert,
   isPrivate: boolean,
   wording: Wording,
@@ -78,6 +89,33 @@ export function buildAlertRequest(
       ? { type: 'advanceNotice', memoryId }
       : { type: 'reminder', memoryId, reminderId, occurrenceKey: occurrence.key },
   };
+}
+
+/**
+ * Builds a request for each alert. Private alerts in the same minute cannot be told apart, so they
+ * get the payload that has no Done or Snooze button and only opens its memory.
+ */
+export function buildAlertRequests(
+  alerts: Alert[],
+  privateReminderIds: Set<string>,
+  wording: Wording,
+): NotificationRequest[] {
+  const isPrivate = ({ reminder }: Alert) => privateReminderIds.has(reminder.id);
+  const getMinute = ({ fireAt }: Alert) => Math.floor(Date.parse(fireAt) / MINUTE_MS);
+  const privateAlertsByMinute = groupBy(
+    alerts.filter((alert) => isPrivate(alert) && !alert.advanceNotice),
+    getMinute,
+  );
+  return alerts.map((alert) => {
+    const request = buildAlertRequest(alert, isPrivate(alert), wording);
+    const simultaneous = privateAlertsByMinute.get(getMinute(alert)) ?? [];
+    if (simultaneous.length < 2 || !simultaneous.includes(alert)) return request;
+    const body = wording.t('reminders.notification.simultaneousBody', {
+      number: simultaneous.indexOf(alert) + 1,
+      total: simultaneous.length,
+    });
+    return { ...request, body, payload: { type: 'advanceNotice', memoryId: alert.memory.id } };
+  });
 }
 
 export function buildBriefingRequest(time: LocalTime, t: TFunction): NotificationRequest {

@@ -35,6 +35,14 @@ function pruneOverrides(overrides: OccurrenceOverride[], now: Instant): Occurren
   return overrides.filter((override) => getLatestTime(override) >= oldestKeptTime);
 }
 
+/** Whether `pruneOverrides` may have removed an answer to the occurrence with `key`. */
+export function mayBePruned({ overrides }: Reminder, key: string): boolean {
+  return (
+    overrides.length >= MAX_OLD_OVERRIDE_COUNT &&
+    overrides.every(({ occurrenceKey }) => occurrenceKey > key)
+  );
+}
+
 function findOverride({ overrides }: Reminder, key: string) {
   return overrides.find((override) => override.occurrenceKey === key);
 }

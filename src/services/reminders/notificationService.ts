@@ -12,6 +12,7 @@ import { coalesceCalls, ignoreRejection } from '../../utils/async';
 import { combineSubscriptions, createEmitter } from '../../utils/emitter';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { BaseDependencies } from '../baseServices';
+import { createNewReminderFlag } from './newReminderFlag';
 import { createRequestPlanner } from './requestPlanner';
 import {
   readSchedulableReminders,
@@ -35,6 +36,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
   const { clock, database, i18n, lifecycle, notificationDriver } = dependencies;
   const requestPlanner = createRequestPlanner(dependencies);
   const systemSchedule = createSystemSchedule(dependencies);
+  const { trackReminders, ...newReminderFlag } = createNewReminderFlag();
   const runExclusively = pLimit(1);
   const dueTimes = createEmitter<Instant>();
   let previousTime: CurrentTime | null = null;
@@ -50,6 +52,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
     const rows = await readSchedulableReminders(database, time, hasClockChanged);
     if (previousReminderCount === 0 && rows.length > 0) ignoreRejection(requestMissingPermission());
     previousReminderCount = rows.length;
+    trackReminders(rows);
 
     const expectedRequests = await requestPlanner.listExpectedRequests(rows, time);
     dueTimes.emit(getNextDueTime(expectedRequests, time));
@@ -137,6 +140,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
     getPermission: () => notificationDriver.getPermission(),
     requestPermission,
     sendTestReminder,
+    newReminderFlag,
     startBackgroundWork,
     /** Cancels a memory's notifications and then runs `commit`, with no reconciliation between. */
     cancelBeforeDeletion: <Result>(memoryId: string, commit: () => Promise<Result>) =>

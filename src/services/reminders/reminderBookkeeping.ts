@@ -1,6 +1,7 @@
 // What reconciliation stores. None of it is an edit, so `updatedAt` and `userEdited` do not move.
 import isDeepEqual from 'fast-deep-equal';
 import { ALERT_WINDOW_SIZE } from '../../rules/reminders/alertWindow';
+import { getDueReminderId } from '../../rules/reminders/notificationRequests';
 import { findReopeningTime, refreshRecord } from '../../rules/reminders/refreshRecord';
 import { refreshReminder } from '../../rules/reminders/refreshReminder';
 import type { NotificationRequest } from '../../types/notification';
@@ -62,10 +63,9 @@ export async function storeNotificationIds(
   armedRequests: NotificationRequest[],
 ): Promise<void> {
   const idsByReminder = new Map<string, string>();
-  for (const { id, payload } of armedRequests) {
-    if (payload.type === 'reminder' && !idsByReminder.has(payload.reminderId)) {
-      idsByReminder.set(payload.reminderId, id);
-    }
+  for (const request of armedRequests) {
+    const reminderId = getDueReminderId(request);
+    if (reminderId && !idsByReminder.has(reminderId)) idsByReminder.set(reminderId, request.id);
   }
   const changes = rows.flatMap(({ reminder }) => {
     const notificationId = idsByReminder.get(reminder.id) ?? null;

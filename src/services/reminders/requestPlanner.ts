@@ -1,7 +1,7 @@
 import { planAlertWindow } from '../../rules/reminders/alertWindow';
 import { hasMedicalWording } from '../../rules/reminders/medicalWording';
 import {
-  buildAlertRequest,
+  buildAlertRequests,
   buildBriefingRequest,
   buildNoticeRequest,
   REFILL_REQUEST_ID,
@@ -56,9 +56,7 @@ export function createRequestPlanner({
     const alertedRows = rows.filter(({ reminder }) => alertedIds.has(reminder.id));
     const privateIds = findMedicalReminderIds(areMedicalDetailsShown ? [] : alertedRows, time);
 
-    const requests = alerts.map((alert) =>
-      buildAlertRequest(alert, privateIds.has(alert.reminder.id), wording),
-    );
+    const requests = buildAlertRequests(alerts, privateIds, wording);
     if (refillAt) requests.push(buildNoticeRequest(REFILL_REQUEST_ID, refillAt, t));
     if (briefingTime && isFirstRunComplete) requests.push(buildBriefingRequest(briefingTime, t));
     return requests;

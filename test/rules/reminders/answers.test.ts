@@ -7,7 +7,6 @@ import {
 import {
   addReminder,
   cancelReminder,
-  editReminder,
   getReminderFields,
   resumeReminder,
 } from '../../../src/rules/reminders/editReminders';

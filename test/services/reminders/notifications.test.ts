@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../../src/utils/async';
 import {
   buildChoreNote,
   buildRepeat,
@@ -38,6 +39,20 @@ test('an event warns on the evening before, an hour before and at its time', asy
     { fireAt: '2027-01-11T19:00:00.000Z', body: 'Tomorrow at 15:00' },
     { fireAt: '2027-01-12T14:00:00.000Z', body: 'In an hour, at 15:00' },
     { fireAt: '2027-01-12T15:00:00.000Z', title: 'School play' },
+  ]);
+});
+
+test('snoozing an event that is not due keeps its advance notices', async () => {
+  const { reminders } = app.services;
+  await addReminderToThought('School play', { advanceNotices: ['hourBefore', 'eveningBefore'] });
+  const { occurrences } = await reminders.getAgenda('2027-01-12', 1);
+
+  await reminders.snoozeOccurrence(occurrences[0]);
+
+  expect(await app.listArmedNotifications()).toMatchObject([
+    { fireAt: '2027-01-11T19:00:00.000Z', body: 'Tomorrow at 15:00' },
+    { fireAt: '2027-01-12T14:00:00.000Z', body: 'In an hour, at 15:00' },
+    { fireAt: '2027-01-12T15:10:00.000Z', title: 'School play' },
   ]);
 });
 
@@ -95,7 +110,7 @@ test('an unanswered reminder is missed, and in the tray, until it is dismissed',
 test.each([
   ['a medical memory', () => app.addOrganisedMemory(COURSE_NOTE)],
   ['an unsorted medicine', () => addReminderToThought('amoxicillin 3 times a day')],
-  ['an unsorted appointment', () => addReminderToThought('dentist Tuesday 3pm')],
+  ['an unsorted appointment', () => addReminderToThought('dentist Tuesday 4pm')],
   [
     'an appointment in another category',
     () => app.addOrganisedMemory(buildChoreNote('Dentist', '2027-01-08')),
@@ -117,6 +132,39 @@ test.each([
     title: 'You have a reminder',
     body: 'Open Homewren to see it.',
   });
+});
+
+async function getNotificationTitle(label, category) {
+  await app.addOrganisedMemory({ ...buildChoreNote(label, '2027-01-08T09:00'), category });
+  return (await app.listArmedNotifications())[0].title;
+}
+
+test.each([
+  ['Psychiatrist for Maya', 'shopping'],
+  ['HIV test results', 'tasks'],
+  ['IVF scan', 'tasks'],
+  ['Chemo', 'tasks'],
+  ['HIV test', 'tasks'],
+  ['Buy a pregnancy test', 'shopping'],
+  ['Pay the psychiatrist', 'tasks'],
+  ['Pay the IVF invoice', 'tasks'],
+  ['Buy a hat for after chemo', 'shopping'],
+  ['Give Leo the tablet', 'tasks'],
+  ['Take the tablets', 'tasks'],
+])('"%s" in the category %s stays off the lock screen', async (label, category) => {
+  expect(await getNotificationTitle(label, category)).toBe('You have a reminder');
+});
+
+test.each([
+  'Put the bins out',
+  'Oven off',
+  'Pay rent',
+  'Charge the tablet',
+  'Pay April rent',
+  'Buy dishwasher tablets',
+  'Call the tree surgeon',
+])('"%s" is readable on the lock screen', async (label) => {
+  expect(await getNotificationTitle(label, 'tasks')).toBe(label);
 });
 
 test('medical details are shown once the user asks for them', async () => {
@@ -157,4 +205,16 @@ test('the briefing notification follows its setting', async () => {
   await settleSchedule(app);
 
   expect(driver.listArmedEntries()).toEqual([]);
+});
+
+test('a stopped runtime no longer reconciles', async () => {
+  await addScheduledMemory(app, COURSE_NOTE);
+  await app.kill();
+  const read = jest.spyOn(app.services.database, 'read');
+
+  deliverUntil(app, '01-09T08:00');
+  app.device.lifecycle.enterForeground();
+  await yieldToEventLoop();
+
+  expect(read).not.toHaveBeenCalled();
 });
