@@ -1,4 +1,5 @@
 // Applies each step of a sequence both to the real app and to the oracle's model.
+import { yieldToEventLoop } from '../../../src/utils/async';
 import { buildItem } from '../../support/builders';
 import { startTestApp } from '../../support/testApp';
 import { createTestDevice } from '../../support/testDevice';
@@ -201,9 +202,15 @@ export async function startSimulation(now: string, timeZone: string) {
     await app.services.notifications.reconcileSchedule();
   }
 
+  async function stop() {
+    await app.kill();
+    // A sequence runs only microtasks, so work that waits on a timer would accumulate until the end.
+    await yieldToEventLoop();
+  }
+
   return {
     applyStep,
-    stop: app.kill,
+    stop,
     listArmedEntries: notificationDriver.listArmedEntries,
     predictWindow: () => predictWindow(models, getNowMs(), getZone()),
   };
