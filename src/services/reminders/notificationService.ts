@@ -39,6 +39,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
   const { trackReminders, ...newReminderFlag } = createNewReminderFlag();
   const runExclusively = pLimit(1);
   const dueTimes = createEmitter<Instant>();
+  const permissionAnswers = createEmitter<NotificationPermission>();
   let previousTime: CurrentTime | null = null;
   let previousReminderCount: number | null = null;
   let needsRearming = false;
@@ -98,6 +99,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
     await runExclusively(systemSchedule.configureDriver);
     const permission = await notificationDriver.requestPermission();
     requestRearming();
+    permissionAnswers.emit(permission);
     return permission;
   }
 
@@ -139,6 +141,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
     reconcileSchedule,
     getPermission: () => notificationDriver.getPermission(),
     requestPermission,
+    subscribeToPermissionAnswers: permissionAnswers.subscribe,
     sendTestReminder,
     newReminderFlag,
     startBackgroundWork,
