@@ -7,7 +7,7 @@ import {
   RECIPE_TERMS,
   TECHNIQUE_VERBS,
 } from '../vocabulary/cooking';
-import { PREPOSITIONS, QUESTION_STARTS } from '../vocabulary/grammar';
+import { POSSESSIVES, PREPOSITIONS, QUESTION_STARTS } from '../vocabulary/grammar';
 import {
   ADMIN_TERMS,
   EVENT_TERMS,
@@ -15,8 +15,15 @@ import {
   HOME_TERMS,
   UPKEEP_TERMS,
 } from '../vocabulary/household';
-import { ATTENDING_VERBS, SEARCH_VERBS, SHOPPING_TOPICS } from '../vocabulary/noteWords';
 import {
+  ATTENDING_VERBS,
+  LOCATION_VERBS,
+  SEARCH_VERBS,
+  SHOPPING_TOPICS,
+  VISIT_WORDS,
+} from '../vocabulary/noteWords';
+import {
+  BODY_TERMS,
   MEDICAL_APPOINTMENTS,
   MEDICAL_LOOKALIKES,
   MEDICAL_SUFFIX,
@@ -25,9 +32,12 @@ import {
 } from '../vocabulary/medical';
 import { FOODS, PRODUCTS } from '../vocabulary/products';
 import { HIGH_PRIORITY_CUES, LOW_PRIORITY_CUES } from '../vocabulary/requests';
+import { SHOPS } from '../vocabulary/shopping';
 import { CHORE_VERBS } from '../vocabulary/verbs';
 import { hasFiniteVerb } from './clauses/tense';
+import { getNounPhrase, isNameWord } from './lists/nounPhrases';
 import type { ScheduledClause } from './scheduleClauses';
+import { trimStart } from './tokens';
 import type { Token } from './tokens';
 
 /** Where clauses tie, the earlier category wins. */
@@ -44,14 +54,30 @@ const INACTIVE_WEIGHT = 0.75;
 const SENDER_WEIGHT = 2;
 const MAX_NAME_LENGTH = 4;
 
+/** True for "my back", and false for "my back door". */
+function mentionsBody(words: readonly Token[]): boolean {
+  return words.some((token, index) => {
+    const isPossessive = POSSESSIVES.has(token) || /['’]s$/.test(token.text);
+    return isPossessive && BODY_TERMS.has(words[index + 1]) && !isNameWord(words[index + 2]);
+  });
+}
+
 function isMedical(words: readonly Token[]): boolean {
   const suffixCount = words.filter(
     ({ word }) => MEDICAL_SUFFIX.test(word) || /^\d+mg$/.test(word),
   ).length;
-  return MEDICAL_TERMS.countMatches(words) + suffixCount > MEDICAL_LOOKALIKES.countMatches(words);
+  const termCount = MEDICAL_TERMS.countMatches(words) + suffixCount;
+  return termCount > MEDICAL_LOOKALIKES.countMatches(words) || mentionsBody(words);
 }
 
-function isAboutCooking({ tokens, subject, kind }: ScheduledClause): boolean {
+function isAboutCooking({ tokens, subject, kind, isRequested }: ScheduledClause): boolean {
+  const isDishName =
+    !kind &&
+    !isRequested &&
+    DISHES.occursIn(getNounPhrase(subject).slice(-2)) &&
+    tokens.every(({ time }) => !time) &&
+    !hasFiniteVerb(trimStart(subject, RECIPE_TERMS));
+  if (isDishName && !UPKEEP_TERMS.occursIn(subject)) return true;
   const namesFood = FOODS.occursIn(subject) || DISHES.occursIn(subject);
   const isQuestion =
     (!kind && QUESTION_STARTS.matchAt(subject, 0) > 0) || ADVICE_REQUESTS.occursIn(tokens);
@@ -80,7 +106,9 @@ function isAboutHome({ subject, kind }: ScheduledClause): boolean {
 /** True for "Christmas shopping", "look for boots" and "HDMI splitter", which list nothing to buy. */
 function isAboutShopping({ subject, kind, tokens, isRequested }: ScheduledClause): boolean {
   if (hasFiniteVerb(subject) || ADMIN_TERMS.occursIn(subject)) return false;
-  if (SHOPPING_TOPICS.occursIn(subject)) return true;
+  const isShopVisit =
+    SHOPS.occursIn(subject) && trimStart(subject, SHOPS, VISIT_WORDS).length === 0;
+  if (isShopVisit || SHOPPING_TOPICS.occursIn(subject)) return true;
   const isBareName =
     !kind &&
     !isRequested &&
@@ -95,9 +123,12 @@ function classifyClause(clause: ScheduledClause): Category {
   if (kind === 'buy') return 'shopping';
   if (isMedical(subject)) return 'medical';
   if (isAboutCooking(clause)) return 'recipes';
+  if (SEARCH_VERBS.matchAt(subject, 0) > 0 && isAboutShopping(clause)) return 'shopping';
   if (isAboutHome(clause)) return 'home';
   if (isAboutShopping(clause)) return 'shopping';
-  return kind === 'task' || ADMIN_TERMS.occursIn(subject) ? 'tasks' : 'general';
+  // "The receipt is in the drawer" names paperwork and leaves nothing to do.
+  const isFact = !clause.tokens.some(({ time }) => time) && LOCATION_VERBS.occursIn(subject);
+  return kind === 'task' || (ADMIN_TERMS.occursIn(subject) && !isFact) ? 'tasks' : 'general';
 }
 
 /** Each clause votes. A specific category counts more, and so does a clause that sets something. */

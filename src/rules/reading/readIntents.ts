@@ -1,5 +1,6 @@
 import { LIST_TITLE_HEADS } from '../vocabulary/listWords';
 import {
+  ECHO,
   MESSAGE_CUES,
   MESSAGE_LEAD_IN,
   PROHIBITION,
@@ -12,7 +13,10 @@ import type { Intent } from './clauses/readIntent';
 import type { Clause } from './clauses/splitClauses';
 import { hasFiniteVerb } from './clauses/tense';
 import { hasDay } from './dates/timeFields';
-import { findProducts } from './lists/splitDictatedList';
+import { MIN_PRODUCT_SHARE } from './lists/findBareProducts';
+import { isThing, removeContraction } from './lists/findPurchases';
+import { findProducts, isNameWord } from './lists/nounPhrases';
+import { splitList } from './lists/splitList';
 import { findPattern } from './tokens';
 
 export interface ReadClause extends Clause, Intent {
@@ -42,18 +46,18 @@ function dropCourtesyInstruction(clause: ReadClause): ReadClause {
     : { ...clause, subject, kind: null, entries: [], isHeading: false, isRequested: false };
 }
 
-function isUnknownEntry({ kind, isHeading, isDelimited, tokens, subject }: ReadClause): boolean {
+function isUnknownEntry({ kind, isHeading, listStyle, tokens, subject }: ReadClause): boolean {
   const isBare = kind === null || (kind === 'task' && subject.length === 1);
   return (
     isBare &&
-    isDelimited &&
+    listStyle === 'typed' &&
     !isHeading &&
     tokens.length <= MAX_ENTRY_LENGTH &&
     tokens.at(-1)?.text !== ':' &&
     !tokens.some(isMoment) &&
     !hasFiniteVerb(subject.slice(1)) &&
     !LIST_TITLE_HEADS.has(subject.at(-1)) &&
-    subject[0]?.word !== 'for'
+    isThing(subject, subject)
   );
 }
 
@@ -61,7 +65,7 @@ function isUnknownEntry({ kind, isHeading, isDelimited, tokens, subject }: ReadC
 function completeShoppingList(clauses: ReadClause[]): ReadClause[] {
   const purchaseCount = clauses.filter(({ kind }) => kind === 'buy').length;
   const entryCount = clauses.filter(({ isHeading }) => !isHeading).length;
-  if (purchaseCount < 2 || purchaseCount * 2 < entryCount) return clauses;
+  if (purchaseCount < 2 || purchaseCount < entryCount * MIN_PRODUCT_SHARE) return clauses;
   return clauses.map((clause) =>
     isUnknownEntry(clause) ? { ...clause, kind: 'buy', entries: [clause.subject] } : clause,
   );
@@ -69,16 +73,19 @@ function completeShoppingList(clauses: ReadClause[]): ReadClause[] {
 
 /** In "last roll of foil, need more", the thing to buy is in the clause before. */
 function resolveReplacement(clause: ReadClause, previous: ReadClause | undefined): ReadClause {
+  const echo = previous?.kind === 'buy' && findPattern(clause.tokens, ECHO);
+  if (echo) {
+    const entries = splitList(clause.tokens.slice(echo.endIndex), clause.listStyle);
+    return { ...clause, kind: 'buy', entries };
+  }
   if (!previous || !findPattern(clause.subject, REPLACEMENT_REQUEST)) return clause;
   if (previous.kind === 'buy') return { ...clause, kind: 'buy', entries: previous.entries };
   const product = findProducts(previous.subject).at(-1);
-  return product
-    ? {
-        ...clause,
-        kind: 'buy',
-        entries: [previous.subject.slice(product.startIndex, product.endIndex)],
-      }
-    : clause;
+  if (!product) return clause;
+  const words = previous.subject.slice(previous.kind ? 1 : 0, product.endIndex);
+  let startIndex = words.length - (product.endIndex - product.startIndex);
+  while (isNameWord(words[startIndex - 1])) startIndex -= 1;
+  return { ...clause, kind: 'buy', entries: [removeContraction(words.slice(startIndex))] };
 }
 
 /** After an appointment, "no nuts" is a rule and not a shortage. */

@@ -12,6 +12,7 @@ import { readIntents } from './readIntents';
 import { readRecipe } from './recipes/readRecipe';
 import { scheduleClauses } from './scheduleClauses';
 import type { ScheduledClause } from './scheduleClauses';
+import { tokeniseText } from './tokens';
 
 function listItems(clause: ScheduledClause, defaultPriority: Priority): ItemFields[] {
   const { kind, entries, schedules, tokens } = clause;
@@ -60,7 +61,11 @@ export function readNote(text: string, context: ReadingContext): NoteReading | n
     isEvent: clauses.some(isEventClause),
     ingredients: recipe?.ingredients ?? [],
     methodSteps: recipe?.methodSteps ?? [],
-    items: removeDuplicates(items, (item) => item.text.toLowerCase()),
+    items: removeDuplicates(items, (item) =>
+      tokeniseText(item.text)
+        .map(({ singular }) => singular)
+        .join(' '),
+    ),
     reminders: removeDuplicates(reminders, ({ fireAt, label }) => fireAt + label),
   };
 }

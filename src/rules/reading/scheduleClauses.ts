@@ -1,4 +1,5 @@
 import type { ReadingContext } from '../../types/reading';
+import { PARTICLES } from '../vocabulary/grammar';
 import { MEDICAL_APPOINTMENTS } from '../vocabulary/medical';
 import { SEQUENCE_WORDS, START_WORDS } from '../vocabulary/noteWords';
 import { OPTIONAL_CUES } from '../vocabulary/requests';
@@ -23,6 +24,8 @@ function givesStartTime(
 ): boolean {
   if (day.clocks) return false;
   if (START_WORDS.matchAt(subject, 0) > 0 || (isInMessage && tokens[0]?.text === ',')) return true;
+  // "Drop off 8.15" has no object of its own.
+  if (subject.length === 2 && PARTICLES.has(subject[1])) return true;
   const isInstruction = kind !== null || startsWithVerb(subject);
   return (
     !isInstruction &&

@@ -13,7 +13,7 @@ export interface TokenRange {
 }
 
 const TOKEN =
-  /https?:\/\/\S+|(?:\d[.:/](?=\d)|\b[aA]\/(?=[cC]\b)|\d,(?=\d{3}\b)|[\p{L}\p{M}\p{N}](?:['’&@-](?=[\p{L}\p{N}]))?)+|\n|\S/gu;
+  /https?:\/\/\S+|\bw\/|(?:\d[.:/](?=\d)|\b[aA]\/(?=[cC]\b)|\b\d{1,3},(?=\d)|[\p{L}\p{M}\p{N}](?:['’&@-](?=[\p{L}\p{N}]))?)+|\n|\S/gu;
 const PUNCTUATION = new Set('\n.,;:!?-–—…•*·|>☐□▪◦');
 const MAX_FILLER_LENGTH = 3;
 
@@ -101,7 +101,10 @@ export function splitTokens<T extends Token>(
  * Matches `pattern` against the folded words of `tokens`, each followed by one space, and returns
  * the tokens that it covers. A pattern must therefore end each of its words with a space.
  */
-export function findPattern(tokens: readonly Token[], pattern: RegExp): TokenRange | null {
+export function findPattern(
+  tokens: readonly Token[],
+  pattern: Pick<RegExp, 'exec'>,
+): TokenRange | null {
   const match = pattern.exec(`${tokens.map(({ word }) => word).join(' ')} `);
   if (!match) return null;
   const range = { startIndex: 0, endIndex: 0 };

@@ -2,6 +2,9 @@ import { parseIngredient } from 'parse-ingredient';
 import type { Ingredient, ParseIngredientOptions } from 'parse-ingredient';
 import type { ParsedProduct, Quantity } from '../../types/shopping';
 import { collapseWhitespace } from '../../utils/text';
+import { findProducts } from '../reading/lists/nounPhrases';
+import { tokeniseText } from '../reading/tokens';
+import { NUMBERED_PRODUCTS } from '../vocabulary/shopping';
 import { normaliseAmount } from './normaliseAmount';
 import { getProductKey } from './productKey';
 import { ADDITIONAL_UNITS, isPackagingUnit } from './units';
@@ -37,13 +40,13 @@ const NAME_CONTINUATION = new RegExp(
 // A volume is the capacity of these products: "50l bin bags".
 const CONTAINER_NAME = /\b(?:bag|liner|sack|bin|bucket|box|pot|pan|bottle)(?:e?s)?$/i;
 
-// A bare trailing number is part of the name ("omega 3"), so a count needs a marker.
 const TRAILING_COUNTS = [
   /^(.+?),? \(?[x×] ?(\d+)\)?$/i,
   /^(.+?),? (\d+) ?[x×]$/i,
   /^(.+?) \((\d{1,3})\)$/,
   /^(.+?)(?::| [-–]) (\d{1,3})$/,
 ];
+const BARE_TRAILING_COUNT = /^(\D+) (\d{1,2})$/;
 const TRAILING_MEASURE = /^(.+?)(?:[,:]| [-–])? \(?(\d[\d.,/–-]* ?\p{L}+)\)?$/u;
 
 const DOZEN = 12;
@@ -101,8 +104,16 @@ function extractPackSize(parsed: QuantifiedName): QuantifiedName {
   return { name: content.name, quantity: { ...parsed.quantity, packSize } };
 }
 
+/** A bare number counts a known product ("eggs 12") unless it may be its size or grade ("nappies 4"). */
+function endsWithBareCount(text: string): boolean {
+  const name = tokeniseText(BARE_TRAILING_COUNT.exec(text)?.[1] ?? '');
+  return findProducts(name).at(-1)?.endIndex === name.length && !NUMBERED_PRODUCTS.occursIn(name);
+}
+
 function parseQuantity(text: string): QuantifiedName | null {
-  const countPattern = TRAILING_COUNTS.find((pattern) => pattern.test(text));
+  const countPattern = endsWithBareCount(text)
+    ? BARE_TRAILING_COUNT
+    : TRAILING_COUNTS.find((pattern) => pattern.test(text));
   const parsed = countPattern
     ? parseTrailingQuantity(text, countPattern)
     : (parseLeadingQuantity(text) ?? parseTrailingQuantity(text, TRAILING_MEASURE));

@@ -1,5 +1,6 @@
 import type { Memory } from '../../types/memory';
 import { capitaliseFirstLetter, collapseWhitespace, foldText, splitWords } from '../../utils/text';
+import type { ListStyle } from '../reading/lists/splitDictatedList';
 import { splitShoppingText } from '../reading/splitShoppingText';
 
 const SEPARATOR = new RegExp(
@@ -11,8 +12,6 @@ const SEPARATOR = new RegExp(
     String.raw`(?<!\d|[Vv]itamina?) e `,
   ].join('|'),
 );
-// Amounts that the reader would split.
-const COMPOUND_AMOUNT = /\d,\d| and a half /i;
 const DISPENSABLE_WORDS = new Set(
   splitWords(
     'a add also an and buy get grab i more need oh pick please plus some the then to um up we',
@@ -26,44 +25,24 @@ function isLossless(segment: string, entries: string[]): boolean {
   );
 }
 
-/** Joins the entries that only a space separates in `segment`. */
-function joinAdjacentEntries(segment: string, entries: string[]): string[] {
-  const lowerCaseSegment = segment.toLowerCase();
-  const joinedEntries: string[] = [];
-  for (const entry of entries) {
-    const previous = joinedEntries[joinedEntries.length - 1];
-    const pair = `${previous} ${entry}`;
-    const index = previous ? lowerCaseSegment.indexOf(pair.toLowerCase()) : -1;
-    if (index >= 0) joinedEntries.splice(-1, 1, segment.slice(index, index + pair.length));
-    else joinedEntries.push(entry);
-  }
-  return joinedEntries;
-}
-
-/** Splits at spaces only if the reader finds at least `minSpaceSplitCount` such boundaries. */
-function splitSegment(segment: string, minSpaceSplitCount: number): string[] {
-  if (COMPOUND_AMOUNT.test(segment)) return [segment];
-  const entries = splitShoppingText(segment);
+function splitSegment(segment: string, style: ListStyle): string[] {
+  const entries = splitShoppingText(segment, style);
   // The reader also trims qualifiers such as "from the market", which the list must keep.
-  if (!isLossless(segment, entries)) return [segment];
-  const joinedEntries = joinAdjacentEntries(segment, entries);
-  return entries.length - joinedEntries.length >= minSpaceSplitCount ? entries : joinedEntries;
+  return isLossless(segment, entries) ? entries : [segment];
 }
 
-// Dictation has no commas. Typed, "milk chocolate" is one product and "milk eggs bread" is three,
-// and someone who types commas has already marked every boundary.
-function getMinSpaceSplitCount(source: Memory['source'], segmentCount: number): number {
-  if (source === 'voice') return 1;
-  return segmentCount === 1 ? 2 : Infinity;
+function getListStyle(source: Memory['source'], segmentCount: number): ListStyle {
+  if (source === 'voice') return 'dictated';
+  return segmentCount === 1 ? 'typed' : 'delimited';
 }
 
 /** Splits the composer's text into item texts. Punctuation and line breaks work in any language. */
 export function splitIntoItemTexts(text: string, source: Memory['source']): string[] {
   const segments = text.split(SEPARATOR).map(collapseWhitespace);
-  const minSpaceSplitCount = getMinSpaceSplitCount(source, segments.length);
+  const style = getListStyle(source, segments.length);
   return segments
     .filter((segment) => segment !== '')
-    .flatMap((segment) => splitSegment(segment, minSpaceSplitCount))
+    .flatMap((segment) => splitSegment(segment, style))
     .map(capitaliseFirstLetter);
 }
 

@@ -10,6 +10,7 @@ export const AMBIGUOUS_WEEKDAY_ABBREVIATIONS = 'sun|sat|wed';
 
 export const MONTH_NAMES =
   'january|february|march|april|may|june|july|august|september|october|november|december';
+export const MONTH_PREFIXES = MONTH_NAMES.replace(/(\w{3})\w*/g, '$1');
 
 export const CARDINAL_WORDS = `zero one two three four five six seven eight nine ten eleven twelve
 thirteen fourteen fifteen sixteen seventeen eighteen nineteen`.split(/\s/);
@@ -42,6 +43,7 @@ export const SPELLING_VARIANTS = {
   thursday: 'thrusday|thurday',
   saturday: 'saterday|satuday',
   february: 'febuary',
+  every: 'evry|evey|ev',
   'every day': 'everyday',
   'every night': 'everynight',
   oclock: "o ?['’]? ?clock",
@@ -123,7 +125,7 @@ thermostat, dial, setting, temperature, temp, volume, level, weighs, weight, mea
 
 /** Subjects that put an hour with no am or pm in the morning. */
 export const MORNING_CUES = defineNouns(`
-wake, awake, get up, alarm, breakfast, school run, school bus, sunrise, fasting, morning, before work
+wake, awake, get up, alarm, breakfast, sunrise, fasting, morning, before work
 before school`);
 
 /** Subjects that put an hour with no am or pm in the evening. */

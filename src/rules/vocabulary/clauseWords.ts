@@ -5,7 +5,8 @@ export const HEADING_FILLERS = defineWords(
   'from, at, for, the, my, our, food, weekly, things, stuff, list, run, order, trip, to buy, to get',
 );
 
-export const SHOPPING_VERBS = defineWords('buy, get, order, pick up, grab, from, for, at');
+export const SHOPPING_VERBS = defineWords(`
+buy, get, order, pick up, grab, from, for, at, top up, stock up, restock, shop`);
 
 /** A word that is spelt like a verb is a noun if one of these follows soon after it. */
 export const LINKING_VERBS = defineWords(
@@ -19,10 +20,6 @@ export const OBLIGATIONS = defineWords(
 
 export const ADVERBIAL_STARTS = defineWords(
   'for, at, on, from, after, before, when, while, if, next',
-);
-
-export const MAIN_CLAUSE_STARTS = defineWords(
-  'we need, i need, need, buy, get, grab, pick up, call, ring, remember to, dont forget, can you, please',
 );
 
 export const REFERENCES = defineWords('it, that, them, those, these, this, some, more, one');
@@ -41,9 +38,32 @@ export const BOOKINGS = defineWords('reservation, reservations, booking, slot, p
 /** A second verb after one of these belongs to the same clause: "help Dad clear the shed". */
 export const BARE_INFINITIVE_VERBS = defineWords('help, let, make, have, watch, see');
 
-export const NOUN_LIKE_VERBS = defineWords('phone, service, repair');
+export const NOUN_LIKE_VERBS = defineWords(`
+phone, service, repair, bath, watch`);
 
 /** After a verb, these make a heading and not an instruction: "buy for the party". */
 export const HEADING_WORDS = defineWords('for, things, stuff, list, these');
 
 export const FIRST_OCCURRENCE_WORDS = defineWords('due, next, one, starts, start, begins');
+
+/** Words that cannot follow a possessive, so that "'s" before them is "is". */
+export const PREDICATE_STARTS = defineWords(`
+in, a, an, the, not, still, now, too, so, very, always, under, sick, ill, poorly, off, nearly
+almost, being, really`);
+
+export const RESCHEDULING_VERBS = defineWords(
+  'moved, changed, pushed, switched, shifted, bumped, brought, swapped, extended, delayed',
+);
+
+/** A past form after the object of one of these is a participle. */
+export const CAUSATIVE_VERBS = defineWords('want, wants, need, needs');
+
+/** Verbs that are spelt the same in the past, which only an adverb then shows. */
+export const UNINFLECTED_VERBS = defineWords('put, cut, set, read, shut, let, reset');
+
+export const PAST_ADVERBS = defineWords('already, ago');
+
+export const INFINITIVE_MARKERS = defineWords('to, id, wed, hed, shed, theyd');
+
+/** These start a clause with no punctuation before it if a thing to buy follows. */
+export const PURCHASE_VERBS = defineWords('get, grab, need, pick');

@@ -50,7 +50,15 @@ goulash, chowder, ramen, stroganoff, porridge, oats, granola, dough, icing, fros
 guac, tiramisu, pavlova, mousse, souffle, meringue, fondue, schnitzel, moussaka, shakshuka, ratatouille
 jambalaya, gumbo, pho, pad thai, chow mein, teriyaki, tikka, masala, katsu, kebab, gazpacho, minestrone
 ragu, alfredo, vinaigrette, glaze, brine, rub, batter, hotpot, pilaf, fritter, hash, mash, cocktail
-cornbread, shortbread, gingerbread, pud, yorkie, dumpling, scrambled eggs, french toast, wings, bars`);
+cornbread, shortbread, gingerbread, pud, yorkie, dumpling, scrambled eggs, french toast, wings, bars
+bisque, broth, ragout, cassoulet, bourguignon, coq au vin, cacciatore, parmigiana, piccata, marsala
+scampi, ziti, gnocchi, ravioli, polenta, bruschetta, focaccia, calzone, tortilla, tamale, empanada
+carnitas, nachos, ceviche, falafel, shawarma, tabbouleh, tzatziki, samosa, pakora, bhaji, vindaloo
+jalfrezi, rogan josh, laksa, satay, bibimbap, bulgogi, adobo, sushi, tempura, pierogi, borscht
+latke, rosti, wellington, toad in the hole, pot roast, pulled pork, sloppy joes, mac and cheese
+coleslaw, aioli, compote, custard, sorbet, parfait, strudel, baklava, blondie, cupcake, macaroon
+ganache, buttercream, flan, panna cotta, creme brulee, lemonade, margarita, sangria, skewers
+sliders, lemon drizzle, sponge cake, victoria sponge`);
 
 export const ADVICE_REQUESTS = defineWords(`
 how to, how do, how long, how much, how many, tell me, show me, teach me, find me, give me, walk me

@@ -1,11 +1,12 @@
 // English function words. Apostrophes are removed before look-up, so "we're" is "were".
 import { defineNouns, defineWords } from './lexicon';
 
-export const CONJUNCTIONS = defineWords('and, &, +, plus, also, then, as well as, and then');
+export const CONJUNCTIONS = defineWords(`
+and, &, +, plus, also, then, as well as, and then, n`);
 
 export const PREPOSITIONS = defineWords(`
 for, from, to, at, in, on, with, about, by, before, after, between, into, onto, under, over, near, off
-behind, regarding, during, around, without, until, till, through, via, inside, outside`);
+behind, regarding, during, around, without, until, till, through, via, inside, outside, w/`);
 
 export const DEFINITE_DETERMINERS = defineWords(
   'the, my, our, his, her, their, your, that, those, this, these',
@@ -35,12 +36,16 @@ export const LEADING_FILLERS = defineWords(`
 um, umm, uh, uhh, er, erm, ah, oh, ooh, ugh, hmm, ok, okay, alright, right so, so, well, yeah, yes, hey
 hi, please, pls, plz, kindly, just, also, and, then, but, plus, maybe, probably, really, still, quickly
 actually, anyway, basically, like, finally, first, now, btw, ps, definitely, urgent, urgently, important
-asap, as always, alexa, siri, olly, ok google, hey google, i said, i think, i guess, sometime, later`);
+asap, as always, alexa, siri, olly, ok google, hey google, i said, i think, i guess, sometime, later
+already, by the way, before i forget, while i remember, quick one, one more thing, oh yeah
+right then, fyi, honestly, sorry but, what else, let me think, lets see, good news, great news
+bad news, possibly, perhaps, obviously, of course`);
 
 export const TRAILING_FILLERS = defineWords(`
 please, pls, thanks, thank you, too, as well, again, okay, ok, also, asap, urgently, urgent, right away
 i think, i guess, etc, um, uh, er, erm, for me, sometime, later, though, or something, at some point
-oh, instead, already, no rush, no hurry, not urgent`);
+oh, instead, no rush, no hurry, not urgent, either, ta, cheers, thx, btw, if you can
+if possible, soon, as usual, for sure, would you, will you, could you, can you`);
 
 /** Words left hanging at the end of a clause once its date is removed. */
 export const DANGLING_WORDS = defineWords(`
@@ -53,13 +58,18 @@ is, are, am, isnt, arent, has, have, will, wont, shall, can, cant, cannot, must,
 im, its, hes, shes, theyre, theres, ill, due, going, coming, comes, starts, start, begins, ends, opens
 closes, finishes, expires, renews, runs, arrives, arriving, leaves, leaving, goes, gets, lands, wants
 visiting, staying, be, seems, looks, likes, loves, hates, keeps, lives, works, takes, costs, says
-means, prefers, owes, does, doesnt, dont, collects, resumes, reopens, moves, flies, plays, returns`);
+means, prefers, owes, does, doesnt, dont, collects, resumes, reopens, moves, flies, plays, returns
+live in, live under, live on, belong, belongs, fits, uses, wears, eats, drinks, contains, tastes
+knows, thinks, ive got, weve got`);
 
 export const IRREGULAR_PAST_VERBS = defineWords(`
 was, wasnt, were, werent, had, did, didnt, went, came, saw, took, gave, made, paid, bought, brought
 sold, sent, spent, lost, found, won, ran, swam, ate, drank, slept, woke, fell, broke, met, spoke, rang
 wrote, drove, flew, rode, sang, threw, caught, felt, began, forgot, heard, kept, built, dug, hung, wore
-got, left, lent, fed, born, done, said, told, sat, beat, blew, froze, grew, taught, used to, been, last`);
+got, left, lent, fed, born, done, said, told, sat, beat, blew, froze, grew, taught, used to, been, last
+hit, hurt, quit, bitten, stung, became, held, hid, shook, stole, stood, tore, understood, knew
+thought, drew, chose, bled, burnt, fought, learnt, spilt, swept, overslept, withdrew, gone, seen
+eaten, taken, given`);
 
 /** Past forms that arrange something for a later date, and adjectives that end in "ed". */
 export const NON_PAST_WORDS = defineWords(`
@@ -89,7 +99,8 @@ friend, neighbour, neighbor, boss, family, team, group, grandson, granddaughter,
 export const CORRECTION_MARKERS = defineWords(`
 no wait, wait no, no sorry, sorry no, actually no, no actually, i mean, i meant, make that, make it
 scratch that, scrap that, strike that, or rather, correction, change that to, no no, sorry, oops
-actually never mind, actually not, actually forget, actually skip`);
+actually never mind, actually not, actually forget, actually skip, thats wrong, my mistake, my bad
+i lie, tell a lie`);
 
 export const CORRECTION_FILLERS = defineWords(`
 no, wait, actually, hang on, hold on, rather, um, uh, er, erm, oh, its, it is, thats, lets say, lets do
@@ -99,10 +110,28 @@ lets, say, maybe, better, nope, i think, well, hmm, or`);
 export const STATE_VERBS = defineWords(`
 is, are, am, im, its, hes, shes, theyre, isnt, arent, has, have, seems, looks, feels, feel, feeling
 gets, keeps, takes, sleeps, wakes, can, cant, doesnt, dont, flowers, blooms, worse, better, best
-lovely, beautiful, gorgeous, nice, great, good, amazing, awful, terrible, rough, tired, exhausted, proud`);
+lovely, beautiful, gorgeous, nice, great, good, amazing, awful, terrible, rough, tired, exhausted, proud
+does, works, costs, sells, serves`);
 
 /** Wording for what tends to happen at some hour, which needs no reminder. */
 export const HABIT_VERBS = defineWords(`
 keeps, sleeps, wakes, naps, seems, gets really, gets very, gets too, gets so, gets hot, gets dark, best
 gets busy, gets the sun, comes on, turns on, turns off, kicks in, is set, worse, worst, quiet, busy, reads
 come on, kick in, switches on, switches off, sunrise, sunset`);
+
+/** No word of these lexicons is part of a thing's name. */
+export const FUNCTION_WORDS = [
+  CONJUNCTIONS,
+  PREPOSITIONS,
+  DEFINITE_DETERMINERS,
+  OBJECT_PRONOUNS,
+  SUBJECT_PRONOUNS,
+  PARTICLES,
+  SUBORDINATORS,
+  LEADING_FILLERS,
+  TRAILING_FILLERS,
+  DANGLING_WORDS,
+  PRESENT_VERBS,
+  IRREGULAR_PAST_VERBS,
+  NEGATIONS,
+];

@@ -13,7 +13,13 @@ vacuuming, dusting, mopping, mowing, weeding, gardening, tidying, bin, trash, ga
 recycling, garden waste, yard work, skirting board, baseboard, light bulb, lightbulb, filter, paint
 cable guy, gas man, gas safety, engineer, technician, repairman, repair man, fitter, installer, tree surgeon
 maintenance, scaffolding, power cut, lawn guy, pool guy, movers, painter, glazier, oil tank, water tank
-draining, plughole, shower door, shower screen, shower drain, hot water, pilot light, woodworm, flashing`;
+draining, plughole, shower door, shower screen, shower drain, hot water, pilot light, woodworm, flashing
+downspout, downpipe, drainpipe, soffit, fascia, cistern, u bend, ballcock, immersion, heat pump
+solar panel, circuit, light switch, light fixture, dimmer, weather stripping, draught excluder
+double glazing, water butt, water pressure, shutoff valve, shut off valve, crawl space, crawlspace
+snowblower, leaf blower, strimmer, weed whacker, pressure washer, roomba, fire extinguisher
+co detector, window cleaner, renovation, remodel, decluttering, sweeping, scrubbing, raking, pruning
+watering, spring clean, yardwork, mousetrap, key safe`;
 
 /** Fixtures, trades and chores. Any note that mentions one is about the home. */
 export const UPKEEP_TERMS = defineNouns(UPKEEP_SOURCE);
@@ -33,7 +39,13 @@ mice, wasp, bird feeder, the heat, fan, mirror, iron, humidifier
 my room, your room, his room, her room, their rooms, utility room, mudroom, sunroom, den, foyer, siding
 drywall, banister, railing, latch, doorknob, windowsill, dresser, bookcase, bookshelf, nightstand, crib
 cot, tub, vent, duct, wiring, insulation, dehumidifier, generator, gazebo, pergola, trampoline, seedling
-shrub, allotment, veg patch, coop, snow, sidewalk, cobweb, junk, clutter, moths, roaches, termite, toys`);
+shrub, allotment, veg patch, coop, snow, sidewalk, cobweb, junk, clutter, moths, roaches, termite, toys
+apartment, nursery room, ensuite, entryway, hall, lawn chair, countertop, backsplash, flooring
+laminate, shutters, screen door, skylight, deadbolt, the lock, the locks, letterbox
+cushion, pillow, blanket, beds, bunk bed, headboard, armchair, the table, desk, chandelier
+picture frame, air purifier, range hood, ice maker, coffee machine, aquarium, orchid
+fern, succulent, lavender, hydrangea, flowerbed, planter, mulch, patio furniture, silverware
+pots and pans, decorations`);
 
 /** Paperwork, money and the car. */
 export const ADMIN_TERMS = defineNouns(`
@@ -45,7 +57,10 @@ assignment, receipt, statement, account, paypal, payroll, lease, contract, claim
 reimbursement, 401k, w2, passport renewal, grooming, groomer, nail trim, car wash, email, rsvp, timesheet
 donation, goodwill, charity shop, tuition, savings, isa, ira, benefits, voucher, cheque, fine, notary, dues
 smog check, emissions, brakes, mechanic, transcript, reference letter, citation, jury duty, court date
-solicitor, lawyer, attorney, accountant, post office, ballot, census, backup, spreadsheet, presentation slides, expenses, resume, cv, errand, dry cleaning, dry cleaner, library book`);
+solicitor, lawyer, attorney, accountant, post office, ballot, census, backup, spreadsheet, presentation slides, expenses, resume, cv, errand, dry cleaning, dry cleaner, library book
+passport, council tax, parking ticket, meter reading, standing order, overdraft, deposit, premium
+deductible, hsa, fsa, fafsa, hoa, escrow, permission slip, consent form, dinner money
+power of attorney`);
 
 /** Occasions that someone attends. */
 export const EVENT_TERMS = defineNouns(`
@@ -59,7 +74,11 @@ swim, football, soccer, rugby, cricket, tennis, netball, basketball, baseball, s
 volleyball, gymnastics, ballet, dance, karate, judo, yoga, pilates, gym, piano, violin, guitar, choir
 scouts, cubs, beavers, church, mass, parents evening, open house, open day, sports day, picture day, exam
 orientation, pta, tutor, tutoring, haircut, hairdresser, barber, nails, massage, visit, visiting, coming
-meet, attend, event, ceremony, presentation, workshop, quiz, viewing, bake sale, yard sale, school, shift`);
+meet, attend, event, ceremony, presentation, workshop, quiz, viewing, bake sale, yard sale, school, shift
+cookout, get together, gathering, housewarming, reception, fundraiser, retreat, seminar, webinar
+audition, tryouts, scrimmage, playgroup, storytime, brownies meeting, guides, rainbows, taekwondo
+lacrosse, badminton, athletics, parkrun, marathon, zumba, drama, band, orchestra, cheer, bible study
+communion, bar mitzvah, hen do, stag do, happy hour, inset day, field trip, half term, session`);
 
 export const ANNUAL_EVENTS = defineNouns('birthday, bday, b day, anniversary');
 
@@ -68,8 +87,10 @@ export const ONE_OFF_TERMS = defineNouns(
   'party, dinner, lunch, meal, drinks, tea, cake, present, gift, card, celebration, trip, treat, bash',
 );
 
-/** Words that say that something in the home needs attention. */
+/** Words that say that something in the home needs or has had attention. */
 export const FAULT_TERMS = defineNouns(`
 broken, broke, cracked, loose, stuck, sticking, sticks, jammed, squeaks, squeaky, squeaking, rattling
 wobbly, blocked, clogged, dirty, filthy, dusty, mess, messy, smell, stinks, stain, rusty, peeling, noise
-overgrown, flickering, blown, not working, stopped working, wont, needs, keeps, could do with, full`);
+overgrown, flickering, blown, not working, stopped working, wont, needs, keeps, could do with, full
+cleaned, painted, fixed, repaired, replaced, serviced, fitted, installed, washed, planted, measures
+hanging off, falling off, creaking, draughty, sagging, warped, rotten, torn`);

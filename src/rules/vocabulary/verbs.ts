@@ -6,7 +6,9 @@ iron, fold, mow, weed, rake, prune, strim, repot, plant, sow, dig, fertilise, fe
 declutter, descale, defrost, thaw, unblock, unclog, bleach, disinfect, sanitize, rinse, repaint, sand
 varnish, regrout, grout, caulk, recaulk, reseal, bleed, mend, tighten, assemble, unload, empty, hang
 pressure wash, power wash, jet wash, straighten up, clear out, winterize, degrease, launder, deadhead
-re seal, re grout, re paint, re caulk, re pot, re hang, touch up, rewire, insulate, babyproof, wallpaper`;
+re seal, re grout, re paint, re caulk, re pot, re hang, touch up, rewire, insulate, babyproof, wallpaper
+reseed, aerate, edge, dethatch, rewash, redecorate, retile, refinish, steam clean, hose, sanitise
+deodorize, air out, winterise, childproof`;
 
 export const CHORE_VERBS = defineWords(
   `${CHORE_VERB_SOURCE}, water, paint, fix, repair, feed, cook`,
@@ -34,7 +36,12 @@ speak, spray, start, sterilise, sterilize, stop, stretch, strip, study, submit, 
 tell, test, text, thank, throw, top up, touch up, track, transfer, treat, trim, try, turn, uninstall
 unlock, unpack, unplug, unsubscribe, update, upgrade, upload, use, verify, visit, vote, wake, walk
 stain, stack, sync, tie, dispose, rebuild, refit, rehang, rewire
-watch, water, wear, weigh, whatsapp, wish, withdraw, work on, work out, wrap, write, stock up`);
+watch, water, wear, weigh, whatsapp, wish, withdraw, work on, work out, wrap, write, stock up, alter
+appeal, blow up, bag up, box up, calibrate, chase up, deal with, de ice, deworm
+digitise, dismantle, haul, hook up, knit
+lubricate, memorise, memorize, nominate, notarize, photocopy, proofread
+recharge, reconcile, refinance, reheat, reinstall, rename, resend, restart, resubmit, retrieve
+scrape, toss, unfreeze, hand back, hand out, hand over, babysit`);
 
 /** Words before the verb of an instruction. */
 export const TASK_LEAD_INS = defineWords(`
@@ -42,34 +49,58 @@ need to, needs to, have to, has to, got to, gotta, ought to, must, should, remem
 do not forget to, not to forget to, make sure to, make sure you, make sure i, make sure we, be sure to
 dont let me forget to, dont want to forget to, mustnt forget to, forgot to, time to, can you, could you
 will you, would you, can we, can someone, want to, would like to, like to, need you to, want you to
-like you to, lets, go and, stop and, stop by and, stop to, try and, try to, to`);
+like you to, lets, go and, stop and, stop by and, stop to, try and, try to, to, someone please
+somebody please, can somebody, could someone, could somebody, can u, could we, had better, id better
+wed better, gonna need to, going to need to, supposed to, im supposed to, keep forgetting to
+keep meaning to, must not forget to, wanna, dont forget i need to`);
+
+const CLAUSE_OPENER_SOURCE = `
+need to, i need, we need, i must, i have to, we have to, gotta, remember to, dont forget, must remember
+buy, were out of, im out of, were low, oh and, need more, need a new, need new, get more, still need
+also need, just need, we still need, we also need, we just need, i also need, i still need
+we could use, we could do with, can you, could you, can someone, were nearly out, were almost out
+were running, weve run out, we ran out, i ran out, ive run out, running low on, need some, get some
+grab some, pick up some, order more, order some, also get, already got, already have, already bought
+add, better get`;
 
 /** The lead-ins that also start a new clause in speech with no punctuation. */
-export const CLAUSE_OPENERS = defineWords(`
-need to, i need, we need, i must, i have to, we have to, gotta, remember to, dont forget, must remember
-buy, were out of, im out of, were low, oh and, need more, need a new, need new, get more`);
+export const CLAUSE_OPENERS = defineWords(CLAUSE_OPENER_SOURCE);
+
+/** Words that end an opening such as "if you pass the shop". */
+export const MAIN_CLAUSE_STARTS = defineWords(
+  `${CLAUSE_OPENER_SOURCE}, need, get, grab, pick up, call, ring, please`,
+);
 
 /** Words that may stand between the start of a clause and its lead-in or verb. */
-export const SPEAKER_WORDS = defineWords(
-  'i, we, id, ill, ive, weve, you, i will, we will, someone',
-);
+export const SPEAKER_WORDS = defineWords(`
+i, we, id, ill, ive, weve, you, i will, we will, someone, somebody, anyone, we do, i do`);
 
 /** Verbs whose coordinated objects are separate items: "pack shoes and a hat". */
 export const DISTRIBUTIVE_VERBS = defineWords('bring, pack, take, pay');
 
-export const LIST_ADDITION_VERBS = defineWords(
-  'add, put, include, list, place, insert, stick, throw, pop, write, write down, jot down, note, mark, need, want, would like',
+/** Verbs whose objects may be products that nobody has to buy. */
+export const CARRYING_VERBS = defineWords(
+  'bring, pack, take, put, add, give, send, use, make, cook, freeze',
 );
+
+export const LIST_ADDITION_VERBS = defineWords(`
+add, put, include, list, place, insert, stick, throw, pop, write, write down, jot down, note, mark
+need, want, would like, adding, putting, note down, put down, jot, tack, chuck, bung, toss, enter`);
+
+/** Unlike "put" and "take", these can only mean the list in a sentence that names one. */
+export const LIST_EDIT_VERBS = defineWords('add, include, remove, delete, erase, cross');
 
 export const LIST_REMOVAL_VERBS = defineWords('remove, delete, erase, cross, take, get rid of');
 
 /** The words around the entry in "if butter isn't on the list" and "I need flour added to it". */
-export const LIST_CHECKS = defineWords(
-  'check if, see if, if, is, are, make sure that, make sure, do i have',
-);
-export const LIST_PLACEMENTS = defineWords(
-  'added, put, placed, included, listed, isnt, arent, not, on it, to it, on there, on, needs, go, gets',
-);
+export const LIST_CHECKS = defineWords(`
+check if, see if, if, is, are, make sure that, make sure, do i have, can i have, could i have, can i
+could i, may i, would you mind, do you mind, check whether, be sure, ensure, go ahead and, how about
+theres, there is, there are`);
+export const LIST_PLACEMENTS = defineWords(`
+added, put, placed, included, listed, isnt, arent, not, on it, to it, on there, on, needs, go, gets
+needs to go, need to go, has to go, should go, can go, goes, should be, needs to be, need to be
+is not, are not, yet, instead, already`);
 
 /** Phrases that start with a verb and give no instruction. */
 export const NON_INSTRUCTIONS = defineWords(`

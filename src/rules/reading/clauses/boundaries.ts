@@ -2,55 +2,38 @@ import {
   CORRECTION_MARKERS,
   DEFINITE_DETERMINERS,
   LEADING_FILLERS,
-  NEGATIONS,
   OBJECT_PRONOUNS,
-  PARTICLES,
-  PEOPLE,
   PREPOSITIONS,
-  PRESENT_VERBS,
-  QUESTION_STARTS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
+  TRAILING_FILLERS,
 } from '../../vocabulary/grammar';
 import { ADMIN_TERMS, EVENT_TERMS, HOME_TERMS, UPKEEP_TERMS } from '../../vocabulary/household';
-import {
-  BARE_INFINITIVE_VERBS,
-  FIRST_OCCURRENCE_WORDS,
-  NOUN_LIKE_VERBS,
-} from '../../vocabulary/clauseWords';
+import { FIRST_OCCURRENCE_WORDS, NOUN_LIKE_VERBS } from '../../vocabulary/clauseWords';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { REPLACEMENT_REQUEST } from '../../vocabulary/requests';
-import { CLAUSE_OPENERS, TASK_LEAD_INS } from '../../vocabulary/verbs';
+import { SHOPS } from '../../vocabulary/shopping';
+import { REPORTING_VERBS } from '../../vocabulary/statementWords';
+import { CARRYING_VERBS } from '../../vocabulary/verbs';
 import { describesSameTime } from '../dates/groupTimePhrases';
 import { hasDay } from '../dates/timeFields';
-import { findPurchases } from '../lists/findPurchases';
-import { findProducts, isProductPrefix } from '../lists/splitDictatedList';
-import { findPattern, trimStart } from '../tokens';
-import { readOpening, startsWithVerb } from './instructions';
+import { findPurchases, isConsumable, isProduct } from '../lists/findPurchases';
+import { findProducts, isProductPrefix } from '../lists/nounPhrases';
+import { findPattern, trimEnd, trimStart } from '../tokens';
+import { readOpening } from './instructions';
 import { isMoment, removeMoments } from './noteTokens';
 import type { NoteToken } from './noteTokens';
 import { hasFiniteVerb } from './tense';
 
 const SUBJECT_LEXICONS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, UPKEEP_TERMS, ADMIN_TERMS];
-const OBJECT_LEXICONS = [PEOPLE, HOME_TERMS, MEDICAL_APPOINTMENTS, ADMIN_TERMS];
-/** A clause cannot end with one of these words. */
-const NON_FINAL_WORDS = [
-  DEFINITE_DETERMINERS,
-  PREPOSITIONS,
-  SUBJECT_PRONOUNS,
-  SUBORDINATORS,
-  NEGATIONS,
-  TASK_LEAD_INS,
-  LEADING_FILLERS,
-];
 
 /** Describes the tokens on one side of a possible boundary. */
 export function describeRun(tokens: NoteToken[]) {
   const words = trimStart(removeMoments(tokens), LEADING_FILLERS);
   const { body, isInstruction } = readOpening(words);
   const subordinatorIndex = SUBORDINATORS.findIndex(words);
-  const isPurchase = findPurchases(body) !== null;
+  const isPurchase = findPurchases(trimEnd(body, TRAILING_FILLERS)) !== null;
   return {
     words,
     body,
@@ -60,14 +43,19 @@ export function describeRun(tokens: NoteToken[]) {
     time: tokens.find(isMoment)?.time,
   };
 }
-type Run = ReturnType<typeof describeRun>;
+export type Run = ReturnType<typeof describeRun>;
 
 /** In "buy milk, water and paint", the last two are things and not verbs. */
 function continuesPurchase({ words, isPurchase }: Run): boolean {
   const [first, second] = words;
   if (isPurchase || DEFINITE_DETERMINERS.has(second) || OBJECT_PRONOUNS.has(second)) return false;
   if (PRODUCTS.matchAt(words, 0) === words.length) return true;
-  return (PRODUCTS.has(first) || isProductPrefix(first)) && !HOME_TERMS.has(second);
+  return (
+    (PRODUCTS.has(first) ||
+      isProductPrefix(first) ||
+      (NOUN_LIKE_VERBS.has(first) && isProduct(words))) &&
+    !HOME_TERMS.has(second)
+  );
 }
 
 /** Whether a dated run with no verb, such as "dentist Tuesday", is about something new. */
@@ -78,8 +66,20 @@ function hasOwnSubject(current: Run, { words }: Run, connector: NoteToken): bool
   if (isProduct) return false;
   if (current.isPurchase && connector.word !== 'and' && words.length > 1) return true;
   const isObjectList =
-    current.isAction && !current.isPurchase && connector.word === 'and' && words.length > 1;
+    current.isAction &&
+    !current.isPurchase &&
+    connector.word === 'and' &&
+    (words.length > 1 || (UPKEEP_TERMS.has(words[0]) && HOME_TERMS.has(current.words.at(-1))));
   return !isObjectList && SUBJECT_LEXICONS.some((lexicon) => lexicon.occursIn(words));
+}
+
+/** True for "dentist Tuesday, milk" and "ring the bank, milk", and false for "pack hats, milk". */
+function startsShoppingList(current: Run, { words }: Run, connector: NoteToken): boolean {
+  if (!current.isAction) return Boolean(current.time) && trimStart(words, PRODUCTS).length === 0;
+  const takesThings =
+    current.isPurchase || CARRYING_VERBS.has(current.body[0]) || PRODUCTS.has(current.words.at(-1));
+  if (takesThings || connector.text !== ',' || DEFINITE_DETERMINERS.has(words[0])) return false;
+  return isConsumable(words) || (isProduct(words) && SHOPS.occursIn(words));
 }
 
 export function isBoundaryAtConnector(current: Run, next: Run, connector: NoteToken): boolean {
@@ -90,7 +90,8 @@ export function isBoundaryAtConnector(current: Run, next: Run, connector: NoteTo
     current.isPurchase ||
     (!current.isAction && !current.hasVerb && PRODUCTS.occursIn(current.words));
   if (next.isAction) return !(isInList && continuesPurchase(next));
-  if (SUBJECT_PRONOUNS.has(next.words[0])) return true;
+  // After "the garage rang" comes the news, which has its own tense.
+  if (SUBJECT_PRONOUNS.has(next.words[0]) || REPORTING_VERBS.has(current.words.at(-1))) return true;
   const hasProduct = PRODUCTS.occursIn(next.words);
   if (findPattern(next.body, REPLACEMENT_REQUEST)) return true;
   if (!current.isAction && !current.hasVerb && !current.time) {
@@ -105,48 +106,7 @@ export function isBoundaryAtConnector(current: Run, next: Run, connector: NoteTo
     !next.time &&
     (hasProduct || (current.body[0]?.word === 'get' && !hasFiniteVerb(next.words.slice(0, -1))));
   if (next.hasVerb && !isObject) return true;
-  if (!next.time)
-    return (
-      !current.isAction &&
-      Boolean(current.time) &&
-      PRODUCTS.matchAt(next.words, 0) === next.words.length
-    );
+  if (!next.time) return startsShoppingList(current, next, connector);
   if (current.time && !describesSameTime(current.time.fields, next.time.fields)) return true;
   return hasOwnSubject(current, next, connector);
-}
-
-/** Finds the start of a new clause in speech with no punctuation. */
-export function isUnmarkedBoundary(
-  current: Run,
-  previous: NoteToken,
-  following: NoteToken[],
-): boolean {
-  if (
-    NON_FINAL_WORDS.some((lexicon) => lexicon.has(previous)) ||
-    CORRECTION_MARKERS.matchAt(following, 0) > 0
-  )
-    return false;
-  const isComplete =
-    (current.isAction && current.body.length > 1) || current.hasVerb || Boolean(current.time);
-  if (CLAUSE_OPENERS.matchAt(following, 0) > 0)
-    return (
-      isComplete && !PRESENT_VERBS.has(previous) && QUESTION_STARTS.matchAt(current.body, 0) === 0
-    );
-  if (previous.time) {
-    if (PREPOSITIONS.has(following[0]) || SUBORDINATORS.has(following[0])) return false;
-    const next = describeRun(following);
-    if (next.isAction && next.body.length > 1) return true;
-    return next.time !== undefined && !describesSameTime(previous.time.fields, next.time.fields);
-  }
-  if (!current.isAction || !isComplete || isProductPrefix(previous) || !startsWithVerb(following))
-    return false;
-  if (BARE_INFINITIVE_VERBS.has(current.body[0])) return false;
-  const object = following[PARTICLES.has(following[1]) && !PREPOSITIONS.has(following[1]) ? 2 : 1];
-  if (DEFINITE_DETERMINERS.has(object)) return true;
-  const isNounLike = PRODUCTS.has(following[0]) || NOUN_LIKE_VERBS.has(following[0]);
-  return (
-    !isNounLike &&
-    !PARTICLES.has(previous) &&
-    OBJECT_LEXICONS.some((lexicon) => lexicon.has(object))
-  );
 }

@@ -1,5 +1,6 @@
 import type { ItemKind } from '../../../types/memory';
 import { HEADING_FILLERS, HEADING_WORDS, SHOPPING_VERBS } from '../../vocabulary/clauseWords';
+import { LEADING_FILLERS } from '../../vocabulary/grammar';
 import { PRODUCTS } from '../../vocabulary/products';
 import { TASK_HEADINGS } from '../../vocabulary/requests';
 import { SHOPPING_HEADINGS, SHOPS } from '../../vocabulary/shopping';
@@ -49,7 +50,7 @@ export function readHeading(line: NoteToken[], hasFollowingLines: boolean): Head
       content: line.slice(markIndex + 1),
     };
 
-  const endIndex = skipFillers(line, 0, SHOPS, TASK_HEADINGS, HEADING_FILLERS);
+  const endIndex = skipFillers(line, 0, SHOPS, TASK_HEADINGS, HEADING_FILLERS, LEADING_FILLERS);
   const [heading, content] = [line.slice(0, endIndex), line.slice(endIndex)];
   const listKind = endIndex === 0 || startsWithVerb(line) ? null : classifyHeading(heading);
   const hasEntries =

@@ -1,5 +1,6 @@
 import {
   DEFINITE_DETERMINERS,
+  FUNCTION_WORDS,
   LEADING_FILLERS,
   OBJECT_PRONOUNS,
   PARTICLES,
@@ -11,13 +12,21 @@ import { ADMIN_TERMS, EVENT_TERMS, UPKEEP_TERMS } from '../../vocabulary/househo
 import {
   ADVERBIAL_STARTS,
   LINKING_VERBS,
-  MAIN_CLAUSE_STARTS,
   OBLIGATIONS,
+  PAST_ADVERBS,
+  UNINFLECTED_VERBS,
 } from '../../vocabulary/clauseWords';
 import { MEDICAL_TERMS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
-import { NON_INSTRUCTIONS, SPEAKER_WORDS, TASK_LEAD_INS, TASK_VERBS } from '../../vocabulary/verbs';
-import { isNumeric, isPunctuation, skipFillers } from '../tokens';
+import { REPORTED_REQUEST } from '../../vocabulary/requests';
+import {
+  MAIN_CLAUSE_STARTS,
+  NON_INSTRUCTIONS,
+  SPEAKER_WORDS,
+  TASK_LEAD_INS,
+  TASK_VERBS,
+} from '../../vocabulary/verbs';
+import { findPattern, isNumeric, isPunctuation, skipFillers } from '../tokens';
 import type { Token } from '../tokens';
 import { hasFiniteVerb } from './tense';
 
@@ -27,6 +36,8 @@ const MAX_SUBJECT_LENGTH = 5;
 
 /** Whether the first word is the start of a subject, as in "water bill is due". */
 function startsWithSubject(words: readonly Token[]): boolean {
+  const isNoun = NOUN_LEXICONS.some((lexicon) => lexicon.has(words[0]));
+  if (isNoun && hasFiniteVerb(words.slice(1, 2)) && words[1]?.word !== 'will') return true;
   let hasPreposition = false;
   for (const token of words.slice(1, MAX_SUBJECT_LENGTH + 1)) {
     if (LINKING_VERBS.has(token))
@@ -45,7 +56,8 @@ export function startsWithVerb(words: readonly Token[]): boolean {
   const verbLength = TASK_VERBS.matchAt(words, 0);
   if (verbLength === 0 || startsWithSubject(words)) return false;
   const startsList = PRODUCTS.has(words[0]) && words[1]?.text === ',';
-  if (startsList || NON_INSTRUCTIONS.matchAt(words, 0) > 0) return false;
+  const isPast = UNINFLECTED_VERBS.has(words[0]) && PAST_ADVERBS.has(words.at(-1));
+  if (startsList || isPast || NON_INSTRUCTIONS.matchAt(words, 0) > 0) return false;
   return NOUN_LEXICONS.every((lexicon) => lexicon.matchAt(words, 0) <= verbLength);
 }
 
@@ -56,7 +68,7 @@ function startsWithUnknownVerb(words: readonly Token[]): boolean {
     return false;
   const isOtherWord =
     /(?:ing|ly|s)$/.test(first?.word ?? '') ||
-    [...NOUN_LEXICONS, PREPOSITIONS, SUBORDINATORS].some((lexicon) => lexicon.has(first));
+    [...NOUN_LEXICONS, ...FUNCTION_WORDS].some((lexicon) => lexicon.has(first));
   return (
     !isOtherWord &&
     !hasFiniteVerb(words) &&
@@ -75,6 +87,13 @@ function skipAdverbial(words: readonly Token[], startIndex: number): number {
   return Math.max(startIndex, mainIndex);
 }
 
+/** Returns the index of "to" in "Mum asked me to get stamps". */
+function skipRequester(words: readonly Token[], startIndex: number): number {
+  const opening = words.slice(startIndex, startIndex + MAX_SUBJECT_LENGTH + 1);
+  const request = findPattern(opening, REPORTED_REQUEST);
+  return startIndex + (request?.endIndex ?? 0);
+}
+
 interface Opening {
   /** The words after "um, I really need to". */
   body: Token[];
@@ -82,7 +101,10 @@ interface Opening {
 }
 
 export function readOpening(words: readonly Token[]): Opening {
-  const contentIndex = skipAdverbial(words, skipFillers(words, 0, LEADING_FILLERS));
+  const contentIndex = skipRequester(
+    words,
+    skipAdverbial(words, skipFillers(words, 0, LEADING_FILLERS)),
+  );
   const bodyIndex = skipFillers(words, contentIndex, TASK_LEAD_INS, LEADING_FILLERS, SPEAKER_WORDS);
   const body = words.slice(bodyIndex);
   const leadIn = words.slice(contentIndex, bodyIndex);

@@ -1,28 +1,34 @@
 import type { ItemKind } from '../../../types/memory';
 import {
   DANGLING_WORDS,
+  DEFINITE_DETERMINERS,
   LEADING_FILLERS,
   OBJECT_PRONOUNS,
   PARTICLES,
   PEOPLE,
   PREPOSITIONS,
+  SUBJECT_PRONOUNS,
   TRAILING_FILLERS,
 } from '../../vocabulary/grammar';
 import { REFERENCES, STATEMENT_LEAD_INS } from '../../vocabulary/clauseWords';
 import { PRODUCTS } from '../../vocabulary/products';
-import { CANCELLATIONS, FACT_CUES } from '../../vocabulary/requests';
+import { REPEATED_ADDITION } from '../../vocabulary/requests';
+import { GENERIC_HEADS } from '../../vocabulary/shopping';
+import { CANCELLATIONS, FACT_CUES } from '../../vocabulary/statementWords';
 import {
   DISTRIBUTIVE_VERBS,
   LIST_ADDITION_VERBS,
   LIST_CHECKS,
   LIST_PLACEMENTS,
   LIST_REMOVAL_VERBS,
+  TASK_VERBS,
 } from '../../vocabulary/verbs';
 import { readOpening } from './instructions';
 import { isMoment, removeMoments } from './noteTokens';
 import type { Clause } from './splitClauses';
 import { hasFiniteVerb } from './tense';
-import { findBareProducts, findPurchases } from '../lists/findPurchases';
+import { findBareProducts } from '../lists/findBareProducts';
+import { findPurchases } from '../lists/findPurchases';
 import { splitList } from '../lists/splitList';
 import { findPattern, isCapitalised, splitTokens, trimEnd, trimStart } from '../tokens';
 import type { Token } from '../tokens';
@@ -51,7 +57,7 @@ function distributeVerb(body: Token[]): Token[][] {
   const firstObject = object.slice(0, Math.max(0, separatorIndex));
   const isPerson = PEOPLE.has(firstObject.at(-1)) || firstObject.every(isCapitalised);
   if (isPerson || PREPOSITIONS.occursIn(firstObject)) return [body];
-  const entries = splitList(object, true);
+  const entries = splitList(object, 'typed');
   return entries.length > 1 ? entries.map((entry) => [verb, ...entry]) : [body];
 }
 
@@ -65,6 +71,7 @@ function getOwnWords(clause: Clause): Token[] {
     ? clause.tokens.filter(({ time }) => !time?.fields.shift)
     : clause.tokens;
   const words = tidyWords(removeMoments(tokens));
+  if (!tokens.some(isMoment) && findPattern(readOpening(words).body, REPEATED_ADDITION)) return [];
   if (!clause.hasDestination) return words;
   const { body } = readOpening(
     trimEnd(trimStart(words, LIST_CHECKS), LIST_PLACEMENTS, DANGLING_WORDS, TRAILING_FILLERS),
@@ -77,14 +84,29 @@ function getOwnWords(clause: Clause): Token[] {
     : object;
 }
 
+/** True for "oil the hinges" and "washing the windows", whatever list they are put on. */
+function hasObject([first, second]: readonly Token[]): boolean {
+  const isVerb = TASK_VERBS.has(first) || /ing$/.test(first?.word ?? '');
+  return isVerb && DEFINITE_DETERMINERS.has(second);
+}
+
+/** On a shopping list, "water" and "paint brushes" are things. */
+function namesThings({ hasDestination }: Clause, words: Token[]): boolean {
+  const { body, isInstruction } = readOpening(words);
+  if (hasObject(body) || SUBJECT_PRONOUNS.has(words[0]) || words[0]?.word === 'were') return false;
+  if (isInstruction)
+    return body.length === 1 || PRODUCTS.has(body[0]) || GENERIC_HEADS.has(body[1]);
+  return hasDestination || words.length < 4 || !hasFiniteVerb(words.slice(1, 3));
+}
+
 export function readIntent(clause: Clause): Intent {
-  const { listKind, isDelimited } = clause;
+  const { listKind, listStyle } = clause;
   const words = getOwnWords(clause);
   const { body, isInstruction } = readOpening(words);
   const isCancellation = !isInstruction && CANCELLATIONS.occursIn(words);
   if (clause.isHeading || body.length === 0 || isCancellation) return createStatement(words);
 
-  const purchases = findPurchases(body, isDelimited);
+  const purchases = findPurchases(body, listStyle);
   if (purchases) return { kind: 'buy', entries: purchases, subject: isInstruction ? body : words };
 
   const isAppointment =
@@ -94,18 +116,16 @@ export function readIntent(clause: Clause): Intent {
   const products =
     isInstruction || isAppointment || listKind || FACT_CUES.occursIn(words)
       ? null
-      : findBareProducts(words, isDelimited);
+      : findBareProducts(words, listStyle);
   if (products) return { kind: 'buy', entries: products, subject: words };
 
-  // Under a shopping heading, "water" and "paint brushes" are things.
-  const isListed = isInstruction
-    ? findBareProducts(body.slice(0, 1), true) !== null || body.length === 1
-    : !hasFiniteVerb(words.slice(1, 3)) || words.length < 4 || clause.hasDestination;
-  if (listKind === 'buy' && isListed)
-    return { kind: 'buy', entries: splitList(words, isDelimited), subject: words };
+  if (listKind === 'buy' && namesThings(clause, words))
+    return { kind: 'buy', entries: splitList(words, listStyle), subject: words };
   if (isInstruction) return { kind: 'task', entries: distributeVerb(body), subject: body };
-  if (listKind === 'task') {
-    const entries = splitTokens(words, ({ text }) => text === ',' || text === ';').map(tidyWords);
+  if (listKind === 'task' || (listKind && hasObject(words))) {
+    const isSeparator = ({ word }: Token) =>
+      word === ',' || word === ';' || (clause.hasDestination && word === 'and');
+    const entries = splitTokens(words, isSeparator).map(tidyWords);
     return { kind: 'task', entries, subject: words };
   }
   return findPattern(words, NEEDED_ACTION)

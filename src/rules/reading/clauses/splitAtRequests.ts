@@ -21,6 +21,13 @@ export interface Request {
   hasDestination: boolean;
 }
 
+export const NO_REQUEST: Request = {
+  isRequested: false,
+  isAlarm: false,
+  listKind: null,
+  hasDestination: false,
+};
+
 const MAX_REQUEST_COUNT = 4;
 const MAX_ADDRESSEE_LENGTH = 4;
 
@@ -34,7 +41,7 @@ function skipAddressee(words: NoteToken[], startIndex: number): number {
   return startIndex + offset + 1;
 }
 
-function findRequestWords(sentence: NoteToken[], pattern: RegExp): NoteToken[] {
+function findRequestWords(sentence: NoteToken[], pattern: Pick<RegExp, 'exec'>): NoteToken[] {
   const words = sentence.filter(({ time }) => !time);
   const requestWords: NoteToken[] = [];
   for (let count = 0; count < MAX_REQUEST_COUNT; count += 1) {

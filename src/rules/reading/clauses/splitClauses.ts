@@ -1,13 +1,15 @@
-import type { ItemKind } from '../../../types/memory';
+import { REFERENCES } from '../../vocabulary/clauseWords';
 import { DANGLING_WORDS, LEADING_FILLERS, TRAILING_FILLERS } from '../../vocabulary/grammar';
-import { LIST_ADDITION_VERBS, TASK_LEAD_INS } from '../../vocabulary/verbs';
+import { LIST_ADDITION_VERBS, LIST_EDIT_VERBS, TASK_LEAD_INS } from '../../vocabulary/verbs';
 import { describesSameTime } from '../dates/groupTimePhrases';
 import { hasTitleLine, splitLines, splitSentences } from '../lines';
+import type { ListStyle } from '../lists/splitDictatedList';
 import { trimStart } from '../tokens';
 import { readHeading, readTitle } from './headings';
+import { readOpening } from './instructions';
 import { isContent, isMoment } from './noteTokens';
 import type { NoteToken } from './noteTokens';
-import { splitAtRequests } from './splitAtRequests';
+import { NO_REQUEST, splitAtRequests } from './splitAtRequests';
 import type { Request } from './splitAtRequests';
 import { splitSegment } from './splitSegment';
 
@@ -15,8 +17,7 @@ import { splitSegment } from './splitSegment';
 export interface Clause extends Request {
   tokens: NoteToken[];
   isHeading: boolean;
-  /** Whether the note has several lines, each of which is then one entry. */
-  isDelimited: boolean;
+  listStyle: ListStyle;
 }
 
 const EMPTY_WORDS = [
@@ -65,37 +66,44 @@ function attachLoneTimes(sentences: Clause[][]): Clause[] {
     : clauses;
 }
 
+/** True for "put foil", and false for "put it", which points at an earlier clause. */
+function namesAddition(tokens: NoteToken[]): boolean {
+  const { body } = readOpening(tokens);
+  const verbLength = LIST_ADDITION_VERBS.matchAt(body, 0);
+  return verbLength > 0 && trimStart(body.slice(verbLength), REFERENCES, ...EMPTY_WORDS).length > 0;
+}
+
+/** A list that `sentence` names takes no clause from before the verb that adds to it. */
+function splitSentence(sentence: NoteToken[], defaults: Omit<Clause, 'tokens'>): Clause[] {
+  const { segments, request } = splitAtRequests(sentence);
+  const [firstRuns = [], ...laterRuns] = segments.map(splitSegment);
+  const additionIndex = request.listKind ? firstRuns.map(namesAddition).lastIndexOf(true) : 0;
+  return [...firstRuns, ...laterRuns.flat()].map((tokens, index) =>
+    index < additionIndex && !LIST_EDIT_VERBS.has(readOpening(tokens).body[0])
+      ? { ...defaults, isRequested: request.isRequested, tokens }
+      : { ...defaults, ...request, listKind: request.listKind ?? defaults.listKind, tokens },
+  );
+}
+
 export function splitClauses(tokens: NoteToken[]): Clause[] {
   const lines = splitLines(tokens);
-  const isDelimited = lines.length > 1;
+  const defaults: Omit<Clause, 'tokens'> = {
+    ...NO_REQUEST,
+    isHeading: false,
+    listStyle: lines.length > 1 ? 'typed' : 'dictated',
+  };
   const sentences: Clause[][] = [];
-  let headingKind: ItemKind | null = null;
 
   for (const [index, line] of lines.entries()) {
     const headedLine =
       readHeading(line, index < lines.length - 1) ??
       (index === 0 && hasTitleLine(tokens) ? readTitle(line) : null);
     if (headedLine) {
-      headingKind = headedLine.listKind;
-      const request = {
-        isRequested: false,
-        isAlarm: false,
-        hasDestination: false,
-        listKind: headingKind,
-      };
-      sentences.push([{ ...request, tokens: headedLine.heading, isHeading: true, isDelimited }]);
+      defaults.listKind = headedLine.listKind;
+      sentences.push([{ ...defaults, tokens: headedLine.heading, isHeading: true }]);
     }
     for (const sentence of splitSentences(headedLine?.content ?? line)) {
-      const { segments, request } = splitAtRequests(sentence);
-      const sharedFields = {
-        ...request,
-        listKind: request.listKind ?? headingKind,
-        isHeading: false,
-        isDelimited,
-      };
-      sentences.push(
-        segments.flatMap(splitSegment).map((run) => ({ ...sharedFields, tokens: run })),
-      );
+      sentences.push(splitSentence(sentence, defaults));
     }
   }
   return attachLoneTimes(sentences);

@@ -1,12 +1,13 @@
-import { CONNECTORS } from '../../vocabulary/clauseWords';
+import { CONNECTORS, PURCHASE_VERBS } from '../../vocabulary/clauseWords';
 import { CORRECTION_MARKERS } from '../../vocabulary/grammar';
 import { PRODUCTS } from '../../vocabulary/products';
 import { CLAUSE_OPENERS, TASK_VERBS } from '../../vocabulary/verbs';
 import type { TimePhrase } from '../dates/timeFields';
 import { isCapitalised } from '../tokens';
-import { describeRun, isBoundaryAtConnector, isUnmarkedBoundary } from './boundaries';
+import { describeRun, isBoundaryAtConnector } from './boundaries';
 import { isContent, isMoment } from './noteTokens';
 import type { NoteToken } from './noteTokens';
+import { isUnmarkedBoundary } from './unmarkedBoundaries';
 
 const CONNECTING_MARKS = new Set(',;-–—…');
 /** The number of tokens examined on each side of a possible boundary. It keeps the time linear. */
@@ -49,7 +50,10 @@ export function splitSegment(tokens: NoteToken[]): NoteToken[][] {
     if (!previous) return;
     if (isMoment(previous)) time = previous.time;
     const mayOpenClause =
-      isMoment(previous) || TASK_VERBS.has(token) || CLAUSE_OPENERS.matchAt(tokens, index) > 0;
+      isMoment(previous) ||
+      TASK_VERBS.has(token) ||
+      PURCHASE_VERBS.has(token) ||
+      CLAUSE_OPENERS.matchAt(tokens, index) > 0;
     if (!isConnector(token) && !(mayOpenClause && isContent(token) && !isConnector(previous)))
       return;
 

@@ -6,19 +6,44 @@ import {
   PRESENT_VERBS,
 } from '../../vocabulary/grammar';
 import { EVENT_TERMS } from '../../vocabulary/household';
-import { BOOKINGS, PAST_INFINITIVE_VERBS } from '../../vocabulary/clauseWords';
-import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
+import {
+  BOOKINGS,
+  CAUSATIVE_VERBS,
+  INFINITIVE_MARKERS,
+  PAST_INFINITIVE_VERBS,
+  PREDICATE_STARTS,
+  RESCHEDULING_VERBS,
+} from '../../vocabulary/clauseWords';
+import { BODY_TERMS, MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { PRODUCT_MODIFIERS } from '../../vocabulary/shopping';
 import { TASK_VERBS } from '../../vocabulary/verbs';
+import { findPattern } from '../tokens';
 import type { Token } from '../tokens';
 
 type Tense = 'past' | 'present';
 
+const MAX_OBJECT_LENGTH = 4;
+/** These hold the nouns that look like verbs: "Ola's swimming", "Dad's dressing". */
+const GERUND_NOUNS = [EVENT_TERMS, PRODUCTS, BODY_TERMS];
 const ARRANGEMENTS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, BOOKINGS];
 
-/** "Tom's got football" and "made an appointment" are past forms that describe a plan. */
+/** True for "we're" and "the car's in", and false for the possessive in "the car's keys". */
+function isContractedVerb({ text }: Token, next: Token | undefined): boolean {
+  if (!/['’](?:s|re)$/i.test(text)) return false;
+  const isProgressive =
+    /\w{2}ing$/.test(next?.word ?? '') && !GERUND_NOUNS.some((lexicon) => lexicon.has(next));
+  return /re$/i.test(text) || isProgressive || PREDICATE_STARTS.has(next);
+}
+
+/** "Tom's got football", "moved it to Monday" and "wants it signed" are past forms that describe a plan. */
 function describesArrangement(tokens: readonly Token[], index: number): boolean {
+  if (RESCHEDULING_VERBS.has(tokens[index])) {
+    return findPattern(tokens.slice(index, index + MAX_OBJECT_LENGTH * 2), /\bto <time> /) !== null;
+  }
+  if (/ed$/.test(tokens[index]?.word ?? '')) {
+    return CAUSATIVE_VERBS.occursIn(tokens.slice(Math.max(0, index - MAX_OBJECT_LENGTH), index));
+  }
   if (!/^(?:got|made)$/.test(tokens[index]?.word ?? '')) return false;
   const object = tokens.slice(index + 1, index + 4);
   if (tokens[index]?.word === 'got' && POSSESSIVES.has(object[0])) return false;
@@ -30,7 +55,8 @@ function getTenseAt(tokens: readonly Token[], index: number): Tense | null {
   const token = tokens[index];
   if (!token) return null;
   if (tokens[index + 1]?.word === 'of' || PRODUCTS.matchAt(tokens, index - 1) > 1) return null;
-  if (/^we['’]re$/i.test(token.text) || PRESENT_VERBS.has(token)) return 'present';
+  if (isContractedVerb(token, tokens[index + 1]) || PRESENT_VERBS.matchAt(tokens, index) > 0)
+    return 'present';
   if (describesArrangement(tokens, index)) return 'present';
   const isRegularPast = /[^e]ed$/.test(token.word) && !PRODUCT_MODIFIERS.has(token);
   if (!isRegularPast && IRREGULAR_PAST_VERBS.matchAt(tokens, index) === 0) return null;
@@ -48,7 +74,7 @@ export function hasFiniteVerb(tokens: readonly Token[]): boolean {
 /** Returns for each token the tense of the nearest verb before it, or else of the first verb. */
 export function listGoverningTenses(tokens: readonly Token[]): (Tense | null)[] {
   const ownTenses = tokens.map((token, index): Tense | null => {
-    const isInfinitive = tokens[index - 1]?.word === 'to' && TASK_VERBS.has(token);
+    const isInfinitive = INFINITIVE_MARKERS.has(tokens[index - 1]) && TASK_VERBS.has(token);
     return isInfinitive && !PAST_INFINITIVE_VERBS.has(tokens[index - 2])
       ? 'present'
       : getTenseAt(tokens, index);

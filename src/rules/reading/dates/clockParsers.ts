@@ -1,5 +1,5 @@
 // Times as people say them. chrono's own parsers read "3pm", "15:30" and their ranges.
-import { DAY_PART_WORDS, MONTH_NAMES, ZONE_NAMES } from '../../vocabulary/calendar';
+import { DAY_PART_WORDS, MONTH_PREFIXES, ZONE_NAMES } from '../../vocabulary/calendar';
 import { defineParser } from './fragments';
 import type { FragmentFields } from './fragments';
 import { isAmount, weighBareNumber } from './surroundings';
@@ -9,7 +9,6 @@ import type { DayPart } from './timeFields';
 const DAY_PARTS = Object.keys(DAY_PART_WORDS) as DayPart[];
 const DAY_PART = 'morning|afternoon|evening|night|lunchtime|arvo';
 const MERIDIEM = '(?: ?([ap])m)?';
-const MONTH_PREFIXES = MONTH_NAMES.replace(/(\w{3})\w*/g, '$1');
 /** The "to 5" of "9 to 5", unless that number starts a date or has its own am or pm. */
 const RANGE_END = `(?: ?- ?| (?:to|till|til|until|and|or) )\\d{1,2}(?:[.:][0-5]\\d)?(?![:./]?\\d| ?[ap]m| (?:${MONTH_PREFIXES}))`;
 

@@ -147,12 +147,12 @@ const seasonParser = defineParser(
 );
 
 const holidayParser = defineParser(
-  `(${Object.keys(HOLIDAYS).join('|').replace(/s /g, "'?s ")})`,
+  `(${Object.keys(HOLIDAYS).join('|').replace(/s /g, "'?s ").replace('st ', 'st\\.? ')})`,
   ([name = ''], surroundings) => {
     if (!/\b(?:on|by|before) $/.test(surroundings.before) || !isAtPhraseEnd(surroundings))
       return null;
     const [, fields] =
-      Object.entries(HOLIDAYS).find(([key]) => key === name.replace("'", '')) ?? [];
+      Object.entries(HOLIDAYS).find(([key]) => key === name.replace(/['.]/g, '')) ?? [];
     return { ...fields, isVague: !surroundings.before.endsWith('on ') };
   },
 );

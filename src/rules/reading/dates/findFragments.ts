@@ -1,15 +1,18 @@
 import { Chrono, configuration } from 'chrono-node/en';
 import type { ParsedResult, Refiner } from 'chrono-node/en';
-import { DATE_LOOKALIKES, MONTH_FIRST_REGIONS } from '../../vocabulary/calendar';
+import { DATE_LOOKALIKES, MONTH_FIRST_REGIONS, MONTH_PREFIXES } from '../../vocabulary/calendar';
 import { CLOCK_PARSERS } from './clockParsers';
 import { DAY_PARSERS } from './dayParsers';
-import { defineParser, Fragment } from './fragments';
+import { defineParser, Fragment, restrictParsers } from './fragments';
 import type { FragmentFields, FragmentMatch } from './fragments';
 import { OFFSET_PARSERS } from './offsetParsers';
 import { REPEAT_PARSERS } from './repeatParsers';
 import { getSurroundings, isAmount, isAtPhraseEnd } from './surroundings';
 import type { Surroundings } from './surroundings';
 import type { TimeFields } from './timeFields';
+
+/** Numbers with a later year are a reference, such as a serial number. */
+const MAX_YEAR = 2099;
 
 function readStatedDate(components: ParsedResult['start']): TimeFields {
   const fields = {
@@ -37,9 +40,11 @@ function readLibraryDate(result: ParsedResult, surroundings: Surroundings): Frag
       isAmount(surroundings);
     return hasVerb || isCount ? null : fields;
   }
-  if (isAmount(surroundings)) return null;
+  if (isAmount(surroundings) || (fields.year ?? 0) > MAX_YEAR) return null;
   const isFraction = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|[45]\/5|\d+\/10)$/.test(result.text);
-  return isFraction && !hasCue ? { ...fields, requiredNeighbour: 'either' } : fields;
+  // After an article the numbers describe a noun: "a 7/16 socket".
+  const isSize = /\ban? $/.test(surroundings.before);
+  return (isFraction || isSize) && !hasCue ? { ...fields, requiredNeighbour: 'either' } : fields;
 }
 
 function readLibraryClock({ start, text }: ParsedResult): FragmentFields | null {
@@ -100,6 +105,9 @@ const overlapRefiner: Refiner = {
 /** Matches "Black Friday" with no fields, so that it displaces the weekday inside it. */
 const lookalikeParser = defineParser(DATE_LOOKALIKES, () => ({}));
 
+/** Every result that `readLibraryResult` keeps has a month's name, a meridiem or joined numbers. */
+const WRITTEN_TIME = new RegExp(`(?:\\b|\\d\\w{0,2})(?:${MONTH_PREFIXES})|\\d ?[ap]m|\\d[/. -]\\d`);
+
 let chrono: Chrono | undefined;
 
 function getChrono(): Chrono {
@@ -111,7 +119,7 @@ function getChrono(): Chrono {
       ...DAY_PARSERS,
       ...OFFSET_PARSERS,
       ...CLOCK_PARSERS,
-      ...configuration.createConfiguration(true, false).parsers,
+      ...restrictParsers(WRITTEN_TIME, configuration.createConfiguration(true, false).parsers),
     ],
     refiners: [libraryResultRefiner, overlapRefiner],
   });

@@ -3,13 +3,14 @@ import type { FragmentFields, FragmentMatch } from './fragments';
 import { joinFragments, MAX_GAP_LENGTH, NEGATION } from './joinFragments';
 import { normaliseText } from './normaliseText';
 import { getSurroundings } from './surroundings';
+import type { Surroundings } from './surroundings';
 import { hasDay } from './timeFields';
 import type { TimePhrase } from './timeFields';
 
 const PREPOSITION =
   /\b((?:starting |beginning )?(?:(?:at|on|by|for|from|before|after|between|until|till|in|during|no later than) )?(?:around |about )?)(?:the )?$/;
-const ATTRIBUTIVE_LEAD_IN =
-  /\b(?:the|a|our|my|that|(?!away|off|closed|shut|open|starts)\w+ from) $/;
+const ARTICLE_LEAD_IN = /\b(?:the|a|our|my|that) $/;
+const ORIGIN_LEAD_IN = /\b(?!away|off|closed|shut|open|starts)\w+ from $/;
 const CORRECTION_LEAD_IN =
   /\b(?:actually,? no|no,? (?:wait|sorry|actually)|wait,? no|i meant?|make that|scratch that|actually,? make it|sorry)\b(?:[ ,.]+(?:no|wait|actually|i meant?|make (?:it|that)|it'?s|at|on|the))*[ ,.]*$/;
 
@@ -35,13 +36,25 @@ function isConfirmed(
   return isOpenDay && gap.length <= MAX_GAP_LENGTH && !/[.\n]|\bpay|(?:for|about|on) $/.test(gap);
 }
 
+/** True for "the Friday bus", "leftovers from Sunday" and "the photos from 4 July are here". */
+function describesNoun(
+  fields: FragmentFields,
+  phrase: string,
+  { before, after }: Surroundings,
+): boolean {
+  const isWeekday = Boolean(fields.weekdays) && !fields.dayOfMonth && !fields.weekdayPosition;
+  if (ORIGIN_LEAD_IN.test(before)) return isWeekday || /^ (?:is|are) /.test(after);
+  return isWeekday && (ARTICLE_LEAD_IN.test(before) || phrase.endsWith("'s"));
+}
+
 /** Finds each run of words in `source` that states a date, a time or a repeat. */
 export function findTimePhrases(source: string, languageTag: string): TimePhrase[] {
   const { text, sourceOffsets } = normaliseText(source);
   return joinFragments(text, findFragments(text, languageTag))
     .filter((match, index, matches) => isConfirmed(text, match, matches[index - 1]))
     .flatMap(({ start, end, fields }) => {
-      const { before } = getSurroundings(text, start, end);
+      const surroundings = getSurroundings(text, start, end);
+      const { before } = surroundings;
       if (NEGATION.test(before)) return [];
       const hasParticle = endsWithParticle(before, text.slice(start, end), fields);
       const [leadIn = '', preposition = ''] = hasParticle ? [] : (PREPOSITION.exec(before) ?? []);
@@ -54,11 +67,7 @@ export function findTimePhrases(source: string, languageTag: string): TimePhrase
           ...fields,
           isBound: /start|begin|from|til/.test(preposition),
           isCorrection: correction !== undefined,
-          isAttributive:
-            Boolean(fields.weekdays) &&
-            !fields.dayOfMonth &&
-            !fields.weekdayPosition &&
-            ATTRIBUTIVE_LEAD_IN.test(before),
+          isAttributive: describesNoun(fields, text.slice(start, end), surroundings),
         },
       };
     });

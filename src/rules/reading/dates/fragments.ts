@@ -46,3 +46,16 @@ export function defineParser(
     },
   };
 }
+
+const NO_MATCH = /(?!)/;
+
+/**
+ * Runs `parsers` only on text that matches `trigger`. Compiling their patterns is most of the cost
+ * of the first reading, and a pattern that never runs is never compiled.
+ */
+export function restrictParsers(trigger: RegExp, parsers: Parser[]): Parser[] {
+  return parsers.map((parser) => ({
+    pattern: (context) => (trigger.test(context.text) ? parser.pattern(context) : NO_MATCH),
+    extract: (context, match) => parser.extract(context, match),
+  }));
+}

@@ -37,6 +37,7 @@ const REWRITES: [pattern: string, rewrite: (match: string) => string][] = [
     `[ap]\\. ?m\\b(?:\\.(?=,| ?-| (?:${PHRASE_CONTINUATIONS})\\b))?`,
     (meridiem) => `${meridiem.charAt(0)}m`,
   ],
+  ['\\d:\\d\\d[ap]\\b(?!\\. ?m)', (clock) => `${clock}m`],
   ...Object.entries(SPELLING_VARIANTS).map(([spelling, variants]): (typeof REWRITES)[number] => [
     `\\b(?:${variants})\\b`,
     () => spelling,

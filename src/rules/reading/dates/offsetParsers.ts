@@ -1,6 +1,6 @@
 // Times that are counted from now, such as "in 20 minutes", or from another time.
 import { parseDirection, WEEKDAY } from './dayParsers';
-import { defineParser } from './fragments';
+import { defineParser, restrictParsers } from './fragments';
 import type { FragmentFields } from './fragments';
 import { followsCorrection, isAtPhraseEnd } from './surroundings';
 import { TODAY } from './timeFields';
@@ -66,4 +66,7 @@ const shiftParsers = [
   ),
 ];
 
-export const OFFSET_PARSERS = [...distanceParsers, ...shiftParsers];
+export const OFFSET_PARSERS = restrictParsers(
+  new RegExp(`(?:\\b|\\d)(?:${UNIT}|night|evening)s?\\b`),
+  [...distanceParsers, ...shiftParsers],
+);

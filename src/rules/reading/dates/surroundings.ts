@@ -46,7 +46,7 @@ export function isAmount(surroundings: Surroundings): boolean {
   )
     return true;
   const previous = getPreviousTokens(surroundings).filter(
-    ({ word }) => !/^(?:at|is|was|of|set|to|:)$/.test(word),
+    ({ word }) => !/^(?:at|is|was|of|set|changed|now|to|:)$/.test(word),
   );
   const isPlace = /\b(?:room|flat|apartment|unit) at $/.test(surroundings.before);
   if (NUMBER_LABELS.has(previous.at(-1)) && !isPlace) return true;
@@ -80,7 +80,7 @@ export function weighBareNumber(
   if (
     isAmount(surroundings) ||
     isOvenSetting ||
-    /\d(?:-| by | x )$|\b(?!20\d\d)\d{3,} $/.test(before)
+    /\d(?:-| by | x )$|\b[23] for $|\b(?!20\d\d)\d{3,} $/.test(before)
   )
     return null;
 

@@ -1,16 +1,21 @@
 import { CORRECTION_FILLERS, CORRECTION_MARKERS } from '../../vocabulary/grammar';
 import { REPEATED_VERBS, WITHDRAWALS } from '../../vocabulary/listWords';
-import { isPunctuation, skipFillers, trimEnd, trimStart } from '../tokens';
+import { skipFillers, trimEnd, trimStart } from '../tokens';
 import type { Token } from '../tokens';
-import { isQuantity } from './splitDictatedList';
+import { isQuantity } from './nounPhrases';
 
+const MAX_HESITATION_LENGTH = 6;
+
+/** A correction starts with a marker, a hesitant "no", or any hesitation before a withdrawal. */
 function startsCorrection(tokens: readonly Token[], index: number): boolean {
   if (CORRECTION_MARKERS.matchAt(tokens, index) > 0) return true;
-  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-  const isBetweenQuantities = isQuantity(previous) && isQuantity(next);
+  if (CORRECTION_FILLERS.matchAt(tokens, index) === 0) return false;
+  const following = tokens.slice(index, index + MAX_HESITATION_LENGTH);
+  const hesitation = following.slice(0, skipFillers(following, 0, CORRECTION_FILLERS));
+  if (WITHDRAWALS.matchAt(tokens, index + hesitation.length) > 0) return true;
+  const isBetweenQuantities = isQuantity(tokens[index - 1]) && isQuantity(tokens[index + 1]);
   return (
-    tokens[index]?.word === 'no' &&
-    (isBetweenQuantities || isPunctuation(next) || next?.word === 'not')
+    hesitation.some(({ word }) => word === 'no') && (hesitation.length > 1 || isBetweenQuantities)
   );
 }
 

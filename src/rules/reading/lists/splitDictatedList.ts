@@ -1,113 +1,130 @@
-import { PREPOSITIONS, TRAILING_FILLERS } from '../../vocabulary/grammar';
-import { INDEFINITE_ARTICLES } from '../../vocabulary/listWords';
+import { BRANDS } from '../../vocabulary/brands';
+import { PREPOSITIONS } from '../../vocabulary/grammar';
+import { DETAIL_HEADS, INDEFINITE_ARTICLES } from '../../vocabulary/listWords';
 import { FOODS, PRODUCTS } from '../../vocabulary/products';
 import {
   CONTAINERS,
+  FINAL_NOUNS,
+  FOOD_HEADS,
   GENERIC_HEADS,
   PRODUCT_COMPOUNDS,
   PRODUCT_MODIFIERS,
-  QUANTITY_WORDS,
 } from '../../vocabulary/shopping';
-import { isNumeric, trimEnd } from '../tokens';
-import type { Token, TokenRange } from '../tokens';
+import { findPattern, isNumeric } from '../tokens';
+import type { Token } from '../tokens';
+import {
+  findProducts,
+  isFractionLink,
+  isNameWord,
+  isPlural,
+  isProductPrefix,
+  isQuantity,
+} from './nounPhrases';
 
-const MAX_NAME_LENGTH = 4;
+/** How a writer marks the end of an entry: not at all, as a rule, or every time. */
+export type ListStyle = 'dictated' | 'typed' | 'delimited';
 
-export function isQuantity(token: Token | undefined): boolean {
-  return isNumeric(token) || QUANTITY_WORDS.has(token);
-}
+/** The number of names that must run together before a space alone separates them. */
+const MIN_RUN_LENGTH: Record<ListStyle, number> = { dictated: 2, typed: 3, delimited: 4 };
+const MAX_PHRASE_LENGTH = 8;
+const MAX_NAME_LENGTH = 3;
+/** Words that belong to the name before them: "bag of", "shoes size", "sugar free". */
+const NAME_CONTINUATION = /^(?:of|size|free(?! range)|flavou?r(?:ed)?|scented) /;
 
-/** Whether `token` counts or describes a product after it. */
-export function isProductPrefix(token: Token | undefined): boolean {
-  return isQuantity(token) || PRODUCT_MODIFIERS.has(token) || CONTAINERS.has(token);
-}
-
-function isPlural(token: Token | undefined): boolean {
-  return token !== undefined && /[^su'’]s$/i.test(token.text);
-}
-
-export function findProducts(tokens: readonly Token[]): TokenRange[] {
-  const products: TokenRange[] = [];
-  for (let index = 0; index < tokens.length;) {
-    const length = PRODUCTS.matchAt(tokens, index);
-    const isContainer = CONTAINERS.has(tokens[index]) && tokens[index + 1]?.word === 'of';
-    if (length > 0 && !isContainer) products.push({ startIndex: index, endIndex: index + length });
-    index += length || 1;
+/** Returns how the noun phrase at the start of `words` names its thing, or null if there is none. */
+function classifyPhrase(words: readonly Token[]): 'known' | 'unknown' | null {
+  const nameIndex = words.findIndex(
+    (token, index) =>
+      PRODUCTS.matchAt(words, index) > 0 ||
+      !(isProductPrefix(token) || isFractionLink(words, index)),
+  );
+  if (nameIndex < 0) return null;
+  for (let index = nameIndex; index < nameIndex + MAX_NAME_LENGTH; index += 1) {
+    // "The lemon ones" describes the thing before it.
+    if (DETAIL_HEADS.has(words[index + 1]) && words[0]?.word === 'the') return null;
+    if (PRODUCTS.matchAt(words, index) > 0) return 'known';
+    if (isNameWord(words[index])) continue;
+    // An unknown word before a place may be a verb: "candles live under the stairs".
+    const isPlaced = PREPOSITIONS.has(words[index]) && words[index]?.word !== 'for';
+    return index > nameIndex && !isPlaced ? 'unknown' : null;
   }
-  return products;
+  return 'unknown';
 }
 
-/** "A dress shirt" is one thing. Foods are exempt, because many take no article: "a lemon rice". */
-function namesOneThing(words: readonly Token[]): boolean {
-  return INDEFINITE_ARTICLES.has(words[0]) && !isPlural(words.at(-1)) && !FOODS.occursIn(words);
-}
-
-function isCompound(tokens: readonly Token[], head: TokenRange): boolean {
-  const modifier = tokens[head.startIndex - 1];
-  const headLength = head.endIndex - head.startIndex;
-  if (CONTAINERS.has(modifier) && isQuantity(tokens[head.startIndex - 2])) return true;
-  if (isPlural(modifier)) return false;
-  if (head.endIndex <= MAX_NAME_LENGTH && namesOneThing(tokens.slice(0, head.endIndex)))
-    return true;
+/** Whether the last word of `entry` describes the product that starts `words`: "tomato soup". */
+function isCompound(entry: readonly Token[], words: readonly Token[]): boolean {
+  const modifier = entry.at(-1);
+  const head = words.slice(0, PRODUCTS.matchAt(words, 0));
+  if (BRANDS.has(modifier) || PRODUCT_MODIFIERS.has(modifier)) return !isQuantity(words[0]);
+  if (CONTAINERS.has(modifier) && isQuantity(entry.at(-2)) && !isQuantity(words[0])) return true;
+  if (head.length === 0 || (isPlural(modifier) && PRODUCTS.occursIn(entry))) return false;
+  // "A dress shirt" is one thing. Foods are exempt, because many take no article: "a lemon rice".
+  const isOneThing =
+    INDEFINITE_ARTICLES.has(entry[0]) &&
+    entry.length <= MAX_NAME_LENGTH &&
+    !isPlural(head.at(-1)) &&
+    !FOODS.occursIn([...entry, ...head]);
   return (
-    GENERIC_HEADS.matchAt(tokens, head.startIndex) === headLength ||
+    isOneThing ||
+    GENERIC_HEADS.matchAt(head, 0) === head.length ||
+    (FOOD_HEADS.matchAt(head, 0) === head.length && !FINAL_NOUNS.has(modifier)) ||
     PRODUCT_COMPOUNDS.some(
-      ({ modifiers, heads }) =>
-        modifiers.has(modifier) && heads.matchAt(tokens, head.startIndex) === headLength,
+      ({ modifiers, heads }) => modifiers.has(modifier) && heads.matchAt(head, 0) === head.length,
     )
   );
 }
 
-/** Returns the index at which the item of `next` starts, or null if it continues `previous`. */
-function findItemStart(tokens: readonly Token[], previous: TokenRange, next: TokenRange) {
-  const gap = tokens.slice(previous.endIndex, next.startIndex);
-  if (gap.length === 0) return isCompound(tokens, next) ? null : next.startIndex;
-  if (gap.some(({ word }) => ['or', 'and', '&', '(', '/', 'not'].includes(word))) return null;
-  if (gap[0]?.word === 'of') return null;
-  if (/^x ?\d/.test(gap.map(({ word }) => word).join(' '))) {
-    return previous.endIndex + (gap[0]?.word === 'x' ? 2 : 1);
-  }
-
-  let startIndex = next.startIndex;
-  while (startIndex > previous.endIndex && isProductPrefix(tokens[startIndex - 1])) startIndex -= 1;
-  if (PREPOSITIONS.has(tokens[startIndex - 1])) return null;
-  // An unknown word directly before a product is taken as its brand or variety.
-  const hasClearStart = isQuantity(tokens[startIndex]) || PREPOSITIONS.occursIn(gap);
-  return hasClearStart || isPlural(tokens[startIndex - 1]) ? startIndex : previous.endIndex;
+/** True for "tofu x2" and "nappies size 4". */
+function endsWithCount(entry: readonly Token[]): boolean {
+  const ending = entry
+    .slice(1)
+    .slice(-2)
+    .map(({ word }) => word)
+    .join(' ');
+  return /(?:^| )(?:x ?|size )\w?\d+$/.test(ending);
 }
 
-/** Finds an unknown thing that its quantity or a plural sets apart at either end of a list. */
-function findOuterItemStarts(tokens: readonly Token[], products: TokenRange[]) {
-  const [firstProduct, lastProduct] = [products[0], products.at(-1)];
-  if (!firstProduct || !lastProduct) return { leading: [], trailing: [] };
-  const wordBefore = tokens[firstProduct.startIndex - 1];
-  const tail = trimEnd(tokens.slice(lastProduct.endIndex), TRAILING_FILLERS);
-  const isTailName =
-    tail.length > 0 &&
-    !isProductPrefix(tail.at(-1)) &&
-    !PREPOSITIONS.occursIn(tail) &&
-    tail.every(({ word }) => /^(?!x|or$|size$)\w/.test(word));
-  const isLongList = products.length > 1;
-  const hasLeading = isLongList && isPlural(wordBefore) && !isProductPrefix(wordBefore);
-  const hasTrailing =
-    isTailName &&
-    (isQuantity(tail[0])
-      ? tail.length > 2
-      : isLongList && isPlural(tokens[lastProduct.endIndex - 1]));
-  return {
-    leading: hasLeading ? [firstProduct.startIndex] : [],
-    trailing: hasTrailing ? [lastProduct.endIndex] : [],
-  };
+/**
+ * Whether a new entry starts with `words`. In English a noun phrase starts with its quantity and
+ * ends with its head, and only the head is plural, so most boundaries need no vocabulary.
+ */
+function startsEntry(
+  entry: readonly Token[],
+  words: readonly Token[],
+  isLongList: boolean,
+): boolean {
+  const phrase = classifyPhrase(words);
+  if (!phrase || findPattern(words.slice(0, 2), NAME_CONTINUATION)) return false;
+  if (endsWithCount(entry)) return true;
+  const last = entry.at(-1);
+  const endsWithProduct = findProducts(entry).at(-1)?.endIndex === entry.length;
+  if (!(endsWithProduct || isNameWord(last)) || /['’]s$/.test(last?.text ?? '')) return false;
+  if (isCompound(entry, words)) return false;
+  // A number after an unknown word may be a model: "omega 3 capsules".
+  if (isQuantity(words[0])) return endsWithProduct || isPlural(last) || !isNumeric(words[0]);
+  // "For Ola" is complete, but in "for mashed potatoes" the word before the product describes it.
+  const endsQualifier = PREPOSITIONS.occursIn(entry) && !/ed$/.test(last?.word ?? '');
+  if (phrase === 'known' && (endsWithProduct || endsQualifier)) return true;
+  return isLongList && (isPlural(last) || FINAL_NOUNS.has(last)) && !PREPOSITIONS.occursIn(entry);
 }
 
-/** Splits a list that has no separators, such as "eggs cheese orange juice", between products. */
-export function splitDictatedList(tokens: readonly Token[]): Token[][] {
+/** Splits a list that has no separators, such as "eggs cheese orange juice". */
+export function splitDictatedList(tokens: readonly Token[], style: ListStyle): Token[][] {
   const products = findProducts(tokens);
-  const innerIndexes = products.flatMap((product, index) => {
-    const previous = products[index - 1];
-    return previous ? (findItemStart(tokens, previous, product) ?? []) : [];
+  const innerTokens = new Set(
+    products.flatMap(({ startIndex, endIndex }) => tokens.slice(startIndex + 1, endIndex)),
+  );
+  const isLongList = products.length > 1 || tokens.filter(isPlural).length > 1;
+  const entries: Token[][] = [];
+  let isInBrackets = false;
+  tokens.forEach((token, index) => {
+    if (token.text === '(' || token.text === ')') isInBrackets = token.text === '(';
+    const entry = entries.at(-1);
+    const words = tokens.slice(index, index + MAX_PHRASE_LENGTH);
+    const isJoined = isInBrackets || innerTokens.has(token);
+    if (entry && (isJoined || !startsEntry(entry.slice(-MAX_PHRASE_LENGTH), words, isLongList)))
+      entry.push(token);
+    else entries.push([token]);
   });
-  const { leading, trailing } = findOuterItemStarts(tokens, products);
-  const startIndexes = [...leading, ...innerIndexes, ...trailing];
-  return [0, ...startIndexes].map((start, index) => tokens.slice(start, startIndexes[index]));
+  return entries.length >= MIN_RUN_LENGTH[style] ? entries : [[...tokens]];
 }

@@ -16,7 +16,7 @@ import type { NoteToken } from '../clauses/noteTokens';
 import { hasDay } from '../dates/timeFields';
 import { splitSentences } from '../lines';
 import { findPurchases } from '../lists/findPurchases';
-import { isQuantity } from '../lists/splitDictatedList';
+import { isQuantity } from '../lists/nounPhrases';
 import { findPattern, isNumeric } from '../tokens';
 
 const RECIPE_THRESHOLD = 5;

@@ -9,7 +9,7 @@ import { CONJUNCTIONS, DANGLING_WORDS, PREPOSITIONS } from '../../vocabulary/gra
 import { FOODS } from '../../vocabulary/products';
 import type { NoteToken } from '../clauses/noteTokens';
 import { splitLines, splitSentences } from '../lines';
-import { findProducts, isProductPrefix, isQuantity } from '../lists/splitDictatedList';
+import { findProducts, isProductPrefix, isQuantity } from '../lists/nounPhrases';
 import { isNumeric, joinTokens, tokeniseText, trimEnd, trimStart } from '../tokens';
 import type { Token } from '../tokens';
 import { isErrand, isRecipe, measureTitle } from './detectRecipe';
