@@ -12,6 +12,7 @@ import {
   ADMIN_TERMS,
   EVENT_TERMS,
   FAULT_TERMS,
+  HOME_LOOKALIKES,
   HOME_TERMS,
   UPKEEP_TERMS,
 } from '../vocabulary/household';
@@ -70,14 +71,17 @@ function isMedical(words: readonly Token[]): boolean {
   return termCount > MEDICAL_LOOKALIKES.countMatches(words) || mentionsBody(words);
 }
 
-function isAboutCooking({ tokens, subject, kind, isRequested }: ScheduledClause): boolean {
-  const isDishName =
-    !kind &&
-    !isRequested &&
-    DISHES.occursIn(getNounPhrase(subject).slice(-2)) &&
-    tokens.every(({ time }) => !time) &&
-    !hasFiniteVerb(trimStart(subject, RECIPE_TERMS));
-  if (isDishName && !UPKEEP_TERMS.occursIn(subject)) return true;
+/** True for "Thai curry with prawns" and "Honey Glazed Carrots". */
+function isDishName({ tokens, subject, kind, isRequested }: ScheduledClause): boolean {
+  if (kind || isRequested || tokens.some(({ time, text }) => time ?? text === ',')) return false;
+  const namesDish =
+    DISHES.occursIn(getNounPhrase(subject).slice(-2)) ||
+    (RECIPE_TERMS.occursIn(subject) && FOODS.occursIn(subject));
+  const otherWords = subject.filter((token) => !RECIPE_TERMS.has(token));
+  return namesDish && !hasFiniteVerb(otherWords) && !UPKEEP_TERMS.occursIn(subject);
+}
+
+function isAboutCooking({ tokens, subject, kind }: ScheduledClause): boolean {
   const namesFood = FOODS.occursIn(subject) || DISHES.occursIn(subject);
   const isQuestion =
     (!kind && QUESTION_STARTS.matchAt(subject, 0) > 0) || ADVICE_REQUESTS.occursIn(tokens);
@@ -93,6 +97,7 @@ function isAboutCooking({ tokens, subject, kind, isRequested }: ScheduledClause)
 }
 
 function isAboutHome({ subject, kind }: ScheduledClause): boolean {
+  if (HOME_LOOKALIKES.occursIn(subject)) return false;
   if (ADMIN_TERMS.occursIn(subject) && !UPKEEP_TERMS.occursIn(subject)) return false;
   if (UPKEEP_TERMS.occursIn(subject) || (kind && CHORE_VERBS.matchAt(subject, 0) > 0)) return true;
   return (
@@ -122,7 +127,7 @@ function classifyClause(clause: ScheduledClause): Category {
   const { kind, subject } = clause;
   if (kind === 'buy') return 'shopping';
   if (isMedical(subject)) return 'medical';
-  if (isAboutCooking(clause)) return 'recipes';
+  if (isDishName(clause) || isAboutCooking(clause)) return 'recipes';
   if (SEARCH_VERBS.matchAt(subject, 0) > 0 && isAboutShopping(clause)) return 'shopping';
   if (isAboutHome(clause)) return 'home';
   if (isAboutShopping(clause)) return 'shopping';

@@ -1,3 +1,4 @@
+import { DEFINITE_DETERMINERS } from '../vocabulary/grammar';
 import { LIST_TITLE_HEADS } from '../vocabulary/listWords';
 import {
   ECHO,
@@ -13,11 +14,12 @@ import type { Intent } from './clauses/readIntent';
 import type { Clause } from './clauses/splitClauses';
 import { hasFiniteVerb } from './clauses/tense';
 import { hasDay } from './dates/timeFields';
-import { MIN_PRODUCT_SHARE } from './lists/findBareProducts';
+import { hasEnoughProducts } from './lists/findBareProducts';
 import { isThing, removeContraction } from './lists/findPurchases';
 import { findProducts, isNameWord } from './lists/nounPhrases';
 import { splitList } from './lists/splitList';
 import { findPattern } from './tokens';
+import type { Token } from './tokens';
 
 export interface ReadClause extends Clause, Intent {
   /** Whether the note is a letter or a text message that someone else wrote. */
@@ -65,10 +67,28 @@ function isUnknownEntry({ kind, isHeading, listStyle, tokens, subject }: ReadCla
 function completeShoppingList(clauses: ReadClause[]): ReadClause[] {
   const purchaseCount = clauses.filter(({ kind }) => kind === 'buy').length;
   const entryCount = clauses.filter(({ isHeading }) => !isHeading).length;
-  if (purchaseCount < 2 || purchaseCount < entryCount * MIN_PRODUCT_SHARE) return clauses;
+  if (purchaseCount < 2 || !hasEnoughProducts(purchaseCount, entryCount)) return clauses;
   return clauses.map((clause) =>
     isUnknownEntry(clause) ? { ...clause, kind: 'buy', entries: [clause.subject] } : clause,
   );
+}
+
+/** Returns the last known product in `clause`, or else the subject of "the wok's cracked". */
+function findLastThing({ kind, subject }: ReadClause): Token[] {
+  const words = subject.slice(kind === 'task' ? 1 : 0);
+  const product = findProducts(words).at(-1);
+  if (product) {
+    let { startIndex } = product;
+    while (isNameWord(words[startIndex - 1])) startIndex -= 1;
+    return words.slice(startIndex, product.endIndex);
+  }
+  if (!DEFINITE_DETERMINERS.has(words[0])) return [];
+  const endIndex = words.findIndex(
+    (token, index) =>
+      index > 0 && (!isNameWord(token) || /['’]s$/.test(words[index - 1]?.text ?? '')),
+  );
+  const name = words.slice(1, endIndex < 0 ? undefined : endIndex);
+  return isThing(name, name) ? name : [];
 }
 
 /** In "last roll of foil, need more", the thing to buy is in the clause before. */
@@ -80,12 +100,8 @@ function resolveReplacement(clause: ReadClause, previous: ReadClause | undefined
   }
   if (!previous || !findPattern(clause.subject, REPLACEMENT_REQUEST)) return clause;
   if (previous.kind === 'buy') return { ...clause, kind: 'buy', entries: previous.entries };
-  const product = findProducts(previous.subject).at(-1);
-  if (!product) return clause;
-  const words = previous.subject.slice(previous.kind ? 1 : 0, product.endIndex);
-  let startIndex = words.length - (product.endIndex - product.startIndex);
-  while (isNameWord(words[startIndex - 1])) startIndex -= 1;
-  return { ...clause, kind: 'buy', entries: [removeContraction(words.slice(startIndex))] };
+  const name = findLastThing(previous);
+  return name.length > 0 ? { ...clause, kind: 'buy', entries: [removeContraction(name)] } : clause;
 }
 
 /** After an appointment, "no nuts" is a rule and not a shortage. */

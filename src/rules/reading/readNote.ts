@@ -34,6 +34,13 @@ function listReminders(clause: ScheduledClause, title: string): ReadReminder[] {
   }));
 }
 
+/** "Egg" and "eggs" are one item. */
+function getItemKey({ text }: ItemFields): string {
+  return tokeniseText(text)
+    .map(({ singular }) => singular)
+    .join(' ');
+}
+
 /** Organises a note on the device. Returns null if `text` is clearly not English. */
 export function readNote(text: string, context: ReadingContext): NoteReading | null {
   const tokens = tokeniseNote(unwrapLines(text), context.languageTag);
@@ -61,11 +68,7 @@ export function readNote(text: string, context: ReadingContext): NoteReading | n
     isEvent: clauses.some(isEventClause),
     ingredients: recipe?.ingredients ?? [],
     methodSteps: recipe?.methodSteps ?? [],
-    items: removeDuplicates(items, (item) =>
-      tokeniseText(item.text)
-        .map(({ singular }) => singular)
-        .join(' '),
-    ),
+    items: removeDuplicates(items, getItemKey),
     reminders: removeDuplicates(reminders, ({ fireAt, label }) => fireAt + label),
   };
 }

@@ -1,13 +1,15 @@
 import type { ReadingContext } from '../../types/reading';
 import { ANNUAL_EVENTS, ONE_OFF_TERMS } from '../vocabulary/household';
-import { ANNOUNCEMENT_CUES } from '../vocabulary/statementWords';
+import { ANNOUNCEMENT_CUES, PAST_AUXILIARIES } from '../vocabulary/statementWords';
 import { isMoment } from './clauses/noteTokens';
 import { listGoverningTenses } from './clauses/tense';
 import { groupTimePhrases } from './dates/groupTimePhrases';
 import { createDaySearch, resolveDays } from './dates/resolveDays';
+import { hasDay } from './dates/timeFields';
 import type { TimeFields, TimePhrase } from './dates/timeFields';
 import type { ReadClause } from './readIntents';
-import { isPassingMention, isRecord } from './statements';
+import { dropPassingMentions, isRecord } from './statements';
+import type { Token } from './tokens';
 
 /** An announced date within this many days means the future, even after a verb in the past. */
 const UPCOMING_DAY_COUNT = 60;
@@ -15,17 +17,19 @@ const UPCOMING_DAY_COUNT = 60;
 const RECENT_DAY_COUNT = 31;
 /** The same for a task, which is then overdue. */
 const OVERDUE_DAY_COUNT = 7;
-const FORWARD_PREPOSITIONS = /\b(?:for|by|starting)\b/;
+const MAX_VERB_PHRASE_LENGTH = 4;
+const FORWARD_PREPOSITIONS = /\b(?:for|starting)\b/;
 
-function isCertainlyFuture({ fields, preposition }: TimePhrase): boolean {
+function isCertainlyFuture({ fields }: TimePhrase): boolean {
   const isTomorrow = fields.fromToday?.unit === 'day' && fields.fromToday.amount === 1;
   const isNext = fields.direction === 'next' || (fields.period?.offset ?? 0) > 0;
-  return (
-    isTomorrow ||
-    isNext ||
-    Boolean(fields.year ?? fields.timesPerDay) ||
-    (FORWARD_PREPOSITIONS.test(preposition) && !fields.isAttributive)
-  );
+  return isTomorrow || isNext || Boolean(fields.year ?? fields.timesPerDay);
+}
+
+/** True for "cake ordered for Friday" and "forms signed by Friday", but not "had faded by Friday". */
+function isDeadline({ fields, preposition }: TimePhrase, wordsBefore: Token[]): boolean {
+  if (preposition === 'by') return hasDay(fields) && !PAST_AUXILIARIES.occursIn(wordsBefore);
+  return FORWARD_PREPOSITIONS.test(preposition) && !fields.isAttributive;
 }
 
 /** Whether `fields` hold a date with no year that is at most `dayCount` days away. It may be negative. */
@@ -57,17 +61,22 @@ export function selectTimes(clause: ReadClause, context: ReadingContext): TimeFi
   const isAnnouncement = ANNOUNCEMENT_CUES.occursIn(tokens);
   const phrases = tokens.flatMap((token, index) => {
     if (!token.time || (token.time.fields.shift && !isMoment(token) && !isRequested)) return [];
-    if (tenses[index] !== 'past' || isCertainlyFuture(token.time)) return token.time;
+    if (
+      tenses[index] !== 'past' ||
+      isCertainlyFuture(token.time) ||
+      isDeadline(token.time, tokens.slice(Math.max(0, index - MAX_VERB_PHRASE_LENGTH), index))
+    )
+      return token.time;
     return isAnnouncement && isDateWithin(token.time.fields, UPCOMING_DAY_COUNT, context)
       ? token.time
       : [];
   });
-  return groupTimePhrases(phrases)
+  const times = groupTimePhrases(phrases)
     .map((fields) => addYearlyRepeat(clause, fields))
-    .filter((fields) => !(isStatement && isPassingMention(clause, fields)))
     .filter(
       (fields) =>
         isRequested ||
         !isDateWithin(fields, kind ? -OVERDUE_DAY_COUNT : -RECENT_DAY_COUNT, context),
     );
+  return isStatement ? dropPassingMentions(clause, times) : times;
 }

@@ -1,77 +1,110 @@
 // Tells a statement that plans something from one that reports the past or states a fact.
 import { OPENING_WORDS } from '../vocabulary/calendar';
-import { PAST_ADVERBS } from '../vocabulary/clauseWords';
-import { HABIT_VERBS, STATE_VERBS } from '../vocabulary/grammar';
+import { PAST_ADVERBS, UNINFLECTED_VERBS } from '../vocabulary/clauseWords';
+import { HABIT_VERBS, PEOPLE, STATE_VERBS } from '../vocabulary/grammar';
 import { ADMIN_TERMS, EVENT_TERMS, UPKEEP_TERMS } from '../vocabulary/household';
 import { MEDICAL_APPOINTMENTS, MEDICINES } from '../vocabulary/medical';
 import {
   CANCELLATIONS,
   EVENT_CANCELLATION,
   FACT_CUES,
-  MEASUREMENTS,
+  FUTURE_VERBS,
+  LOGGED_MEASUREMENT,
   MILESTONES,
   VERDICTS,
 } from '../vocabulary/statementWords';
+import { listTimePhrases } from './clauses/noteTokens';
 import { hasFiniteVerb } from './clauses/tense';
 import { hasDay } from './dates/timeFields';
 import type { TimeFields } from './dates/timeFields';
+import { isPlural } from './lists/nounPhrases';
 import type { ReadClause } from './readIntents';
-import { findPattern, isNumeric } from './tokens';
+import { findPattern, isCapitalised } from './tokens';
 
 const OPEN_ENDED_PREPOSITION = /after|before|until|till/;
 
-/** True for a cancellation, a standing fact, and a log entry such as "temp 38.4" or "lovely walk". */
-export function isRecord({ tokens, subject }: ReadClause): boolean {
-  if (CANCELLATIONS.occursIn(subject) || FACT_CUES.occursIn(tokens)) return true;
-  if (EVENT_TERMS.occursIn(subject) && findPattern(subject, EVENT_CANCELLATION)) return true;
-  if (PAST_ADVERBS.has(subject.at(-1))) return true;
-  const isMeasurement = subject.some(
-    (token, index) =>
-      MEASUREMENTS.has(token) && subject.slice(index + 1, index + 3).some(isNumeric),
-  );
+function isCancellation({ tokens, subject }: ReadClause): boolean {
+  // "Cancelled until Monday" says when it resumes.
+  if (tokens.some(({ time }) => time?.fields.isBound)) return false;
   return (
-    isMeasurement ||
-    MILESTONES.occursIn(subject) ||
-    (VERDICTS.matchAt(subject, 0) > 0 && !hasFiniteVerb(tokens))
+    CANCELLATIONS.occursIn(subject) ||
+    (EVENT_TERMS.occursIn(subject) && findPattern(subject, EVENT_CANCELLATION) !== null)
   );
 }
 
-/** "Parking is free after 6" and "the bus runs every 20 minutes" hold on any day. */
-function isGeneralRule({ tokens, subject }: ReadClause, fields: TimeFields): boolean {
-  // In "Mondays are the worst", the days are the subject.
-  if (tokens.some(({ time }, index) => time?.fields.interval && tokens[index + 1]?.word === 'are'))
-    return true;
-  if (hasDay(fields) || !hasFiniteVerb(subject)) return false;
-  const isOpenEnded = tokens.some(({ time }) =>
-    OPEN_ENDED_PREPOSITION.test(time?.preposition ?? ''),
+/** True for "lovely walk on Sunday", and false for "Great Hall on Sunday" and "great aunt Jo on Sunday". */
+function isVerdict({ tokens, subject }: ReadClause): boolean {
+  const verdictLength = VERDICTS.matchAt(subject, 0);
+  if (
+    verdictLength === 0 ||
+    isCapitalised(subject[verdictLength]) ||
+    PEOPLE.has(subject[verdictLength])
+  )
+    return false;
+  const namesOnlyWeekdays = listTimePhrases(tokens).every(
+    ({ fields, preposition }) =>
+      fields.weekdays &&
+      !(fields.clocks ?? fields.dayOfMonth ?? fields.direction) &&
+      preposition !== 'for',
   );
-  return fields.interval?.unit === 'minute' || (isOpenEnded && STATE_VERBS.occursIn(tokens));
+  return namesOnlyWeekdays && !hasFiniteVerb(tokens);
+}
+
+/** Whether `clause` records a cancellation, a standing fact or something that is over. */
+export function isRecord(clause: ReadClause): boolean {
+  const { tokens, subject } = clause;
+  return (
+    isCancellation(clause) ||
+    isVerdict(clause) ||
+    FACT_CUES.occursIn(tokens) ||
+    MILESTONES.occursIn(subject) ||
+    (PAST_ADVERBS.has(subject.at(-1)) && UNINFLECTED_VERBS.has(subject[0])) ||
+    findPattern(tokens, LOGGED_MEASUREMENT) !== null
+  );
+}
+
+function describeStatement({ tokens, subject }: ReadClause) {
+  const namesOccasion = EVENT_TERMS.occursIn(tokens) || ADMIN_TERMS.occursIn(tokens);
+  const isRepeat = (index: number) => tokens[index]?.time?.fields.interval !== undefined;
+  return {
+    isPlanned: namesOccasion || MEDICAL_APPOINTMENTS.occursIn(tokens),
+    isRoutine: MEDICINES.occursIn(tokens) || UPKEEP_TERMS.occursIn(tokens),
+    hasVerb: hasFiniteVerb(subject),
+    describesState: STATE_VERBS.occursIn(tokens),
+    describesHabit: HABIT_VERBS.occursIn(tokens),
+    // "Mondays are the worst"
+    describesDays: tokens.some(({ word }, index) => word === 'are' && isRepeat(index - 1)),
+    givesOpeningTime: tokens.some(
+      (token, index) => OPENING_WORDS.has(token) && (!namesOccasion || isRepeat(index + 1)),
+    ),
+    isOpenEnded: tokens.some(({ time }) => time && OPEN_ENDED_PREPOSITION.test(time.preposition)),
+    // "Cream on Ola's arm" has no word that could be a verb such as "barks".
+    isTerse: subject.length <= 2 || !subject.slice(1).some(isPlural),
+    // "Spain in June" is a headline, and needs no verb to be a plan.
+    looksAhead: subject.length <= 2 || FUTURE_VERBS.occursIn(tokens),
+  };
+}
+type Statement = ReturnType<typeof describeStatement>;
+
+/** "Parking is free after 6" and "the bus runs every 20 minutes" hold on any day. */
+function isGeneralRule(statement: Statement, fields: TimeFields): boolean {
+  if (statement.describesDays) return true;
+  if (hasDay(fields) || !statement.hasVerb) return false;
+  return fields.interval?.unit === 'minute' || (statement.isOpenEnded && statement.describesState);
 }
 
 /** "Lovely weather today" mentions a time and plans nothing. */
-export function isPassingMention(clause: ReadClause, fields: TimeFields): boolean {
-  const { tokens, subject } = clause;
+function isPassingMention(statement: Statement, fields: TimeFields): boolean {
+  const { isRoutine, describesState } = statement;
   const { interval, period, weekdays } = fields;
-  const namesOccasion = EVENT_TERMS.occursIn(tokens) || ADMIN_TERMS.occursIn(tokens);
-  const isOpeningTime = tokens.some(
-    (token, index) =>
-      OPENING_WORDS.has(token) && (!namesOccasion || tokens[index + 1]?.time?.fields.interval),
-  );
-  if (isOpeningTime && (interval || !hasDay(fields))) return true;
-  if (namesOccasion || MEDICAL_APPOINTMENTS.occursIn(tokens)) return false;
-
-  const isRoutine = MEDICINES.occursIn(tokens) || UPKEEP_TERMS.occursIn(tokens);
-  if (!isRoutine && isGeneralRule(clause, fields)) return true;
-  if (fields.clocks)
-    return HABIT_VERBS.occursIn(tokens) && !hasDay(fields) && !(interval && isRoutine);
+  if (statement.givesOpeningTime && (interval || !hasDay(fields))) return true;
+  if (statement.isPlanned) return false;
+  if (!isRoutine && isGeneralRule(statement, fields)) return true;
+  if (fields.clocks) return statement.describesHabit && !hasDay(fields) && !(interval && isRoutine);
   if (fields.isAttributive && !interval) return true;
 
-  const describesState = STATE_VERBS.occursIn(tokens);
-  // "Cream on Ola's arm" has no word that could be a verb such as "barks".
-  const isTerse =
-    !subject.slice(1).some(({ text }) => /[^'’s]s$/.test(text)) || subject.length <= 2;
   const isObservedHabit =
-    interval && fields.dayParts && !hasDay(fields) && !fields.length && !isTerse;
+    interval && fields.dayParts && !hasDay(fields) && !fields.length && !statement.isTerse;
   if ((isRoutine || (interval && !isObservedHabit)) && !describesState) return false;
 
   const isCurrent =
@@ -80,8 +113,14 @@ export function isPassingMention(clause: ReadClause, fields: TimeFields): boolea
   const isStillAhead = fields.dayParts?.[0] === 'evening' || period?.unit === 'weekend';
   if (isCurrent) return describesState || !isStillAhead;
   if (!hasDay(fields) && !fields.elapsedMinutes) return !(interval && isRoutine);
-  return (
-    describesState &&
-    Boolean(fields.seasonMonth ?? (fields.month && !fields.dayOfMonth && !weekdays))
+  const isMonthOnly = Boolean(
+    fields.seasonMonth ?? (fields.month && !fields.dayOfMonth && !weekdays),
   );
+  return isMonthOnly && (describesState || !statement.looksAhead);
+}
+
+/** Returns those of `times` for which the statement in `clause` plans something. */
+export function dropPassingMentions(clause: ReadClause, times: TimeFields[]): TimeFields[] {
+  const statement = describeStatement(clause);
+  return times.filter((fields) => !isPassingMention(statement, fields));
 }

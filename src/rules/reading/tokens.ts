@@ -19,7 +19,7 @@ const MAX_FILLER_LENGTH = 3;
 
 export function tokeniseText(text: string, isAtTextStart = true): Token[] {
   return Array.from(text.matchAll(TOKEN), ({ 0: tokenText, index }) => {
-    const { word, singular } = createTerm(tokenText);
+    const { word, singular } = createTerm(tokenText === 'n' ? 'and' : tokenText);
     const hasSpaceBefore = index === 0 ? isAtTextStart : text.charAt(index - 1).trim() === '';
     return { word, singular, text: tokenText, hasSpaceBefore };
   });

@@ -18,9 +18,8 @@ export const OBLIGATIONS = defineWords(
   'need to, have to, got to, gotta, remember to, forget to, sure to',
 );
 
-export const ADVERBIAL_STARTS = defineWords(
-  'for, at, on, from, after, before, when, while, if, next',
-);
+export const ADVERBIAL_STARTS = defineWords(`
+for, at, on, from, after, before, when, while, if, next, since, as, once, whenever, whilst`);
 
 export const REFERENCES = defineWords('it, that, them, those, these, this, some, more, one');
 
@@ -49,7 +48,7 @@ export const FIRST_OCCURRENCE_WORDS = defineWords('due, next, one, starts, start
 /** Words that cannot follow a possessive, so that "'s" before them is "is". */
 export const PREDICATE_STARTS = defineWords(`
 in, a, an, the, not, still, now, too, so, very, always, under, sick, ill, poorly, off, nearly
-almost, being, really`);
+almost, being, really, broken, dead, bust, worn, torn, stuck`);
 
 export const RESCHEDULING_VERBS = defineWords(
   'moved, changed, pushed, switched, shifted, bumped, brought, swapped, extended, delayed',
@@ -66,4 +65,9 @@ export const PAST_ADVERBS = defineWords('already, ago');
 export const INFINITIVE_MARKERS = defineWords('to, id, wed, hed, shed, theyd');
 
 /** These start a clause with no punctuation before it if a thing to buy follows. */
-export const PURCHASE_VERBS = defineWords('get, grab, need, pick');
+export const PURCHASE_VERBS = defineWords(`
+get, grab, need, pick, order`);
+
+export const OPENER_SUBJECTS = defineWords('i, im, ive, we, were, weve, you');
+
+export const DOUBTS = defineWords('dont think, not think, not sure, doubt');

@@ -29,7 +29,8 @@ thinly, al dente, set aside, each side, chopped, diced, minced, melted, beaten, 
 minutes, mins, min, hours, hrs, boiling, mixing, stirring, bite sized, on low, on high, lid, zest, yolk, clove
 equal amounts, equal parts, hot oil, hot fat, rise, crockpot, crock pot, instant pot, stovetop, griddle
 covered, uncovered, browned, thickens, thickened, tender, translucent, bubbling, ratio, lukewarm, chunks
-baked, roasted, grilled, fried, boiled, poached, scrambled, steamed, mashed, stuffed, slow cooked`);
+baked, roasted, grilled, fried, boiled, poached, scrambled, steamed, mashed, stuffed, slow cooked
+homemade, braised, glazed, sauteed, marinated, caramelised, caramelized, one pot, no bake, sheet pan`);
 
 export const INGREDIENT_HEADINGS = defineWords('ingredients, you will need, youll need, you need');
 export const METHOD_HEADINGS = defineWords('method, directions, instructions, steps, preparation');

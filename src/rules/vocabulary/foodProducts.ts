@@ -51,7 +51,8 @@ quark, quiche, red leicester, ricotta, single cream, sour cream, soy milk, soya 
 string cheese, whipped cream, whipping cream, yoghurt, yogurt, swiss cheese, babybel, lurpak, philadelphia, actimel, petits filous
  skyr, tzatziki, chocolate milk, yakult, activia, chobani, frubes, dairylea, cheestring
 laughing cow, boursin, manchego, emmental, havarti, colby, pepper jack, queso, cotija, labneh, oatly
-alpro, flora, gogurt, go gurt, lunchables, egg white, goats cheese, cookie dough, pizza dough`,
+alpro, flora, gogurt, go gurt, lunchables, egg white, goats cheese, cookie dough, pizza dough
+semi skimmed, semi skimmed milk`,
   frozen: `
 chicken nugget, fish finger, fish stick, fish and chips, french fries, fries, gelato, hash brown, ice
 ice cream, icecream, ice cube, ice lolly, ice pop, lolly, nugget, onion ring, oven chip, pea, pizza
@@ -70,7 +71,7 @@ coconut milk, condensed milk, cooking spray, corn flakes, corned beef, cornflake
 cornmeal, cornstarch, corn starch, crouton, curry, dal, dressing, evaporated milk, flour, frosting
 fusilli, garam masala, gelatin, gherkin, gnocchi, gochujang, golden syrup, granola, gravy, grits
 gravy granules, harissa, honey, horseradish, hot sauce, icing, icing sugar, jam, jello, jelly, ketchup
-kidney bean, kimchi, lasagna, lasagne, lemon curd, lentil, linguine, mac and cheese, mac n cheese
+kidney bean, kimchi, lasagna, lasagne, lemon curd, lentil, linguine, mac and cheese
 macaroni, macaroni and cheese, maple syrup, marinara, marmalade, marmite, marzipan, mayo, mayonnaise
 mirin, miso, molasses, muesli, mustard, noodle, egg noodle, nutella, nutmeg, oat, oatmeal, oil, olive
 olive oil, oregano, orzo, panko, paprika, passata, pasta, paste, peanut butter, almond butter, penne
@@ -88,7 +89,7 @@ bisquick, crisco, rotel, velveeta, stevia, splenda, sumac, zaatar, tamarind, fla
 farro, buckwheat, millet, udon, soba, vermicelli, hoisin, teriyaki, chipotle, piccalilli, tapenade
 cannellini, cannellini bean, garbanzo, garbanzo bean, split pea, mushy pea, garlic salt, celery salt
 cayenne pepper, honey mustard, food colouring, food coloring, fondant, pectin, xanthan gum, biscoff
-extract, essence`,
+extract, essence, mac n cheese, sushi rice, jasmine rice, arborio`,
   snacks: `
 almond, biscuit, breadstick, candy, cashew, cereal bar, chewing gum, chip, chocolate, chocolate bar
 cookie, cracker, cream cracker, crisps, digestive, dip, doritos, dried fruit, easter egg, fruit snack
@@ -103,7 +104,7 @@ milk chocolate, candy corn, candy cane, cotton candy, cheetos, fritos, tostitos,
 triscuits, wheat thins, skittles, m&ms, snickers, twix, maltesers, smarties, quavers, wotsits
 hula hoops, pom bears, mini cheddars, twiglets, jammie dodgers, ryvita, takis, dairy milk
 gummy bear, wine gum, macadamia, brazil nut, cashew nut, pork rind, seaweed, mini eggs, kit kat
-tic tacs`,
+tic tacs, pick and mix`,
   drinks: `
 ale, apple juice, beer, bottled water, bourbon, brandy, champagne, chai, cider, coconut water, coffee
 coffee bean, coffee pod, coke, cola, cordial, decaf, decaf coffee, drinks, energy drink, espresso, gin
@@ -115,5 +116,5 @@ mountain dew, red bull, la croix, lacroix, capri sun, fruit shoot, vimto, irn br
 kool aid, tropicana, nescafe, nespresso, folgers, pg tips, tetley, horlicks, nesquik, rooibos
 chamomile, guinness, stella, corona, merlot, malbec, rioja, pinot, pinot grigio, pinot noir
 chardonnay, sauvignon blanc, cava, baileys, aperol, pimms, vermouth, bitters, ipa, cold brew
-club soda, perrier, pellegrino`,
+club soda, perrier, pellegrino, still water`,
 };

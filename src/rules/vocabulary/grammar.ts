@@ -2,7 +2,7 @@
 import { defineNouns, defineWords } from './lexicon';
 
 export const CONJUNCTIONS = defineWords(`
-and, &, +, plus, also, then, as well as, and then, n`);
+and, &, +, plus, also, then, as well as, and then`);
 
 export const PREPOSITIONS = defineWords(`
 for, from, to, at, in, on, with, about, by, before, after, between, into, onto, under, over, near, off
@@ -39,7 +39,8 @@ actually, anyway, basically, like, finally, first, now, btw, ps, definitely, urg
 asap, as always, alexa, siri, olly, ok google, hey google, i said, i think, i guess, sometime, later
 already, by the way, before i forget, while i remember, quick one, one more thing, oh yeah
 right then, fyi, honestly, sorry but, what else, let me think, lets see, good news, great news
-bad news, possibly, perhaps, obviously, of course`);
+bad news, possibly, perhaps, obviously, of course, seems, seems like, it seems, apparently
+turns out`);
 
 export const TRAILING_FILLERS = defineWords(`
 please, pls, thanks, thank you, too, as well, again, okay, ok, also, asap, urgently, urgent, right away
@@ -69,14 +70,17 @@ wrote, drove, flew, rode, sang, threw, caught, felt, began, forgot, heard, kept,
 got, left, lent, fed, born, done, said, told, sat, beat, blew, froze, grew, taught, used to, been, last
 hit, hurt, quit, bitten, stung, became, held, hid, shook, stole, stood, tore, understood, knew
 thought, drew, chose, bled, burnt, fought, learnt, spilt, swept, overslept, withdrew, gone, seen
-eaten, taken, given`);
+eaten, taken, given, burst, shrank, sank, slid, sprang, swore, swung, lit, dealt, leapt, bent, crept
+shone, outgrew, overheard, undid, redid, rebuilt, couldnt, wouldnt, hadnt, overran, overcame
+overtook, misread`);
 
 /** Past forms that arrange something for a later date, and adjectives that end in "ed". */
 export const NON_PAST_WORDS = defineWords(`
 booked, rebooked, scheduled, rescheduled, arranged, rearranged, planned, moved to, postponed, confirmed
 invited, reserved, expected, supposed, needed, required, closed, reminded, notified, alerted, promised
 agreed, hundred, tinned, canned, shredded, skimmed, red, bed, shed, wed, fred, ted, ned, jared, ahmed
-mohammed, alfred, mildred, med, got to, ive got, weve got, has got, have got, shes got, hes got`);
+mohammed, alfred, mildred, med, got to, ive got, weve got, has got, have got, shes got, hes got
+volunteered, registered, enrolled, pencilled, penciled, slated`);
 
 /** After these words a past form is a participle or an adjective: "will be closed", "the used car". */
 export const PARTICIPLE_CUES = defineWords(`
@@ -99,7 +103,7 @@ friend, neighbour, neighbor, boss, family, team, group, grandson, granddaughter,
 export const CORRECTION_MARKERS = defineWords(`
 no wait, wait no, no sorry, sorry no, actually no, no actually, i mean, i meant, make that, make it
 scratch that, scrap that, strike that, or rather, correction, change that to, no no, sorry, oops
-actually never mind, actually not, actually forget, actually skip, thats wrong, my mistake, my bad
+never mind, actually not, actually forget, actually skip, thats wrong, my mistake, my bad
 i lie, tell a lie`);
 
 export const CORRECTION_FILLERS = defineWords(`

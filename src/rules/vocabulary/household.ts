@@ -45,7 +45,7 @@ laminate, shutters, screen door, skylight, deadbolt, the lock, the locks, letter
 cushion, pillow, blanket, beds, bunk bed, headboard, armchair, the table, desk, chandelier
 picture frame, air purifier, range hood, ice maker, coffee machine, aquarium, orchid
 fern, succulent, lavender, hydrangea, flowerbed, planter, mulch, patio furniture, silverware
-pots and pans, decorations`);
+pots and pans, decorations, tupperware, spice rack, tools`);
 
 /** Paperwork, money and the car. */
 export const ADMIN_TERMS = defineNouns(`
@@ -60,7 +60,7 @@ smog check, emissions, brakes, mechanic, transcript, reference letter, citation,
 solicitor, lawyer, attorney, accountant, post office, ballot, census, backup, spreadsheet, presentation slides, expenses, resume, cv, errand, dry cleaning, dry cleaner, library book
 passport, council tax, parking ticket, meter reading, standing order, overdraft, deposit, premium
 deductible, hsa, fsa, fafsa, hoa, escrow, permission slip, consent form, dinner money
-power of attorney`);
+power of attorney, debit card, bank card, id card, library card`);
 
 /** Occasions that someone attends. */
 export const EVENT_TERMS = defineNouns(`
@@ -93,4 +93,15 @@ broken, broke, cracked, loose, stuck, sticking, sticks, jammed, squeaks, squeaky
 wobbly, blocked, clogged, dirty, filthy, dusty, mess, messy, smell, stinks, stain, rusty, peeling, noise
 overgrown, flickering, blown, not working, stopped working, wont, needs, keeps, could do with, full
 cleaned, painted, fixed, repaired, replaced, serviced, fitted, installed, washed, planted, measures
-hanging off, falling off, creaking, draughty, sagging, warped, rotten, torn`);
+hanging off, falling off, creaking, draughty, sagging, warped, rotten, torn, repainted, decorated
+tiled, flooded`);
+
+/** Phrases that hold a word for the home and are not about it. */
+export const HOME_LOOKALIKES = defineNouns(`
+next door, the cleaners, dry cleaner, dry cleaning, teeth cleaning, open house, yard sale, garage sale
+pool party, car pool, olive garden, tap class, tap dance, face paint, fan club, house party`);
+
+/** Products named after one of these are its contents: "clear the fridge, old milk first". */
+export const STORAGE_PLACES = defineNouns(
+  'fridge, freezer, cupboard, pantry, drawer, shelf, cabinet',
+);

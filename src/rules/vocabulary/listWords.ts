@@ -48,4 +48,11 @@ export const SOURCE_WORDS = defineWords('from, at, to, the, for');
 /** Verbs that are never part of a product's name. */
 export const REMARK_VERBS = defineWords(`
 is, are, was, were, isnt, arent, has, have, had, will, wont, would, doesnt, dont, didnt, broke, died
-went, gone, keeps, likes, loves, hates, wants, needs, said, says, ate, lost, got`);
+went, gone, keeps, likes, loves, hates, wants, needs, said, says, ate, lost, got, take, takes, cost
+costs, taste, tastes, smell, smells`);
+
+/** Words that start a comment and never the name of a thing. */
+export const ASIDE_STARTS = defineWords(`
+nothing, none, nobody, everyone, feeling, only, too, very, totally, completely, nearly, almost, enough
+hopefully, usually, especially, whoever, love, lol, getting, having, trying, thinking, hoping, all
+sigh, argh, grr, yay, haha, typical`);

@@ -60,7 +60,8 @@ jaundice, flare up, panic attack, alzheimers, parkinsons, kidney, liver function
 lower back
 molar, invisalign, aligner, orthotics, wheelchair, stoma, oximeter
 my contacts, heart monitor, contraction, trimester, fasting, weighed, stretches, pelvic floor
-kegels, anaesthetic, anesthesia, copay, sick note, lab results, lab test, night guard`);
+kegels, anaesthetic, anesthesia, copay, sick note, lab results, lab test, night guard
+breathing treatment, breathing exercises`);
 
 /** Endings of specialisms, conditions, procedures and generic drug names. */
 export const MEDICAL_SUFFIX =

@@ -2,7 +2,7 @@
 import { defineWords } from './lexicon';
 
 export const SHOPPING_TOPICS = defineWords(`
-shopping, groceries, grocery, sale at, on sale, coupon, coupons, price of, prices, deals, gift ideas
+shopping, groceries, grocery, coupon, coupons, price of, prices, deals, gift ideas
 wish list, wishlist`);
 
 export const SEARCH_VERBS = defineWords('look for, find, pick out, choose, compare');

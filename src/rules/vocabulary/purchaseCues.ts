@@ -6,7 +6,8 @@ import { SHOP_NAMES } from './shopping';
 type Evidence = 'none' | 'thing' | 'product' | 'consumable';
 
 /** Any few words that neither negate the verb after them nor make it a question. */
-const SUBJECT = '(?:(?!(?:not|never|dont|doesnt|didnt|wont|do|does|if|when|what|how) )\\S+ ){0,4}?';
+const SUBJECT =
+  '(?:(?!(?:no|not|never|dont|doesnt|didnt|wont|do|does|if|when|what|how) )\\S+ ){0,4}?';
 const SPEAKER =
   '(?:(?:i|we|im|were|weve|ive|hes|shes|theyre|theres|there|is|am|are|have|got|all|almost|nearly|completely|totally|currently|clean|fresh|just|about|also|now|getting|looks like|think) ){0,5}';
 const TRIP =
@@ -16,7 +17,7 @@ const GET = '(?:get|grab)';
 const COLLECT = '(?:pick (?:\\w+ )?up|pickup|fetch|bring (?:home|back))';
 const USED = '(?:used|finished|ate|eaten|drank|drunk|opened|had)';
 const DEPLETED =
-  '(?:(?:running|getting|nearly|almost|all|about) (?:low|out|gone|empty|finished|done)|r[ua]n out|gone (?:off|bad|mouldy|moldy)|low)';
+  '(?:(?:running|getting|nearly|almost|all|about) (?:low|(?:run )?out|gone|empty|finished|done)|r[ua]n out|gone (?:off|bad|mouldy|moldy)|low)';
 
 function defineCue(evidence: Evidence, source: string) {
   return { evidence, pattern: new RegExp(source) };
@@ -46,10 +47,10 @@ export const PURCHASE_CUES = [
     `^${SUBJECT}(?:(?:grown out of|grew out of|outgrown|outgrew) (?:his |her |their |my )?|${USED} (?:all|the last)(?: of)?(?: the)? )`,
   ),
   defineCue('product', `^(?:the )?(?:${splitEntries(SHOP_NAMES).join('|')})s? (?:run |trip )?for `),
-  defineCue('thing', '^(?:(?:gonna|going to) )?(?:need|could do with|could use) '),
+  defineCue('thing', '^(?:(?:gonna|going to) )?(?:need|could (?:\\w+ly )?(?:do with|use)) '),
   defineCue(
     'product',
-    `^${SUBJECT}(?:need(?:s|ing)?|wants?|ask(?:ed|ing) for|would like|could (?:do with|use)|(?:is|are) (?:\\w+ )?out of) (?!to )`,
+    `^${SUBJECT}(?:need(?:s|ing)?|wants?|ask(?:ed|ing) for|would like|could (?:do with|use)|(?:is|are|all|nearly|almost) out of) (?!to )`,
   ),
   defineCue(
     'product',

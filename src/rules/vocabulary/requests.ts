@@ -44,7 +44,7 @@ export const CALENDAR_REQUEST = definePattern(/calend|diary|event|note|down/, [
 const LIST_OWNER = '(?:my|the|our|a|this) ';
 const LIST_NAME = `(?:${LIST_OWNER}(?:(?!to |on |waiting |guest )\\S+ |to do ){0,3}|(?:shopping|grocery|to do|todo) )?(?:list|cart|checklist) `;
 /** Words that mean a list only as the destination of a verb such as "add". */
-const LIST_ALIAS = `(?:${LIST_OWNER})?(?:(?:\\w+ )?(?:groceries|shopping|order|shop)|(?:things )?to ?dos?|reminders|tasks|chores|errands|what (?:i|we) need (?:\\S+ ){0,3}\\S+) (?!list)`;
+const LIST_ALIAS = `(?:${LIST_OWNER})?(?:(?:\\w+ )?(?:groceries|shopping)|(?:big|food|weekly|online|next|grocery) (?:order|shop)|(?:things )?to ?dos?|reminders|tasks|chores|errands|what (?:i|we) need (?:\\S+ ){0,3}\\S+) (?!list)`;
 const ADDITION = '(?:add|adding|added|include|put|stick|note|jot)';
 const LIST_PURPOSE =
   '(?:(?:of (?:things|stuff|items|chores|tasks) )?(?:i (?:need|have) )?to (?:do|buy|get|complete|accomplish) |(?:for|of) (?:shopping|groceries|chores|tasks|errands|jobs|reminders|to dos) )?';
@@ -89,7 +89,7 @@ export const MESSAGE_LEAD_IN =
 export const REPLACEMENT_REQUEST = new RegExp(
   `^(?:\\S+ )?(?:needs?|get|buy|order|purchase|grab|pick) (?:(?:${[
     'it|them|ones?|up|ordered|some|more|another|a|two|three|few|couple|\\d\\w*',
-    'new|spare|bigger|the next|size|(?:replacement|refill|pair|pack)s?|bag|bottle|box|jar|tin|tube',
+    'new|spare|bigger|the next|size|(?:replacement|refill|pair|pack|multipack)s?|bag|bottle|box|jar|tin|tube',
   ].join('|')}) )*$`,
 );
 

@@ -77,7 +77,8 @@ pepperoni, hamburger, venison`),
 
 /** Goods that form one name with any singular product before them: "oven cleaner". */
 export const GENERIC_HEADS = defineNouns(`${GOODS_HEADS}
-cleaner, cartridge, cable, charger, adapter, adaptor, ingredients, supplies, food, treats, pads, powder`);
+cleaner, cartridge, cable, charger, adapter, adaptor, ingredients, supplies, food, treats, pads, powder
+wipes, plasters, chew, hanger`);
 
 /** Foods that are named after what they are made of: "tomato soup". */
 export const FOOD_HEADS = defineNouns(`
@@ -124,11 +125,13 @@ workout, lie in, day off, hobby, routine, mortgage, valuation, survey, facial, b
 piercing, builder, roofer, tutor, handyman, nanny, childcare, password, code, login, name
 certificate, note, letter, copy, measurement, reading, practice, lesson, attention, support, air
 life, grip, move on, head start, early night, steps, better, fit, well, started, hold, word, chat
-talk, hand, minute, moment, favour, favor, look, think, way, reason, second opinion`);
+talk, hand, minute, moment, favour, favor, look, think, way, reason, second opinion, quarters, euros
+cashback, system, strategy, method, rota, schedule, rule, habit, approach, down
+out`);
 
-export const SHOPPING_HEADINGS = defineNouns(
-  'buy, to get, to order, to pick up, need, needed, supplies, bits, groceries, essentials, boots, pharmacy',
-);
+export const SHOPPING_HEADINGS = defineNouns(`
+buy, to get, to order, to pick up, need, needed, supplies, bits, groceries, essentials, boots
+pharmacy, party food, christmas food, xmas food, picnic food, food for`);
 
 /** Places from which things are collected and not bought. */
 export const COLLECTION_POINTS = defineNouns(

@@ -52,7 +52,10 @@ will you, would you, can we, can someone, want to, would like to, like to, need 
 like you to, lets, go and, stop and, stop by and, stop to, try and, try to, to, someone please
 somebody please, can somebody, could someone, could somebody, can u, could we, had better, id better
 wed better, gonna need to, going to need to, supposed to, im supposed to, keep forgetting to
-keep meaning to, must not forget to, wanna, dont forget i need to`);
+keep meaning to, must not forget to, wanna, dont forget i need to, go ahead and, better
+any chance you could, any chance you can, do you think you could, are you able to
+would you be able to, be a love and, do me a favour and, do me a favor and, can one of you
+could one of you, can anyone`);
 
 const CLAUSE_OPENER_SOURCE = `
 need to, i need, we need, i must, i have to, we have to, gotta, remember to, dont forget, must remember
@@ -61,7 +64,7 @@ also need, just need, we still need, we also need, we just need, i also need, i 
 we could use, we could do with, can you, could you, can someone, were nearly out, were almost out
 were running, weve run out, we ran out, i ran out, ive run out, running low on, need some, get some
 grab some, pick up some, order more, order some, also get, already got, already have, already bought
-add, better get`;
+add, better get, order a, order new, order another, get a new, get another`;
 
 /** The lead-ins that also start a new clause in speech with no punctuation. */
 export const CLAUSE_OPENERS = defineWords(CLAUSE_OPENER_SOURCE);
@@ -88,14 +91,15 @@ add, put, include, list, place, insert, stick, throw, pop, write, write down, jo
 need, want, would like, adding, putting, note down, put down, jot, tack, chuck, bung, toss, enter`);
 
 /** Unlike "put" and "take", these can only mean the list in a sentence that names one. */
-export const LIST_EDIT_VERBS = defineWords('add, include, remove, delete, erase, cross');
+export const LIST_EDIT_VERBS = defineWords(`
+add, include, remove, delete, erase, cross, take off`);
 
 export const LIST_REMOVAL_VERBS = defineWords('remove, delete, erase, cross, take, get rid of');
 
 /** The words around the entry in "if butter isn't on the list" and "I need flour added to it". */
 export const LIST_CHECKS = defineWords(`
 check if, see if, if, is, are, make sure that, make sure, do i have, can i have, could i have, can i
-could i, may i, would you mind, do you mind, check whether, be sure, ensure, go ahead and, how about
+could i, may i, would you mind, do you mind, check whether, be sure, ensure, how about
 theres, there is, there are`);
 export const LIST_PLACEMENTS = defineWords(`
 added, put, placed, included, listed, isnt, arent, not, on it, to it, on there, on, needs, go, gets

@@ -1,6 +1,6 @@
 import { splitShoppingText } from '../../../src/rules/reading/splitShoppingText';
 import { findProductAisle } from '../../../src/rules/vocabulary/products';
-import { listItemTexts } from './support';
+import { listItemTexts, readEnglishNote } from './support';
 
 describe('things to buy', () => {
   test.each([
@@ -16,8 +16,36 @@ describe('things to buy', () => {
     ['buy socks for Ola and Max', ['Socks for Ola and Max']],
     ['get plums no wait pears and jam', ['Pears', 'Jam']],
     ['get plums and jam no wait not plums', ['Jam']],
+    ['get plums er no pears', ['Pears']],
+    ['need plums and jam never mind the jam', ['Plums']],
+    ["we haven't got any leeks or kale", ['Leeks', 'Kale']],
+    ['the rice has run out and so has the jam', ['Rice', 'Jam']],
+    ["the wok's broken, need a new one", ['Wok']],
+    ['Lidl for rice then Ikea for candles', ['Rice', 'Candles']],
+    ['get him a gnomon', ['Gnomon']],
   ])('reads "%s"', (text, expected) => {
     expect(listItemTexts(text, 'buy')).toEqual(expected);
+  });
+
+  test.each([
+    ['a quantity', 'buy a gnomon two plinths', ['Gnomon', 'Two plinths']],
+    ['a plural', 'buy plinths finials', ['Plinths', 'Finials']],
+    ['a brand', 'buy eggs walkers crisps', ['Eggs', 'Walkers crisps']],
+    ['a trailing count', 'buy rice x2 kombu', ['Rice x2', 'Kombu']],
+  ])('finds the boundary at %s in dictation', (_, text, expected) => {
+    expect(listItemTexts(text, 'buy')).toEqual(expected);
+  });
+
+  test.each([
+    'buy jam the old jar has gone mouldy',
+    'buy jam, nothing too sweet',
+    "buy jam, everyone's starving",
+    "fairly sure we're out of jam",
+    'Ola asked me to get jam',
+    'if you pass a shop we could use jam',
+    "we've got rice just need jam",
+  ])('omits the comment in "%s"', (text) => {
+    expect(listItemTexts(text, 'buy')).toEqual(['Jam']);
   });
 
   test.each([
@@ -26,9 +54,33 @@ describe('things to buy', () => {
     'pick up Ola from school',
     'batteries in the top drawer',
     "don't buy rice",
+    "I don't think we need rice",
+    "Ola's bringing rice and jam",
+    'finished the puzzle',
     'Picnic on Sunday. No nuts.',
   ])('finds nothing to buy in "%s"', (text) => {
     expect(listItemTexts(text, 'buy')).toEqual([]);
+  });
+});
+
+describe('a request that names a list', () => {
+  test.each([
+    'add jam',
+    'add jam to the groceries',
+    "we're low on jam, can you add it",
+    'could I have jam put on the list',
+    'start a shopping list with jam',
+    'swap the honey on my list for jam',
+  ])('makes no item of its own wording in "%s"', (text) => {
+    expect(readEnglishNote(text).items).toMatchObject([{ text: 'Jam', kind: 'buy' }]);
+  });
+
+  test('leaves an earlier instruction off the list', () => {
+    expect(listItemTexts('put the bins out and add jam to the list', 'buy')).toEqual(['Jam']);
+  });
+
+  test('makes a task of a verb with an object', () => {
+    expect(listItemTexts('put paint the gate on my list', 'task')).toEqual(['Paint the gate']);
   });
 });
 
@@ -56,6 +108,22 @@ describe('splitShoppingText', () => {
       '2 widgets',
       'Jam',
     ]);
+  });
+
+  test.each([
+    '1,5 l latte',
+    'One and a half kilos of rice',
+    'A pound and a half of mince',
+    'Milk chocolate',
+    'Onion bagels',
+    'Sugar snap peas',
+    'Sugar free jam',
+  ])('keeps "%s" whole', (text) => {
+    expect(splitShoppingText(text)).toEqual([text]);
+  });
+
+  test('splits before a half that counts the next product', () => {
+    expect(splitShoppingText('jam and a half dozen eggs')).toEqual(['Jam', 'A half dozen eggs']);
   });
 
   test('returns nothing for blank text', () => {

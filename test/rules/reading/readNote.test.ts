@@ -37,6 +37,48 @@ test.each(['passports are in the blue box', 'got the milk', 'swimming on Tuesday
   },
 );
 
+test.each([
+  'temp 37.9 at 6am',
+  'kettle bought 20 January',
+  'lovely walk on Saturday',
+  'no ballet on Monday',
+  'the car park is free after 7pm',
+  'the videos from 9 June are on the laptop',
+  'the van failed its test on Monday',
+])('sets no reminder for the record "%s"', (text) => {
+  expect(readEnglishNote(text).reminders).toEqual([]);
+});
+
+test.each([
+  'they moved my haircut to Monday',
+  'the cobbler rang, boots ready Monday',
+  'got tickets for the ballet on 11 January',
+])('sets a reminder for "%s", whose verb is in the past', (text) => {
+  expect(readEnglishNote(text).reminders).toMatchObject([{ fireAt: '2027-01-11' }]);
+});
+
+test.each([
+  'Great Hall concert on Monday',
+  'glucose test 2 hours on Monday',
+  'no school on Monday',
+  'ballet is cancelled until Monday',
+])('sets a reminder for "%s", which only resembles a record', (text) => {
+  expect(readEnglishNote(text).reminders).toMatchObject([{ fireAt: '2027-01-11' }]);
+});
+
+test.each([
+  ['Lidl: rice, jam', 'Lidl: rice and jam'],
+  ['Jar of jam, rice', 'Buy jar of jam and rice'],
+  ['rsvp to the pta', 'RSVP to the PTA'],
+  ['Sports day, 3 June, top field', 'Sports day, top field'],
+  [
+    'the spare key for the back door is with Ola now, and the other one is lost',
+    'The spare key for the back door is with Ola now…',
+  ],
+])('gives "%s" the title "%s"', (text, expected) => {
+  expect(readEnglishNote(text).title).toBe(expected);
+});
+
 test('omits a summary that would repeat the title', () => {
   expect(readEnglishNote('passports are in the blue box.')).toMatchObject({
     title: 'Passports are in the blue box',
@@ -49,6 +91,9 @@ test.each([
   ['unblock the bathroom sink', 'home'],
   ['ask about the rheumatologist', 'medical'],
   ['how long do I roast a duck', 'recipes'],
+  ['Pear and Almond Tart', 'recipes'],
+  ['rest my back', 'medical'],
+  ['paint my back door', 'home'],
   ['email the bank', 'tasks'],
   ['Ola drew a whale', 'general'],
 ])('files "%s" under %s', (text, expected) => {

@@ -40,6 +40,8 @@ test.each([
   '2% milk',
   'size 4 nappies',
   'omega 3',
+  'nappies 4',
+  'sun cream 50',
   '00 flour',
   'five spice',
   '2 in 1 shampoo',
@@ -76,4 +78,8 @@ test.each([
   ['🍎', '🍌'],
 ])('"%s" and "%s" are different products', (first, second) => {
   expect(parseProduct(first).productKey).not.toBe(parseProduct(second).productKey);
+});
+
+test('a bare number after a known product is its count', () => {
+  expect(parseProduct('eggs 12')).toEqual(parseProduct('12 eggs'));
 });

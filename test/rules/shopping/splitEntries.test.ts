@@ -8,6 +8,8 @@ test.each([
   ['1,5 l latte, uova e pane', ['1,5 l latte', 'Uova', 'Pane']],
   ['bread and milk chocolate', ['Bread', 'Milk chocolate']],
   ['onion bagels, honey ham', ['Onion bagels', 'Honey ham']],
+  ['honey mustard chicken, rice', ['Honey mustard chicken', 'Rice']],
+  ['eggs - 12', ['Eggs - 12']],
   ['one and a half kilos of rice', ['One and a half kilos of rice']],
   ['vitamin e cream', ['Vitamin e cream']],
   ['card (blue, not pink), tape', ['Card (blue, not pink)', 'Tape']],

@@ -8,7 +8,13 @@ import {
   SUBORDINATORS,
   TRAILING_FILLERS,
 } from '../../vocabulary/grammar';
-import { ADMIN_TERMS, EVENT_TERMS, HOME_TERMS, UPKEEP_TERMS } from '../../vocabulary/household';
+import {
+  ADMIN_TERMS,
+  EVENT_TERMS,
+  HOME_TERMS,
+  STORAGE_PLACES,
+  UPKEEP_TERMS,
+} from '../../vocabulary/household';
 import { FIRST_OCCURRENCE_WORDS, NOUN_LIKE_VERBS } from '../../vocabulary/clauseWords';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
@@ -77,7 +83,10 @@ function hasOwnSubject(current: Run, { words }: Run, connector: NoteToken): bool
 function startsShoppingList(current: Run, { words }: Run, connector: NoteToken): boolean {
   if (!current.isAction) return Boolean(current.time) && trimStart(words, PRODUCTS).length === 0;
   const takesThings =
-    current.isPurchase || CARRYING_VERBS.has(current.body[0]) || PRODUCTS.has(current.words.at(-1));
+    current.isPurchase ||
+    CARRYING_VERBS.has(current.body[0]) ||
+    PRODUCTS.has(current.words.at(-1)) ||
+    STORAGE_PLACES.has(current.words.at(-1));
   if (takesThings || connector.text !== ',' || DEFINITE_DETERMINERS.has(words[0])) return false;
   return isConsumable(words) || (isProduct(words) && SHOPS.occursIn(words));
 }

@@ -103,11 +103,11 @@ export function readIntent(clause: Clause): Intent {
   const { listKind, listStyle } = clause;
   const words = getOwnWords(clause);
   const { body, isInstruction } = readOpening(words);
-  const isCancellation = !isInstruction && CANCELLATIONS.occursIn(words);
-  if (clause.isHeading || body.length === 0 || isCancellation) return createStatement(words);
+  if (clause.isHeading || body.length === 0) return createStatement(words);
 
   const purchases = findPurchases(body, listStyle);
   if (purchases) return { kind: 'buy', entries: purchases, subject: isInstruction ? body : words };
+  if (!isInstruction && CANCELLATIONS.occursIn(words)) return createStatement(words);
 
   const isAppointment =
     !clause.isRequested &&

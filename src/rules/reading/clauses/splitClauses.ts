@@ -66,20 +66,20 @@ function attachLoneTimes(sentences: Clause[][]): Clause[] {
     : clauses;
 }
 
-/** True for "put foil", and false for "put it", which points at an earlier clause. */
-function namesAddition(tokens: NoteToken[]): boolean {
-  const { body } = readOpening(tokens);
-  const verbLength = LIST_ADDITION_VERBS.matchAt(body, 0);
-  return verbLength > 0 && trimStart(body.slice(verbLength), REFERENCES, ...EMPTY_WORDS).length > 0;
+/** Returns the index of the first run that goes on the list: "put foil", or the one before "put it". */
+function findFirstListedRun(runs: NoteToken[][]): number {
+  const bodies = runs.map((run) => readOpening(run).body);
+  const index = bodies.map((body) => LIST_ADDITION_VERBS.matchAt(body, 0) > 0).lastIndexOf(true);
+  const hasOwnObject = trimStart(bodies[index] ?? [], REFERENCES, ...EMPTY_WORDS).length > 0;
+  return hasOwnObject ? index : index - 1;
 }
 
-/** A list that `sentence` names takes no clause from before the verb that adds to it. */
 function splitSentence(sentence: NoteToken[], defaults: Omit<Clause, 'tokens'>): Clause[] {
   const { segments, request } = splitAtRequests(sentence);
   const [firstRuns = [], ...laterRuns] = segments.map(splitSegment);
-  const additionIndex = request.listKind ? firstRuns.map(namesAddition).lastIndexOf(true) : 0;
+  const additionIndex = request.listKind ? findFirstListedRun(firstRuns) : 0;
   return [...firstRuns, ...laterRuns.flat()].map((tokens, index) =>
-    index < additionIndex && !LIST_EDIT_VERBS.has(readOpening(tokens).body[0])
+    index < additionIndex && LIST_EDIT_VERBS.matchAt(readOpening(tokens).body, 0) === 0
       ? { ...defaults, isRequested: request.isRequested, tokens }
       : { ...defaults, ...request, listKind: request.listKind ?? defaults.listKind, tokens },
   );

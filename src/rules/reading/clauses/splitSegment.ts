@@ -5,6 +5,7 @@ import { CLAUSE_OPENERS, TASK_VERBS } from '../../vocabulary/verbs';
 import type { TimePhrase } from '../dates/timeFields';
 import { isCapitalised } from '../tokens';
 import { describeRun, isBoundaryAtConnector } from './boundaries';
+import type { Run } from './boundaries';
 import { isContent, isMoment } from './noteTokens';
 import type { NoteToken } from './noteTokens';
 import { isUnmarkedBoundary } from './unmarkedBoundaries';
@@ -44,6 +45,8 @@ export function splitSegment(tokens: NoteToken[]): NoteToken[][] {
   const clauses: NoteToken[][] = [];
   let startIndex = 0;
   let time: TimePhrase | undefined;
+  // The start of the current clause, which no longer changes once it fills the window.
+  let opening: { run: Run; endIndex: number } | undefined;
 
   tokens.forEach((token, index) => {
     const previous = tokens[index - 1];
@@ -59,10 +62,11 @@ export function splitSegment(tokens: NoteToken[]): NoteToken[][] {
 
     const following = takeUntilConnector(tokens, isConnector(token) ? index + 1 : index);
     if (following.length === 0 || isInsidePhrase(tokens, index)) return;
-    const current = {
-      ...describeRun(tokens.slice(startIndex, Math.min(index, startIndex + WINDOW_LENGTH))),
-      time,
-    };
+    if (!opening || opening.endIndex < startIndex + WINDOW_LENGTH) {
+      const endIndex = Math.min(index, startIndex + WINDOW_LENGTH);
+      opening = { run: describeRun(tokens.slice(startIndex, endIndex)), endIndex };
+    }
+    const current = { ...opening.run, time };
     if (current.body.length === 0) return;
     const isBoundary = isConnector(token)
       ? isBoundaryAtConnector(current, describeRun(following), token)

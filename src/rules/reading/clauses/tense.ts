@@ -55,6 +55,8 @@ function getTenseAt(tokens: readonly Token[], index: number): Tense | null {
   const token = tokens[index];
   if (!token) return null;
   if (tokens[index + 1]?.word === 'of' || PRODUCTS.matchAt(tokens, index - 1) > 1) return null;
+  // "Failed its test" has a possessive and not "it's".
+  if (token.text === 'its' && /ed$/.test(tokens[index - 1]?.word ?? '')) return null;
   if (isContractedVerb(token, tokens[index + 1]) || PRESENT_VERBS.matchAt(tokens, index) > 0)
     return 'present';
   if (describesArrangement(tokens, index)) return 'present';

@@ -27,9 +27,7 @@ function splitAtCorrections(tokens: readonly Token[]): Token[][] {
     runs.push(trimEnd(tokens.slice(startIndex, index), CORRECTION_FILLERS));
     const wordingIndex = skipFillers(tokens, index, CORRECTION_FILLERS);
     const isWithdrawal =
-      WITHDRAWALS.matchAt(tokens, wordingIndex) > 0 &&
-      wordingIndex > index &&
-      tokens[wordingIndex + 1]?.word !== 'that';
+      WITHDRAWALS.matchAt(tokens, wordingIndex) > 0 && tokens[wordingIndex + 1]?.word !== 'that';
     startIndex = isWithdrawal
       ? wordingIndex
       : skipFillers(tokens, index, CORRECTION_MARKERS, CORRECTION_FILLERS);

@@ -1,25 +1,28 @@
-import { DISHES } from '../../vocabulary/cooking';
+import { DISHES, RECIPE_TERMS } from '../../vocabulary/cooking';
 import { NEGATIONS, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS } from '../../vocabulary/grammar';
 import { EVENT_TERMS } from '../../vocabulary/household';
-import { RESTOCK_WORDS } from '../../vocabulary/listWords';
+import { REMARK_VERBS, RESTOCK_WORDS } from '../../vocabulary/listWords';
 import { PRODUCTS } from '../../vocabulary/products';
 import { SHOPS } from '../../vocabulary/shopping';
 import { hasFiniteVerb } from '../clauses/tense';
 import { isCapitalised } from '../tokens';
 import type { Token } from '../tokens';
-import { isProduct, isThing } from './findPurchases';
+import { isProduct, isService, isThing } from './findPurchases';
 import { getNounPhrase } from './nounPhrases';
 import type { ListStyle } from './splitDictatedList';
 import { splitList } from './splitList';
 
-/** A list is a shopping list if at least this share of its entries are known products. */
-export const MIN_PRODUCT_SHARE = 1 / 3;
 const MIN_DISH_TITLE_LENGTH = 3;
+
+/** A list is a shopping list if half its entries are known products, or a third and at least two. */
+export function hasEnoughProducts(productCount: number, entryCount: number): boolean {
+  return productCount * (productCount > 1 ? 3 : 2) >= entryCount;
+}
 
 /** True for "Chicken and Leek Pie". */
 function isDishTitle(words: readonly Token[]): boolean {
   return (
-    DISHES.occursIn(words.slice(-2)) &&
+    (DISHES.occursIn(words) || RECIPE_TERMS.occursIn(words)) &&
     words.filter(isCapitalised).length >= MIN_DISH_TITLE_LENGTH &&
     PRODUCTS.matchAt(words, 0) < words.length &&
     words.every(({ text }) => text !== ',')
@@ -37,7 +40,12 @@ function isRecord(words: readonly Token[]): boolean {
 }
 
 function isSingleProduct(words: readonly Token[], entry: readonly Token[]): boolean {
-  if (isRecord(words) || NEGATIONS.occursIn(getNounPhrase(entry))) return false;
+  if (
+    isRecord(words) ||
+    REMARK_VERBS.has(words[entry.length]) ||
+    NEGATIONS.occursIn(getNounPhrase(entry))
+  )
+    return false;
   const last = entry.at(-1);
   const isNewThing =
     RESTOCK_WORDS.matchAt(words, 0) > 0 &&
@@ -84,5 +92,7 @@ export function findBareProducts(words: readonly Token[], style: ListStyle): Tok
   const [first] = entries;
   if (!first || hasFiniteVerb(getOpening(content, entries, hasLabel))) return null;
   if (entries.length === 1) return !hasLabel && isSingleProduct(words, first) ? entries : null;
-  return entries.filter(isProduct).length >= entries.length * MIN_PRODUCT_SHARE ? entries : null;
+  return hasEnoughProducts(entries.filter(isProduct).length, entries.length)
+    ? entries.filter((entry) => !isService(entry))
+    : null;
 }

@@ -3,6 +3,7 @@ import {
   OBJECT_PRONOUNS,
   PARTICLES,
   PEOPLE,
+  POSSESSIVES,
   PREPOSITIONS,
 } from '../../vocabulary/grammar';
 import { ADMIN_TERMS } from '../../vocabulary/household';
@@ -29,6 +30,7 @@ export function isProduct(entry: readonly Token[]): boolean {
   const head = findProducts(nounPhrase).at(-1);
   return (
     head !== undefined &&
+    ADMIN_TERMS.matchAt(nounPhrase, head.startIndex - 1) < 2 &&
     nounPhrase
       .slice(head.endIndex)
       .every((token) => isProductPrefix(token) || /^x\d*$/.test(token.word))
@@ -39,24 +41,34 @@ export function isConsumable(entry: readonly Token[]): boolean {
   return isProduct(entry) && findProductAisle(joinTokens(entry)) !== 'other';
 }
 
+/** Whether the head of `entry` is known to be nothing that a shop stocks. */
+export function isService(entry: readonly Token[]): boolean {
+  const nounPhrase = getNounPhrase(entry);
+  return (
+    !isProduct(entry) &&
+    NON_PRODUCT_LEXICONS.some(
+      (lexicon) =>
+        lexicon.has(nounPhrase.at(-1)) || lexicon.matchAt(nounPhrase, nounPhrase.length - 2) === 2,
+    )
+  );
+}
+
 /** Whether `object` is something that a shop could sell, unlike "a haircut" or "the car washed". */
 export function isThing(object: readonly Token[], entry: readonly Token[]): boolean {
   const [first] = object;
   const nounPhrase = getNounPhrase(entry);
   const last = nounPhrase.at(-1);
-  if (!last || PARTICLES.has(first) || OBJECT_PRONOUNS.has(first)) return false;
+  const isPronoun = OBJECT_PRONOUNS.has(first) && !POSSESSIVES.has(first);
+  if (!last || PARTICLES.has(first) || isPronoun) return false;
   if (
     CAUSATIVE_PARTICIPLES.occursIn(entry.slice(1, nounPhrase.length + 1)) &&
     !PRODUCTS.has(entry.at(-1))
   )
     return false;
   if (isProduct(entry)) return true;
-  const hasServiceHead = NON_PRODUCT_LEXICONS.some(
-    (lexicon) => lexicon.has(last) || lexicon.matchAt(nounPhrase, nounPhrase.length - 2) === 2,
-  );
   const isName = nounPhrase.length === 1 && isCapitalised(first) && PREPOSITIONS.has(object[1]);
   return (
-    !hasServiceHead && !isName && !DEFINITE_DETERMINERS.has(first) && !/[^e]ed$/.test(last.word)
+    !isService(entry) && !isName && !DEFINITE_DETERMINERS.has(first) && !/[^e]ed$/.test(last.word)
   );
 }
 

@@ -1,6 +1,6 @@
 import { BRANDS } from '../../vocabulary/brands';
 import { PREPOSITIONS } from '../../vocabulary/grammar';
-import { DETAIL_HEADS, INDEFINITE_ARTICLES } from '../../vocabulary/listWords';
+import { INDEFINITE_ARTICLES } from '../../vocabulary/listWords';
 import { FOODS, PRODUCTS } from '../../vocabulary/products';
 import {
   CONTAINERS,
@@ -40,8 +40,6 @@ function classifyPhrase(words: readonly Token[]): 'known' | 'unknown' | null {
   );
   if (nameIndex < 0) return null;
   for (let index = nameIndex; index < nameIndex + MAX_NAME_LENGTH; index += 1) {
-    // "The lemon ones" describes the thing before it.
-    if (DETAIL_HEADS.has(words[index + 1]) && words[0]?.word === 'the') return null;
     if (PRODUCTS.matchAt(words, index) > 0) return 'known';
     if (isNameWord(words[index])) continue;
     // An unknown word before a place may be a verb: "candles live under the stairs".
