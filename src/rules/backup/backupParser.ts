@@ -2,6 +2,7 @@ import { JSONParser, TokenType } from '@streamparser/json';
 import type { ParsedElementInfo, ParsedTokenInfo } from '@streamparser/json';
 import type { ZodError } from 'zod';
 import { BackupError } from '../../types/backup';
+import { parseJson } from '../../utils/parseJson';
 import { BACKUP_FORMAT, BACKUP_VERSION, entrySchema, headerSchema } from './format';
 import type { BackupEntry, BackupHeader } from './format';
 
@@ -10,8 +11,11 @@ const SELECTED_PATHS = [...Object.keys(headerSchema.shape), 'memories.*'].map((k
 const STRING_BUFFER_BYTES = 64 * 1024;
 // The library's time per value grows with the depth.
 const MAX_DEPTH = 32;
+const MEMORY_ARRAY_DEPTH = 2;
 // A file with neither `format` nor a memory within this many characters is not read further.
 const MAX_UNRECOGNISED_LENGTH = 1_000_000;
+// No JSON string contains a line feed, so a match never starts inside one.
+const OBJECT_LINE = /\n *\{[^\n]*\}/g;
 
 export interface NumberedEntry {
   entry: BackupEntry;
@@ -42,6 +46,9 @@ export function createBackupParser() {
   let depth = 0;
   let lastString: unknown;
   let hasMemoryArray = false;
+  let isInMemoryArray = false;
+  /** The memory whose placeholder the library is reading. */
+  let lineValue: unknown;
 
   const isRecognised = () => header.format === BACKUP_FORMAT || hasMemoryArray;
 
@@ -51,11 +58,13 @@ export function createBackupParser() {
       lastString = value;
     } else if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) {
       depth -= 1;
+      if (depth < MEMORY_ARRAY_DEPTH) isInMemoryArray = false;
     } else if (token === TokenType.LEFT_BRACE) {
       depth += 1;
     } else if (token === TokenType.LEFT_BRACKET) {
-      hasMemoryArray ||= depth === 1 && lastString === 'memories';
       depth += 1;
+      isInMemoryArray ||= depth === MEMORY_ARRAY_DEPTH && lastString === 'memories';
+      hasMemoryArray ||= isInMemoryArray;
     }
     if (depth > MAX_DEPTH) throw new RangeError(`Depth exceeds ${MAX_DEPTH}`);
   }
@@ -67,7 +76,7 @@ export function createBackupParser() {
     }
     if (entryError) return;
     memoryCount += 1;
-    const result = entrySchema.safeParse(value);
+    const result = entrySchema.safeParse(lineValue ?? value);
     if (result.success) {
       entries.push({ entry: result.data, memoryNumber: memoryCount });
     } else {
@@ -85,11 +94,32 @@ export function createBackupParser() {
     if (version === BACKUP_VERSION && entryError) throw entryError;
   }
 
+  /**
+   * An export has one memory on each line, which `JSON.parse` reads many times faster than the
+   * library. The library receives a placeholder instead, and still checks all that surrounds it.
+   */
+  function parseObjectLine(line: string) {
+    const isMemory = isInMemoryArray && depth === MEMORY_ARRAY_DEPTH;
+    lineValue = isMemory ? parseJson(line) : undefined;
+    parser.write(lineValue ? '\n{}' : line);
+    lineValue = undefined;
+  }
+
+  function parseText(text: string) {
+    let parsedLength = 0;
+    for (const { 0: line, index } of text.matchAll(OBJECT_LINE)) {
+      parser.write(text.slice(parsedLength, index));
+      parseObjectLine(line);
+      parsedLength = index + line.length;
+    }
+    parser.write(text.slice(parsedLength));
+  }
+
   /** Returns the entries that `text` completes. */
   function parseChunk(text: string): NumberedEntry[] {
     characterCount += text.length;
     try {
-      parser.write(text);
+      parseText(text);
     } catch {
       // The library's messages quote the file, so they are not kept as the cause.
       throwKnownError();

@@ -28,11 +28,15 @@ const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const localDate = z.string().date();
 const localTime = z.string().time().length('HH:mm'.length);
-const localDateTime = z.string().datetime({ local: true }).length('YYYY-MM-DDTHH:mm'.length);
-// Instants are compared as strings, so other ISO 8601 spellings are converted.
+// `z.string().datetime()` would compile the same pattern again for each value.
+const localDateTime = z
+  .string()
+  .regex(z.datetimeRegex({ local: true }))
+  .length('YYYY-MM-DDTHH:mm'.length);
 const instant = z
   .string()
-  .datetime({ offset: true })
+  .regex(z.datetimeRegex({ offset: true }))
+  // Instants are compared as strings, so other ISO 8601 spellings are converted.
   .transform((text) => (INSTANT_PATTERN.test(text) ? text : new Date(text).toJSON()))
   .refine((text) => INSTANT_PATTERN.test(text));
 const occurrenceKey = localDateTime.or(instant);

@@ -1,5 +1,6 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '../../rules/backup/format';
 import type { BackupHeader } from '../../rules/backup/format';
+import { DOCUMENT_END, formatEntries, formatHeader } from '../../rules/backup/layout';
 import { getToday } from '../../rules/time/zones';
 import { BackupError } from '../../types/backup';
 import type { ExportReport, ProgressOptions } from '../../types/backup';
@@ -14,7 +15,6 @@ interface Dependencies extends Pick<Ports, 'clock' | 'shareSheet'> {
   database: Pick<Database, 'read'>;
 }
 
-/** Writes the JSON document with one top-level field, and then one memory, on each line. */
 async function writeExport(
   connection: Connection,
   exportedAt: Instant,
@@ -28,19 +28,16 @@ async function writeExport(
     exportedAt,
     ...(await reader.readPreferences()),
   };
-  const headerLines = Object.entries(header).map(
-    ([key, value]) => `  "${key}": ${JSON.stringify(value)},\n`,
-  );
-  appendText(`{\n${headerLines.join('')}  "memories": [`);
+  appendText(formatHeader(header));
 
   let separator = '';
   await reader.readEntries(async (entries, fraction) => {
     if (entries.length === 0) return;
-    appendText(separator + entries.map((entry) => `\n    ${JSON.stringify(entry)}`).join(','));
+    appendText(separator + formatEntries(entries));
     separator = ',';
     await reportProgress(options, fraction);
   });
-  appendText('\n  ]\n}\n');
+  appendText(DOCUMENT_END);
 
   const report = reader.getReport();
   const isEveryMemoryLost = report.memoryCount === 0 && report.unreadableMemoryCount !== 0;

@@ -11,7 +11,8 @@ import { migrateDatabase } from './migrate';
 import { toStorageError } from './storageErrors';
 import { runTransaction } from './transaction';
 
-export type Connection = SqliteRemoteDatabase;
+/** The query builder, and `execute` for statements that it would be too slow to build. */
+export type Connection = SqliteRemoteDatabase & Pick<SqlDriver, 'execute'>;
 
 export interface Commit {
   /** The memories that the transaction inserted, updated or deleted. */
@@ -39,6 +40,8 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA secure_delete = ON',
   'PRAGMA journal_mode = DELETE',
   'PRAGMA temp_store = MEMORY',
+  // At most 32 MB. With the default of 2 MB, a restore writes the same index pages many times.
+  'PRAGMA cache_size = -32000',
 ];
 
 const READ_ONLY_PRAGMAS = [
@@ -49,7 +52,8 @@ const READ_ONLY_PRAGMAS = [
 
 /** Builds a query builder over `execute`. Queries must be awaited as lists, not with `.get()`. */
 function createConnection(execute: SqlDriver['execute']): Connection {
-  return drizzle(async (sql, parameters) => ({ rows: await execute(sql, parameters) }));
+  const builder = drizzle(async (sql, parameters) => ({ rows: await execute(sql, parameters) }));
+  return Object.assign(builder, { execute });
 }
 
 /** Replaces the query builder's errors, whose messages quote user text. */

@@ -3,12 +3,11 @@ import isDeepEqual from 'fast-deep-equal';
 import type { MemoryRecord } from '../../types/record';
 import { groupBy, splitIntoBatches } from '../../utils/collections';
 import type { Connection } from './database';
+import { insertRows } from './insertRows';
 import { items, memories, occurrenceLog, reminders } from './schema';
 
 const RECENT_LOG_LIMIT = 100;
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
-// Keeps the widest table below SQLite's limit of 32,766 bound parameters.
-const INSERT_BATCH_SIZE = 200;
 
 type RecordTable = typeof memories | typeof items | typeof reminders | typeof occurrenceLog;
 
@@ -67,16 +66,6 @@ export function selectCompleteRecords(
   memoryIds: string[],
 ): Promise<MemoryRecord[]> {
   return selectRecords(connection, memoryIds, NO_LIMIT);
-}
-
-async function insertRows(
-  transaction: Connection,
-  table: RecordTable,
-  rows: RecordTable['$inferSelect'][],
-) {
-  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
-    await transaction.insert(table).values(batch);
-  }
 }
 
 export async function insertRecords(

@@ -43,6 +43,8 @@ test.each([
   ['blank lines around it', (text) => `\n\n${text}\n\n`],
   ['no spacing', (text) => JSON.stringify(JSON.parse(text))],
   ['tab indentation', (text) => JSON.stringify(JSON.parse(text), null, '\t')],
+  ['two memories on one line', (text) => text.replace(',\n    {', ',{')],
+  ['an item on its own line', (text) => text.replace(/"items":\[(\{.*?\})\]/, '"items":[\n$1\n]')],
   ['reversed keys', reverseKeys],
   ['escaped characters', (text) => text.replace('è', '\\u00e8')],
   ['unknown fields', (text) => text.replaceAll('{', '{"comment":[1],')],
@@ -62,6 +64,11 @@ test.each([
   ['half a file', 'truncatedFile', (text) => text.slice(0, text.length / 2)],
   ['a file without its last brace', 'truncatedFile', (text) => text.trimEnd().slice(0, -1)],
   ['a file with a missing comma', 'malformedFile', (text) => text.replace(',"title"', '"title"')],
+  [
+    'a missing comma between memories',
+    'malformedFile',
+    (text) => text.replace(']},\n    {', ']}\n    {'),
+  ],
   ['two files joined', 'malformedFile', (text) => text + text],
 ])('%s is refused as %s and changes nothing', async (_name, code, transform) => {
   await expect(restoreText(app, transform(originalText))).rejects.toMatchObject({ code });
