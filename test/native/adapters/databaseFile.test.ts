@@ -55,6 +55,19 @@ test('a full disk is recognised although finalising also fails', async () => {
   expect(error).toMatchObject({ code: 'diskFull' });
 });
 
+test('a statement that has failed can run again', async () => {
+  const driver = await openNotes([]);
+  await expect(driver.execute('SELECT json(?)', ['{'])).rejects.toThrow();
+  expect(await driver.execute('SELECT json(?)', ['{}'])).toEqual([['{}']]);
+});
+
+test('overlapping executions of one statement return their own rows', async () => {
+  const driver = await openNotes([]);
+  const selectText = (text) => driver.execute('SELECT ?', [text]);
+  await selectText('a');
+  expect(await Promise.all([selectText('b'), selectText('c')])).toEqual([[['b']], [['c']]]);
+});
+
 test('a file that is no database is recognised as corrupted', async () => {
   nativeDatabaseFile.writeBytes(new Uint8Array(4096).fill(7));
   await expect(openDatabase(databaseFile)).rejects.toMatchObject({ code: 'corrupted' });
