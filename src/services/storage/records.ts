@@ -1,7 +1,7 @@
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 import isDeepEqual from 'fast-deep-equal';
 import type { MemoryRecord } from '../../types/record';
-import { groupBy, splitIntoBatches } from '../../utils/collections';
+import { groupBy } from '../../utils/collections';
 import type { Connection } from './database';
 import { insertRows } from './insertRows';
 import { items, memories, occurrenceLog, reminders } from './schema';
