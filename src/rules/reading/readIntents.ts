@@ -1,5 +1,6 @@
 import { DEFINITE_DETERMINERS } from '../vocabulary/grammar';
 import { LIST_TITLE_HEADS } from '../vocabulary/listWords';
+import { PRODUCTS } from '../vocabulary/products';
 import {
   ECHO,
   MESSAGE_CUES,
@@ -49,7 +50,8 @@ function dropCourtesyInstruction(clause: ReadClause): ReadClause {
 }
 
 function isUnknownEntry({ kind, isHeading, listStyle, tokens, subject }: ReadClause): boolean {
-  const isBare = kind === null || (kind === 'task' && subject.length === 1);
+  const isBare =
+    kind === null || (kind === 'task' && (subject.length === 1 || subject.every(PRODUCTS.has)));
   return (
     isBare &&
     listStyle === 'typed' &&

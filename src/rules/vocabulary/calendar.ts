@@ -139,6 +139,5 @@ delivery, flight, airport, bus, school, daycare, nursery, drop off, work, shift,
 colonoscopy, blood test, blood draw, bloodwork, hospital, builder, engineer, plumber, garage, oil change`);
 
 /** With no single date, these give a place's opening hours: "the tip is shut on Wednesdays". */
-export const OPENING_WORDS = defineWords(
-  'open, opens, closed, closes, shut, shuts, hours, available',
-);
+export const OPENING_WORDS = defineWords(`
+open, opens, closed, closes, shut, shuts, hours, available, close`);

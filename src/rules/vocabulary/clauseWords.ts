@@ -71,3 +71,5 @@ get, grab, need, pick, order`);
 export const OPENER_SUBJECTS = defineWords('i, im, ive, we, were, weve, you');
 
 export const DOUBTS = defineWords('dont think, not think, not sure, doubt');
+
+export const TEMPORAL_SUBORDINATORS = defineWords('before, after, until, till, once');

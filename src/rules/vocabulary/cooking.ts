@@ -59,7 +59,7 @@ jalfrezi, rogan josh, laksa, satay, bibimbap, bulgogi, adobo, sushi, tempura, pi
 latke, rosti, wellington, toad in the hole, pot roast, pulled pork, sloppy joes, mac and cheese
 coleslaw, aioli, compote, custard, sorbet, parfait, strudel, baklava, blondie, cupcake, macaroon
 ganache, buttercream, flan, panna cotta, creme brulee, lemonade, margarita, sangria, skewers
-sliders, lemon drizzle, sponge cake, victoria sponge`);
+sliders, lemon drizzle, sponge cake, victoria sponge, cannelloni`);
 
 export const ADVICE_REQUESTS = defineWords(`
 how to, how do, how long, how much, how many, tell me, show me, teach me, find me, give me, walk me

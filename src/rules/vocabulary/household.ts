@@ -45,7 +45,8 @@ laminate, shutters, screen door, skylight, deadbolt, the lock, the locks, letter
 cushion, pillow, blanket, beds, bunk bed, headboard, armchair, the table, desk, chandelier
 picture frame, air purifier, range hood, ice maker, coffee machine, aquarium, orchid
 fern, succulent, lavender, hydrangea, flowerbed, planter, mulch, patio furniture, silverware
-pots and pans, decorations, tupperware, spice rack, tools`);
+pots and pans, decorations, tupperware, spice rack, tools, ivy, the light, burglar alarm, wisteria
+nettles, brambles`);
 
 /** Paperwork, money and the car. */
 export const ADMIN_TERMS = defineNouns(`
@@ -94,7 +95,7 @@ wobbly, blocked, clogged, dirty, filthy, dusty, mess, messy, smell, stinks, stai
 overgrown, flickering, blown, not working, stopped working, wont, needs, keeps, could do with, full
 cleaned, painted, fixed, repaired, replaced, serviced, fitted, installed, washed, planted, measures
 hanging off, falling off, creaking, draughty, sagging, warped, rotten, torn, repainted, decorated
-tiled, flooded`);
+tiled, flooded, snapped, ripped, smashed, shattered, leaked, burst, blew, shrank, melted, rusted`);
 
 /** Phrases that hold a word for the home and are not about it. */
 export const HOME_LOOKALIKES = defineNouns(`

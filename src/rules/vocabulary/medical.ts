@@ -61,7 +61,8 @@ lower back
 molar, invisalign, aligner, orthotics, wheelchair, stoma, oximeter
 my contacts, heart monitor, contraction, trimester, fasting, weighed, stretches, pelvic floor
 kegels, anaesthetic, anesthesia, copay, sick note, lab results, lab test, night guard
-breathing treatment, breathing exercises`);
+breathing treatment, breathing exercises, incision, estrogen, oestrogen, progesterone, testosterone
+hormone`);
 
 /** Endings of specialisms, conditions, procedures and generic drug names. */
 export const MEDICAL_SUFFIX =

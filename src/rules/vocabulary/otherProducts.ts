@@ -53,7 +53,7 @@ vitamin d3, folic acid, cod liver oil, saline, aloe vera, calamine, hydrogen per
 rubbing alcohol, witch hazel, micellar water, dry shampoo, detangler, bobby pin, hair bobble
 scrunchie, nail file, loofah, flosser, cotton swab, blusher, eyeshadow, reading glasses
 pregnancy test, covid test, heating pad, ice pack, hot water bottle, cold medicine, allergy medicine
-gummy vitamin, aloe`,
+gummy vitamin, aloe, pantene, tresemme`,
   household: `
 air freshener, aluminium foil, aluminum foil, baking paper, battery, bin bag, bin liner, bleach, broom
 bucket, bulb, candle, charcoal, cleaner, cleaning supplies, cling film, clingfilm, cloth, coffee filter
@@ -70,7 +70,7 @@ surface spray, kitchen spray, clorox, clorox wipes, mouse trap, arm and hammer, 
 persil, ariel, lenor, tide, downy, febreze, swiffer, cascade, oxiclean, domestos, harpic, cif
 zoflora, viakal, vanish, drano, pine sol, fabuloso, charmin, andrex, brillo, magic eraser, mr muscle
 duracell, brita, borax, j cloth, marigolds, lint roller, mothball, fly paper, ant trap
-soda crystals, white spirit, night light, fairy lights, christmas lights`,
+soda crystals, white spirit, night light, fairy lights, christmas lights, bounty, dawn dish soap`,
   pets: `
 bird seed, birdseed, bird food, cat food, cat litter, cat treat, cat biscuit, catnip, chew, chew toy
 dog biscuit, dog food, dog treat, fish food, flea collar, flea treatment, flea and tick, hamster food

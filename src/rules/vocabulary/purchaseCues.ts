@@ -13,7 +13,7 @@ const SPEAKER =
 const TRIP =
   '(?:(?:go|pop|nip|run|stop|swing|head|call) (?:(?:to|by|at|into|in|out|off|past) (?:\\S+ ){0,3})?)';
 const BUY = '(?:buy|purchase|restock|stock up on|shop for|shopping for)';
-const GET = '(?:get|grab)';
+const GET = '(?:get|grab|mind (?:getting|grabbing|buying|picking up))';
 const COLLECT = '(?:pick (?:\\w+ )?up|pickup|fetch|bring (?:home|back))';
 const USED = '(?:used|finished|ate|eaten|drank|drunk|opened|had)';
 const DEPLETED =
@@ -34,7 +34,7 @@ export const PURCHASE_CUES = [
   ),
   defineCue(
     'product',
-    `^${SPEAKER}(?:no|(?:hardly|barely) any|not (?:much|many|enough)|(?:dont|do not|havent) (?:have|got)|only (?=(?:\\S+ ){2,6}left )(?:have |got )?(?:one|two|\\d+|a few)(?: \\w+ of)?|down to (?:one|two|\\d+)(?: \\w+ of)?|used up) `,
+    `^${SPEAKER}(?:no|(?:hardly|barely|isnt|arent) (?:any|enough|much|many)|not (?:much|many|enough)|(?:dont|do not|havent) (?:have|got)|only (?=(?:\\S+ ){2,6}left )(?:have |got )?(?:one|two|\\d+|a few)(?: \\w+ of)?|down to (?:one|two|\\d+)(?: \\w+ of)?|used up) `,
   ),
   defineCue(
     'consumable',
@@ -50,7 +50,7 @@ export const PURCHASE_CUES = [
   defineCue('thing', '^(?:(?:gonna|going to) )?(?:need|could (?:\\w+ly )?(?:do with|use)) '),
   defineCue(
     'product',
-    `^${SUBJECT}(?:need(?:s|ing)?|wants?|ask(?:ed|ing) for|would like|could (?:do with|use)|(?:is|are|all|nearly|almost) out of) (?!to )`,
+    `^${SUBJECT}(?:need(?:s|ing)?|wants?|ask(?:ed|ing) for|would like|could (?:do with|use)|(?:is|are|be|all|almost|\\w+ly) out of) (?!to )`,
   ),
   defineCue(
     'product',

@@ -127,7 +127,7 @@ certificate, note, letter, copy, measurement, reading, practice, lesson, attenti
 life, grip, move on, head start, early night, steps, better, fit, well, started, hold, word, chat
 talk, hand, minute, moment, favour, favor, look, think, way, reason, second opinion, quarters, euros
 cashback, system, strategy, method, rota, schedule, rule, habit, approach, down
-out`);
+out, day, night, week, weekend, hour, evening, rethink, catch up`);
 
 export const SHOPPING_HEADINGS = defineNouns(`
 buy, to get, to order, to pick up, need, needed, supplies, bits, groceries, essentials, boots

@@ -64,7 +64,7 @@ also need, just need, we still need, we also need, we just need, i also need, i 
 we could use, we could do with, can you, could you, can someone, were nearly out, were almost out
 were running, weve run out, we ran out, i ran out, ive run out, running low on, need some, get some
 grab some, pick up some, order more, order some, also get, already got, already have, already bought
-add, better get, order a, order new, order another, get a new, get another`;
+add, better get, order a, order new, order another, get a new, get another, just get`;
 
 /** The lead-ins that also start a new clause in speech with no punctuation. */
 export const CLAUSE_OPENERS = defineWords(CLAUSE_OPENER_SOURCE);

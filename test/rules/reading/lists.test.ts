@@ -22,6 +22,7 @@ describe('things to buy', () => {
     ['the rice has run out and so has the jam', ['Rice', 'Jam']],
     ["the wok's broken, need a new one", ['Wok']],
     ['Lidl for rice then Ikea for candles', ['Rice', 'Candles']],
+    ['buy jam and still water', ['Jam', 'Still water']],
     ['get him a gnomon', ['Gnomon']],
   ])('reads "%s"', (text, expected) => {
     expect(listItemTexts(text, 'buy')).toEqual(expected);
@@ -41,6 +42,8 @@ describe('things to buy', () => {
     'buy jam, nothing too sweet',
     "buy jam, everyone's starving",
     "fairly sure we're out of jam",
+    'need jam Ola ate it all',
+    'would you mind getting jam',
     'Ola asked me to get jam',
     'if you pass a shop we could use jam',
     "we've got rice just need jam",
@@ -57,6 +60,7 @@ describe('things to buy', () => {
     "I don't think we need rice",
     "Ola's bringing rice and jam",
     'finished the puzzle',
+    'Ola cooked rice and peas',
     'Picnic on Sunday. No nuts.',
   ])('finds nothing to buy in "%s"', (text) => {
     expect(listItemTexts(text, 'buy')).toEqual([]);

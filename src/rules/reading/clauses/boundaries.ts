@@ -15,7 +15,11 @@ import {
   STORAGE_PLACES,
   UPKEEP_TERMS,
 } from '../../vocabulary/household';
-import { FIRST_OCCURRENCE_WORDS, NOUN_LIKE_VERBS } from '../../vocabulary/clauseWords';
+import {
+  FIRST_OCCURRENCE_WORDS,
+  NOUN_LIKE_VERBS,
+  TEMPORAL_SUBORDINATORS,
+} from '../../vocabulary/clauseWords';
 import { MEDICAL_APPOINTMENTS } from '../../vocabulary/medical';
 import { PRODUCTS } from '../../vocabulary/products';
 import { REPLACEMENT_REQUEST } from '../../vocabulary/requests';
@@ -38,7 +42,9 @@ const SUBJECT_LEXICONS = [EVENT_TERMS, MEDICAL_APPOINTMENTS, UPKEEP_TERMS, ADMIN
 export function describeRun(tokens: NoteToken[]) {
   const words = trimStart(removeMoments(tokens), LEADING_FILLERS);
   const { body, isInstruction } = readOpening(words);
-  const subordinatorIndex = SUBORDINATORS.findIndex(words);
+  const subordinatorIndex = words.findIndex(
+    (token) => SUBORDINATORS.has(token) || TEMPORAL_SUBORDINATORS.has(token),
+  );
   const isPurchase = findPurchases(trimEnd(body, TRAILING_FILLERS)) !== null;
   return {
     words,

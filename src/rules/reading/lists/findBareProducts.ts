@@ -1,14 +1,15 @@
+import { BRANDS } from '../../vocabulary/brands';
 import { DISHES, RECIPE_TERMS } from '../../vocabulary/cooking';
 import { NEGATIONS, PREPOSITIONS, SUBJECT_PRONOUNS, SUBORDINATORS } from '../../vocabulary/grammar';
 import { EVENT_TERMS } from '../../vocabulary/household';
 import { REMARK_VERBS, RESTOCK_WORDS } from '../../vocabulary/listWords';
-import { PRODUCTS } from '../../vocabulary/products';
+import { FOODS, PRODUCTS } from '../../vocabulary/products';
 import { SHOPS } from '../../vocabulary/shopping';
 import { hasFiniteVerb } from '../clauses/tense';
 import { isCapitalised } from '../tokens';
 import type { Token } from '../tokens';
 import { isProduct, isService, isThing } from './findPurchases';
-import { getNounPhrase } from './nounPhrases';
+import { getNounPhrase, isNameWord } from './nounPhrases';
 import type { ListStyle } from './splitDictatedList';
 import { splitList } from './splitList';
 
@@ -27,6 +28,15 @@ function isDishTitle(words: readonly Token[]): boolean {
     PRODUCTS.matchAt(words, 0) < words.length &&
     words.every(({ text }) => text !== ',')
   );
+}
+
+/** True for "Ola cooked rice", in which "cooked" could otherwise describe the rice. */
+function startsWithSubject([first, second]: readonly Token[]): boolean {
+  const isName =
+    isCapitalised(first) &&
+    isNameWord(first) &&
+    ![FOODS, SHOPS, BRANDS].some((lexicon) => lexicon.has(first));
+  return SUBJECT_PRONOUNS.has(first) || (isName && /^[a-z]+[^e]ed$/.test(second?.text ?? ''));
 }
 
 /** "Batteries in the top drawer" and "shoe size 4" record a fact about a thing. */
@@ -85,7 +95,7 @@ function getOpening(
 /** Returns the entries of a list of products that has no verb, such as "milk, eggs, kitchen roll". */
 export function findBareProducts(words: readonly Token[], style: ListStyle): Token[][] | null {
   if (RESTOCK_WORDS.matchAt(words, 0) === 0 && !PRODUCTS.occursIn(words)) return null;
-  if (SUBJECT_PRONOUNS.has(words[0]) || (style === 'dictated' && isDishTitle(words))) return null;
+  if (startsWithSubject(words) || (style === 'dictated' && isDishTitle(words))) return null;
   const content = removeLabel(words);
   const hasLabel = content.length < words.length;
   const entries = splitList(content, style);

@@ -18,7 +18,13 @@ import { PURCHASE_CUES } from '../../vocabulary/purchaseCues';
 import { COLLECTION_POINTS, NON_PRODUCTS, SHOPS } from '../../vocabulary/shopping';
 import { findPattern, isCapitalised, joinTokens, splitTokens, tokeniseText } from '../tokens';
 import type { Token } from '../tokens';
-import { findProducts, getNounPhrase, isProductPrefix, isQuantity } from './nounPhrases';
+import {
+  findProducts,
+  getNounPhrase,
+  isPersonName,
+  isProductPrefix,
+  isQuantity,
+} from './nounPhrases';
 import type { ListStyle } from './splitDictatedList';
 import { splitList } from './splitList';
 
@@ -74,14 +80,14 @@ export function isThing(object: readonly Token[], entry: readonly Token[]): bool
 
 /** Removes "Dad" from "Dad some slippers". */
 function removeRecipient(object: Token[]): Token[] {
-  const nameIndex = DEFINITE_DETERMINERS.has(object[0]) && PEOPLE.has(object[1]) ? 1 : 0;
-  const [first, second] = object.slice(nameIndex);
-  const isPerson =
-    PEOPLE.has(first) ||
-    OBJECT_PRONOUNS.has(first) ||
-    (isCapitalised(first) && !PRODUCTS.has(first) && !isQuantity(first));
-  return isPerson && (RESTOCK_WORDS.has(second) || INDEFINITE_ARTICLES.has(second))
-    ? object.slice(nameIndex + 1)
+  const endIndex = object.findIndex(
+    (token) =>
+      !(isPersonName(token) || OBJECT_PRONOUNS.has(token) || DEFINITE_DETERMINERS.has(token)),
+  );
+  const [last, next] = [object[endIndex - 1], object[endIndex]];
+  const isRecipient = isPersonName(last) || OBJECT_PRONOUNS.has(last);
+  return isRecipient && (RESTOCK_WORDS.has(next) || INDEFINITE_ARTICLES.has(next))
+    ? object.slice(endIndex)
     : object;
 }
 

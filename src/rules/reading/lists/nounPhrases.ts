@@ -1,8 +1,8 @@
-import { FUNCTION_WORDS, PREPOSITIONS } from '../../vocabulary/grammar';
+import { FUNCTION_WORDS, PEOPLE, PREPOSITIONS } from '../../vocabulary/grammar';
 import { DETAIL_HEADS } from '../../vocabulary/listWords';
 import { PRODUCTS } from '../../vocabulary/products';
 import { CONTAINERS, PRODUCT_MODIFIERS, QUANTITY_WORDS } from '../../vocabulary/shopping';
-import { isNumeric } from '../tokens';
+import { isCapitalised, isNumeric } from '../tokens';
 import type { Token, TokenRange } from '../tokens';
 
 export function isQuantity(token: Token | undefined): boolean {
@@ -22,6 +22,11 @@ export function isNameWord(token: Token | undefined): boolean {
     !DETAIL_HEADS.has(token) &&
     !FUNCTION_WORDS.some((lexicon) => lexicon.has(token))
   );
+}
+
+/** True for "Mum" and for a capitalised word that is neither a product nor an amount. */
+export function isPersonName(token: Token | undefined): boolean {
+  return PEOPLE.has(token) || (isCapitalised(token) && !PRODUCTS.has(token) && !isQuantity(token));
 }
 
 export function isPlural(token: Token | undefined): boolean {

@@ -2,10 +2,12 @@
 import { REFERENCES } from '../../vocabulary/clauseWords';
 import {
   DEFINITE_DETERMINERS,
-  PEOPLE,
+  IRREGULAR_PAST_VERBS,
+  PREPOSITIONS,
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../../vocabulary/grammar';
+import { FAULT_TERMS } from '../../vocabulary/household';
 import {
   ASIDE_STARTS,
   DETAIL_HEADS,
@@ -15,9 +17,9 @@ import {
 import { FOODS, PRODUCTS } from '../../vocabulary/products';
 import { CONTAINERS } from '../../vocabulary/shopping';
 import { hasFiniteVerb } from '../clauses/tense';
-import { isCapitalised, splitTokens } from '../tokens';
+import { splitTokens } from '../tokens';
 import type { Token } from '../tokens';
-import { getNounPhrase, isNameWord, isProductPrefix } from './nounPhrases';
+import { getNounPhrase, isNameWord, isPersonName, isProductPrefix } from './nounPhrases';
 
 const MAX_DETAIL_LENGTH = 8;
 
@@ -25,7 +27,7 @@ const MAX_DETAIL_LENGTH = 8;
 export function isDetail(part: readonly Token[]): boolean {
   const last = part.at(-1);
   if (!last) return false;
-  if (part[0]?.word === 'the' && /^ones?$/.test(last.word)) return true;
+  if (part[0]?.word === 'the' && DETAIL_HEADS.has(last)) return true;
   const isVariant = part[0]?.word === 'the' && part.length > 2 && CONTAINERS.has(last);
   return (
     (isVariant || !PRODUCTS.occursIn(part)) &&
@@ -39,6 +41,9 @@ function startsRemark(entry: readonly Token[], index: number): boolean {
   const [previous, token] = [entry[index - 1], entry[index]];
   if (REMARK_STARTS.matchAt(entry, index) > 0 || SUBJECT_PRONOUNS.has(token)) return true;
   if (!previous || !token) return false;
+  const next = entry.slice(index + 1, index + 2);
+  if (isPersonName(token) && (REMARK_VERBS.occursIn(next) || IRREGULAR_PAST_VERBS.occursIn(next)))
+    return true;
   if (DEFINITE_DETERMINERS.has(token) && (isNameWord(previous) || PRODUCTS.has(previous))) {
     const following = entry.slice(index + 1, index + MAX_DETAIL_LENGTH);
     // With nothing after it, "the purple ones" is a detail that the shopper needs.
@@ -58,19 +63,20 @@ export function removeRemark(entry: Token[]): Token[] {
   return entry;
 }
 
-/** True for "the old one is broken", and false for "that cheese Jo had", which names a thing. */
+/** Whether `entry` is a comment on the entry before it, such as "the old one is broken". */
 export function isAside(entry: Token[]): boolean {
   const [words = []] = splitTokens(entry, ({ text }) => text === '(');
-  // In "fermented kombu", the past form is an adjective.
-  const isSentence = hasFiniteVerb(words[0]?.word.endsWith('ed') ? words.slice(1) : words);
+  const refersBack =
+    DEFINITE_DETERMINERS.has(words[0]) && DETAIL_HEADS.occursIn(getNounPhrase(words).slice(0, -1));
   if (
-    !PRODUCTS.occursIn(words) &&
-    (isSentence || ASIDE_STARTS.has(words[0]) || REFERENCES.has(getNounPhrase(words).at(-1)))
+    refersBack ||
+    (PREPOSITIONS.has(words[0]) && !PRODUCTS.occursIn(words)) ||
+    REMARK_VERBS.occursIn(words)
   )
     return true;
-  const verbIndex = REMARK_VERBS.findIndex(words);
-  if (verbIndex < 0) return false;
-  const subject = words[verbIndex - 1];
-  const isPerson = PEOPLE.has(subject) || isCapitalised(subject);
-  return !(isPerson && PRODUCTS.occursIn(words.slice(0, verbIndex - 1)));
+  if (PRODUCTS.occursIn(words))
+    return FAULT_TERMS.has(words.at(-1)) && hasFiniteVerb(words.slice(-1));
+  // In "fermented kombu", the past form is an adjective.
+  const isSentence = hasFiniteVerb(words[0]?.word.endsWith('ed') ? words.slice(1) : words);
+  return isSentence || ASIDE_STARTS.has(words[0]) || REFERENCES.has(getNounPhrase(words).at(-1));
 }

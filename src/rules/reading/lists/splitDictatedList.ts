@@ -61,7 +61,7 @@ function isCompound(entry: readonly Token[], words: readonly Token[]): boolean {
     INDEFINITE_ARTICLES.has(entry[0]) &&
     entry.length <= MAX_NAME_LENGTH &&
     !isPlural(head.at(-1)) &&
-    !FOODS.occursIn([...entry, ...head]);
+    !FOODS.occursIn(head);
   return (
     isOneThing ||
     GENERIC_HEADS.matchAt(head, 0) === head.length ||

@@ -52,7 +52,7 @@ export function measureTitle(firstLine: NoteToken[]): number {
 /** A dish before a colon is strong evidence. On a line of its own it may be one more thing to buy. */
 function scoreTitle(firstLine: NoteToken[], entryCount: number): number {
   const title = firstLine.slice(0, measureTitle(firstLine));
-  if (title.at(-1)?.word === 'list') return -Infinity;
+  if (/^(?:list|run|shop|order)$/.test(title.at(-1)?.word ?? '')) return -Infinity;
   if (title.length === 0 || entryCount < 2 || title[0]?.word === 'for') return 0;
   if (title.some(({ word }) => word === 'recipe')) return RECIPE_THRESHOLD;
   const namesFood = DISHES.occursIn(title) || FOODS.occursIn(title);
