@@ -22,7 +22,7 @@ export function Slide({ drawing, headline, text, children }: SlideProps) {
     >
       <LineDrawing drawing={drawing} />
       <View style={styles.texts}>
-        <Typography variant="screenTitle" role="heading" style={[styles.centred, styles.headline]}>
+        <Typography variant="screenTitle" role="heading" style={styles.centred}>
           {headline}
         </Typography>
         <Typography tone="muted" style={styles.centred}>
@@ -43,6 +43,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.xl,
   },
   texts: { gap: SPACE.m, paddingTop: SPACE.xl, paddingBottom: SPACE.m },
-  headline: { maxWidth: 280, alignSelf: 'center' },
   centred: { textAlign: 'center' },
 });

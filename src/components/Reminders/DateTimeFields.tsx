@@ -65,6 +65,6 @@ export function DateTimeFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  date: { flexGrow: 3, flexBasis: 160 },
-  time: { flexGrow: 2, flexBasis: 120 },
+  date: { flexGrow: 3, minWidth: 160, maxWidth: '100%' },
+  time: { flexGrow: 2, minWidth: 120, maxWidth: '100%' },
 });

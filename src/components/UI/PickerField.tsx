@@ -48,7 +48,12 @@ export function PickerField({ label, value, icon, onPress, onClear }: PickerFiel
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, gap: 6 },
-  outline: { flexDirection: 'row', borderRadius: RADIUS.card, borderWidth: 1 },
+  outline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
   button: {
     flexGrow: 1,
     flexShrink: 1,
