@@ -1,4 +1,4 @@
-import { openSampleHousehold } from '../preview';
+import { openSampleHousehold, setNotificationPermission, simulateAppSwitch } from '../preview';
 import type { TourContext } from './tourContext';
 
 export async function tourLists(context: TourContext) {
@@ -53,4 +53,11 @@ export async function tourAnswers(context: TourContext) {
   aiServer.setBehaviour(401);
   await askQuestion('What groceries do I need?');
   await inspectScreen('keyword matches', t('ask.fallback'));
+
+  await pressButton('common.back');
+  // Otherwise the preview's notification banner would fade in over Home.
+  await setNotificationPermission(page, 'denied');
+  await page.clock.setSystemTime('2027-01-07T18:00:00Z');
+  await simulateAppSwitch(page);
+  await inspectScreen('home with missed reminders', t('reminders.missed.title'));
 }
