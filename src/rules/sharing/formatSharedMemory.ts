@@ -15,20 +15,9 @@ function isOnlyExcerpt({ memory, items, reminders }: MemoryRecord): boolean {
   );
 }
 
-/** The device's summary of a recipe is its original text on one line. */
-function isRecipeRepeatedInSummary({ memory }: MemoryRecord): boolean {
-  return (
-    memory.organisedBy === 'device' &&
-    memory.ingredients.length > 0 &&
-    memory.methodSteps.length > 0 &&
-    !memory.editedFields.includes('summary')
-  );
-}
-
 /** A title that is only the start of the text, as an unsorted memory's is, gives way to the text. */
 function getHeader(record: MemoryRecord) {
   const { title, summary, rawText, organisedBy, editedFields } = record.memory;
-  if (isRecipeRepeatedInSummary(record)) return { title, subtitle: '', body: '' };
   const needsRawText = organisedBy === null || (organisedBy === 'device' && isOnlyExcerpt(record));
   if (!needsRawText) return { title, subtitle: summary, body: '' };
   if (editedFields.includes('title')) return { title, subtitle: summary, body: rawText };

@@ -106,7 +106,8 @@ export const HOUR_FOLLOWERS = defineWords(`
 and, or, but, so, then, to, for, with, at, in, on, about, from, if, because, when, that, is, i, im, we
 he, she, they, it, its, the, a, an, my, this, next, every, each, daily, today, tonight, tomorrow, sharp
 ish, please, no, not, wait, actually, sorry, make, scratch, remind, set, also, need, dont, instead, um
-ok, okay, thanks, before, after, until, starting, there, as, by, can, could, will, have, has, too, again`);
+ok, okay, thanks, before, after, until, starting, there, as, by, can, could, will, have, has, too, again
+between, around`);
 
 /** Nouns that show the number before them to be an amount or an address. */
 export const COUNTED_NOUNS = defineNouns(`

@@ -117,3 +117,11 @@ test.each([
 ])('sets no reminder for "%s"', (text) => {
   expect(listFireTimes(text)).toEqual([]);
 });
+
+test.each([
+  ['inspection on the 19th between 12 and 4', '2027-01-19T12:00'],
+  ['dentist moved from tuesday to friday 3pm', '2027-01-08T15:00'],
+  ['dentist moved to friday 3pm from tuesday', '2027-01-08T15:00'],
+])('"%s" has one time', (text, expected) => {
+  expect(listFireTimes(text)).toEqual([expected]);
+});

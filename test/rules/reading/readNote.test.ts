@@ -168,3 +168,12 @@ test.each([
 test('reads an English list of foreign foods', () => {
   expect(readEnglishNote('gnocchi, pesto alla genovese, pain au chocolat').items).toHaveLength(3);
 });
+
+test("a recipe's summary is its introduction, not its whole text", () => {
+  const text = 'Chilli\nGood for freezing\nIngredients\n500g mince\n1 onion\nMethod\nFry it all.';
+
+  expect(readEnglishNote(text)).toMatchObject({
+    summary: 'Good for freezing',
+    ingredients: ['500g mince', '1 onion'],
+  });
+});

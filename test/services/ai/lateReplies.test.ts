@@ -35,7 +35,7 @@ test('promise 3: a reply to text that has since changed is replaced by a new req
   expect(await app.getRecord(memoryId)).toMatchObject({
     memory: { aiStatus: 'done' },
     items: [],
-    reminders: [{ origin: 'device' }],
+    reminders: [],
   });
 });
 

@@ -39,7 +39,10 @@ function isContractedVerb({ text }: Token, next: Token | undefined): boolean {
 /** "Tom's got football", "moved it to Monday" and "wants it signed" are past forms that describe a plan. */
 function describesArrangement(tokens: readonly Token[], index: number): boolean {
   if (RESCHEDULING_VERBS.has(tokens[index])) {
-    return findPattern(tokens.slice(index, index + MAX_OBJECT_LENGTH * 2), /\bto <time> /) !== null;
+    return (
+      findPattern(tokens.slice(index, index + MAX_OBJECT_LENGTH * 2), /\b(?:to|from) <time> /) !==
+      null
+    );
   }
   if (/ed$/.test(tokens[index]?.word ?? '')) {
     return CAUSATIVE_VERBS.occursIn(tokens.slice(Math.max(0, index - MAX_OBJECT_LENGTH), index));

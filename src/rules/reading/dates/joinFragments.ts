@@ -20,7 +20,7 @@ const COMPLEMENT_GAP =
   /^[ ,(-]*(?:(?:at|on|of|in|the|from|for|by|around|about|before|after|between|starting|beginning) )*$/;
 const RANGE_GAP = /^(?: ?- ?| (?:to|until|till|til|through|thru) )(?:the )?$/;
 const MOVE_VERB =
-  /\b(?:mov|chang|reschedul|postpon|push|switch|brought)\w*\b[^.\n]* from (?:the )?$/;
+  /\b(?:mov|chang|reschedul|postpon|push|switch|brought)\w*\b[^.\n]* (from|to) (?:the )?$/;
 export const NEGATION = /\b(?:not|instead of|rather than|except|since|dated) (?:on |at |the )*$/;
 
 const joinList: JoinRule = (first, second, gap, before) => {
@@ -50,7 +50,9 @@ const joinComplement: JoinRule = (first, second, gap) => {
 const joinCorrection: JoinRule = (first, second, gap, before) => {
   if (first.requiredNeighbour) return null;
   const correctedFields = { ...replaceFields(first, second), requiredNeighbour: undefined };
-  if (RANGE_GAP.test(gap) && MOVE_VERB.test(before)) return correctedFields;
+  const [, movePreposition] = MOVE_VERB.exec(before) ?? [];
+  if (RANGE_GAP.test(gap) && movePreposition === 'from') return correctedFields;
+  if (gap === ' from ' && movePreposition === 'to') return first;
   const tokens = tokeniseText(gap);
   const hasMarker = CORRECTION_MARKERS.occursIn(tokens) || /\b(?:no|actually|wait)\b/.test(gap);
   const otherWords = trimStart(

@@ -16,6 +16,8 @@ import { isErrand, isRecipe, measureTitle } from './detectRecipe';
 
 interface Recipe {
   name: string;
+  /** The introduction above an "Ingredients" heading, and the yield. */
+  description: string;
   ingredients: string[];
   methodSteps: string[];
   /** The sentences that are not about cooking, such as "buy eggs", one a line. */
@@ -96,6 +98,8 @@ export function readRecipe(tokens: NoteToken[]): Recipe | null {
   const ingredientRuns: Token[][] = [];
   const steps: Token[][] = [];
   const errandTokens: NoteToken[] = [];
+  const remarks: Token[][] = [];
+  let isInIntroduction = otherLines.some((line) => INGREDIENT_HEADINGS.matchAt(line, 0) > 0);
   let isInMethod = false;
 
   for (const fullSentence of [firstLine.slice(titleLength), ...otherLines].flatMap(
@@ -103,11 +107,17 @@ export function readRecipe(tokens: NoteToken[]): Recipe | null {
   )) {
     const headedSentence = trimStart(fullSentence);
     if (METHOD_HEADINGS.has(headedSentence[0])) isInMethod = true;
-    if (INGREDIENT_HEADINGS.matchAt(headedSentence, 0) > 0) isInMethod = false;
+    if (INGREDIENT_HEADINGS.matchAt(headedSentence, 0) > 0) {
+      isInIntroduction = false;
+      isInMethod = false;
+    }
     const sentence = trimStart(headedSentence, METHOD_HEADINGS, INGREDIENT_HEADINGS);
-    if (/^(?:serves|makes)$/.test(sentence[0]?.word ?? '')) continue;
     if (isErrand(sentence)) {
       errandTokens.push(...sentence, ...tokeniseText('\n'));
+      continue;
+    }
+    if ((isInIntroduction && !isInMethod) || /^(?:serves|makes)$/.test(sentence[0]?.word ?? '')) {
+      remarks.push(sentence);
       continue;
     }
     const verbIndex = findMethodStart(sentence);
@@ -129,6 +139,7 @@ export function readRecipe(tokens: NoteToken[]): Recipe | null {
     name:
       joinTokens(trimEnd(firstLine.slice(0, titleLength), DANGLING_WORDS)) ||
       describeByFoods(tokens),
+    description: formatEntries(remarks).join('. '),
     ingredients:
       ingredients.length > 0 ? ingredients : formatEntries(steps.flatMap(findMeasuredFoods)),
     methodSteps: formatEntries(steps),
