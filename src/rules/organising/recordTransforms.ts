@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { Memory } from '../../types/memory';
 import type { OrganisedNote } from '../../types/organisedNote';
 import type { EditContext, MemoryRecord } from '../../types/record';
@@ -5,6 +6,7 @@ import { separateCorrections } from '../corrections/correctionLines';
 import { mergeOrganisedNote } from '../merging/mergeOrganisedNote';
 import { checkReplyDates } from '../reading/checkReplyDates';
 import { adjustCourseStart } from './adjustCourseStart';
+import { keepStatedTimes } from './keepStatedTimes';
 
 function updateMemory(record: MemoryRecord, changes: Partial<Memory>): MemoryRecord {
   return { ...record, memory: { ...record.memory, ...changes } };
@@ -24,11 +26,13 @@ export function applyAiReply(
     : checkReplyDates(rawText, reply, { now, languageTag });
   const reminders = note.reminders.map((reminder) => adjustCourseStart(reminder, record.memory));
   const merged = mergeOrganisedNote(record, { ...note, reminders }, 'ai', context);
+  const checked = { ...merged, reminders: keepStatedTimes(record, merged, languageTag) };
+  const wasOverruled = wasCorrected || !isDeepEqual(checked, merged);
   const { replyNotices } = merged.memory;
-  return updateMemory(merged, {
+  return updateMemory(checked, {
     aiStatus: 'done',
     aiError: null,
-    replyNotices: wasCorrected ? [...replyNotices, 'dateCorrected'] : replyNotices,
+    replyNotices: wasOverruled ? [...replyNotices, 'dateCorrected'] : replyNotices,
   });
 }
 

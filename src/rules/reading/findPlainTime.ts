@@ -18,11 +18,17 @@ const ZONE = new RegExp(
   'i',
 );
 
+/** Whether `text` has no zone, offset or correction that could change the meaning of a time. */
+export function hasPlainTimeWording(text: string): boolean {
+  const words = tokeniseText(text.replace(/day after tomorrow/gi, ''));
+  return (
+    !ZONE.test(text) && !CORRECTION_MARKERS.occursIn(words) && !TIME_QUALIFIERS.occursIn(words)
+  );
+}
+
 /** Returns the note's time if it has exactly one, with no zone, offset or correction. */
 export function findPlainTime(text: string, context: ReadingContext): PlainTime | null {
-  const words = tokeniseText(text.replace(/day after tomorrow/gi, ''));
-  if (ZONE.test(text) || CORRECTION_MARKERS.occursIn(words) || TIME_QUALIFIERS.occursIn(words))
-    return null;
+  if (!hasPlainTimeWording(text)) return null;
   const [fields, ...otherTimes] = groupTimePhrases(
     listTimePhrases(tokeniseNote(text, context.languageTag)),
   );

@@ -153,3 +153,25 @@ test('promise 14: a note that gives the model orders affects only its own memory
   expect(await getMemory(memoryId)).toMatchObject({ rawText });
   expect(JSON.stringify(server.requests)).not.toContain('Passports');
 });
+
+test('a reply cannot move the times that a note with several of them states', async () => {
+  const record = await organiseWithReply('pasta off in 10 minutes, bread out in 40 minutes', {
+    reminders: [
+      { label: 'Pasta off', fireAt: '2027-01-07T00:10' },
+      { label: 'Bread out', fireAt: '2027-01-07T00:40' },
+    ],
+  });
+
+  expect(record).toMatchObject({
+    memory: { replyNotices: ['dateCorrected'] },
+    reminders: [{ fireAt: '2027-01-07T10:10:00.000Z' }, { fireAt: '2027-01-07T10:40:00.000Z' }],
+  });
+});
+
+test('a reply can set the time of a reminder for which the note gives only a day', async () => {
+  const { reminders } = await organiseWithReply('school disco on Friday', {
+    reminders: [{ label: 'School disco', fireAt: '2027-01-08T18:00' }],
+  });
+
+  expect(reminders).toMatchObject([{ fireAt: '2027-01-08T18:00:00.000Z' }]);
+});
