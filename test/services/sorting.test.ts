@@ -94,6 +94,16 @@ describe('Apply', () => {
     });
   });
 
+  test('a task whose reminder was already marked done is created done', async () => {
+    const memoryId = await app.saveThought('pay council tax by 8 Jan');
+    const { occurrences } = await app.services.reminders.getAgenda('2027-01-08');
+    await app.services.reminders.completeOccurrence(occurrences[0]);
+
+    await app.services.sorting.sortMemory(memoryId);
+
+    expect((await app.getRecord(memoryId)).items).toMatchObject([{ done: true }]);
+  });
+
   test('a backlog is sorted at once, apart from notes in other languages', async () => {
     for (let index = 0; index < 25; index += 1) await app.saveThought('buy bread');
     await app.saveThought(ITALIAN_NOTE);

@@ -83,6 +83,21 @@ function silenceForDoneItems(
   return silenced;
 }
 
+/** Completes each newly linked item whose one-off reminder the user had already marked done. */
+function completeAnsweredItems(record: MemoryRecord, previousReminders: Reminder[]): MemoryRecord {
+  const items = record.items.map((item) => {
+    const reminder = record.reminders.find(({ itemId, repeat }) => itemId === item.id && !repeat);
+    const wasLinked = previousReminders.some(({ itemId }) => itemId === item.id);
+    const doneEntry = record.log.find(
+      ({ reminderId, action }) => reminderId === reminder?.id && action === 'done',
+    );
+    return doneEntry && !wasLinked && !item.done
+      ? { ...item, done: true, doneAt: doneEntry.recordedAt }
+      : item;
+  });
+  return { ...record, items };
+}
+
 /**
  * Replaces the reminders of earlier AI results with `proposals`. The user's reminders are kept as
  * they are. The device's are refined but never removed, because the user saw them being set.
@@ -130,5 +145,9 @@ export function mergeReminders(
       addedReminders.push(createReminder(record.memory, proposal, organiser, context));
   }
   const merged = { ...record, reminders: [...keptReminders, ...addedReminders] };
-  return silenceForDoneItems(merged, addedReminders, context);
+  return silenceForDoneItems(
+    completeAnsweredItems(merged, record.reminders),
+    addedReminders,
+    context,
+  );
 }
