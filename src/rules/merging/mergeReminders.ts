@@ -131,8 +131,9 @@ export function mergeReminders(
   }
 
   const keptReminders = record.reminders.flatMap((reminder) => {
-    if (reminder.origin === 'user') return [reminder];
     const proposal = pairs.get(reminder);
+    const itemId = reminder.itemId ?? proposal?.itemId ?? null;
+    if (reminder.origin === 'user') return [{ ...reminder, itemId }];
     if (proposal) return [refineReminder(reminder, proposal)];
     return reminder.origin === 'device' ? [reminder] : [];
   });

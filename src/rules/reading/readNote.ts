@@ -62,7 +62,7 @@ export function readNote(text: string, context: ReadingContext): NoteReading | n
 
   return {
     title,
-    summary: recipe?.ingredients.length ? recipe.description : writeSummary(text, title),
+    summary: recipe && text.trim().includes('\n') ? recipe.description : writeSummary(text, title),
     category: recipe ? 'recipes' : chooseCategory(clauses),
     priority,
     isEvent: clauses.some(isEventClause),

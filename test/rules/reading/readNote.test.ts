@@ -177,3 +177,9 @@ test("a recipe's summary is its introduction, not its whole text", () => {
     ingredients: ['500g mince', '1 onion'],
   });
 });
+
+test('a step that starts with "get" adds nothing to buy', () => {
+  const text = 'Pancakes: 100g flour, 2 eggs, 300ml milk. Get the butter foaming, then fry.';
+
+  expect(readEnglishNote(text)).toMatchObject({ category: 'recipes', items: [] });
+});

@@ -39,10 +39,9 @@ function isContractedVerb({ text }: Token, next: Token | undefined): boolean {
 /** "Tom's got football", "moved it to Monday" and "wants it signed" are past forms that describe a plan. */
 function describesArrangement(tokens: readonly Token[], index: number): boolean {
   if (RESCHEDULING_VERBS.has(tokens[index])) {
-    return (
-      findPattern(tokens.slice(index, index + MAX_OBJECT_LENGTH * 2), /\b(?:to|from) <time> /) !==
-      null
-    );
+    const phrase = tokens.slice(index, index + MAX_OBJECT_LENGTH * 2);
+    const namesBothTimes = phrase.some(({ text }) => /^from .+ to /i.test(text));
+    return namesBothTimes || findPattern(phrase, /\bto <time> /) !== null;
   }
   if (/ed$/.test(tokens[index]?.word ?? '')) {
     return CAUSATIVE_VERBS.occursIn(tokens.slice(Math.max(0, index - MAX_OBJECT_LENGTH), index));

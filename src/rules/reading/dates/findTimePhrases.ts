@@ -10,7 +10,8 @@ import type { TimePhrase } from './timeFields';
 const PREPOSITION =
   /\b((?:starting |beginning )?(?:(?:at|on|by|for|from|before|after|between|until|till|in|during|no later than) )?(?:around |about )?)(?:the )?$/;
 const ARTICLE_LEAD_IN = /\b(?:the|a|our|my|that) $/;
-const ORIGIN_LEAD_IN = /\b(?!away|off|closed|shut|open|starts)\w+ from $/;
+const ORIGIN_LEAD_IN =
+  /\b(?!away|off|closed|shut|open|starts|moved|changed|switched|rescheduled|postponed)\w+ from $/;
 const CORRECTION_LEAD_IN =
   /\b(?:actually,? no|no,? (?:wait|sorry|actually)|wait,? no|i meant?|make that|scratch that|actually,? make it|sorry)\b(?:[ ,.]+(?:no|wait|actually|i meant?|make (?:it|that)|it'?s|at|on|the))*[ ,.]*$/;
 

@@ -25,7 +25,10 @@ const MAX_TITLE_LENGTH = 8;
 /** Whether `sentence` asks for a reminder or a purchase, and so is no part of a recipe. */
 export function isErrand(sentence: NoteToken[]): boolean {
   const { body } = readOpening(sentence);
-  if (INGREDIENT_HEADINGS.matchAt(sentence, 0) === 0 && findPurchases(body)) return true;
+  // In a method, "get the oil hot" is a step.
+  const isStep = findPattern(sentence, /^get (?:the|your) /) !== null;
+  const isIngredientList = INGREDIENT_HEADINGS.matchAt(sentence, 0) > 0;
+  if (!isStep && !isIngredientList && findPurchases(body)) return true;
   const isTimer = sentence.some(({ word }) => word === 'timer');
   return (
     !isTimer && [REMINDER_REQUEST, LIST_REQUEST].some((request) => findPattern(sentence, request))
