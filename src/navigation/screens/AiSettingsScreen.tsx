@@ -1,5 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
-import type { NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/UI/FormDialog';
@@ -10,11 +8,10 @@ import { Typography } from '../../components/UI/Typography';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
-import type { ScreenProps } from '../routes';
-import { DiscardKeyDialog } from '../sections/DiscardKeyDialog';
 import { ProviderForm } from '../sections/ProviderForm';
+import { UnsavedInputGuard } from '../sections/UnsavedInputGuard';
 
-export function AiSettingsScreen({ navigation }: ScreenProps<'AiSettings'>) {
+export function AiSettingsScreen() {
   const { t } = useTranslation();
   const { provider } = useServices();
   const { aiEnabled, hasCustomKey } = useSettings();
@@ -22,8 +19,6 @@ export function AiSettingsScreen({ navigation }: ScreenProps<'AiSettings'>) {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [removalCount, setRemovalCount] = useState(0);
   const [hasUnsavedKey, setHasUnsavedKey] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedKey, ({ data }) => setBlockedAction(data.action));
 
   async function removeKey() {
     await provider.removeKey();
@@ -60,12 +55,10 @@ export function AiSettingsScreen({ navigation }: ScreenProps<'AiSettings'>) {
           <Typography tone="muted">{t('ai.removal.message')}</Typography>
         </FormDialog>
       )}
-      {blockedAction && (
-        <DiscardKeyDialog
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <UnsavedInputGuard
+        {...t('ai.unsavedKey', { returnObjects: true })}
+        hasUnsavedInput={hasUnsavedKey}
+      />
     </ScreenFrame>
   );
 }

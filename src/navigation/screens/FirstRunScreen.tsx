@@ -9,13 +9,13 @@ import {
   WASHING_LINE_DRAWING,
 } from '../../components/FirstRun/slideDrawings';
 import { SwipeArea } from '../../components/FirstRun/SwipeArea';
+import { DiscardDialog } from '../../components/UI/DiscardDialog';
 import { PillButton } from '../../components/UI/PillButton';
 import { ScreenFrame } from '../../components/UI/ScreenFrame';
 import { SectionHeading } from '../../components/UI/SectionHeading';
 import { SPACE } from '../../constants/theme';
 import { SLIDES, useFirstRun } from '../../hooks/useFirstRun';
 import { DeviceSortingSwitch } from '../sections/DeviceSortingSwitch';
-import { DiscardKeyDialog } from '../sections/DiscardKeyDialog';
 import { ProviderForm } from '../sections/ProviderForm';
 import { RestoreButton } from '../sections/RestoreButton';
 
@@ -73,7 +73,11 @@ export function FirstRunScreen() {
         </Slide>
       </SwipeArea>
       {isConfirmingSkip && (
-        <DiscardKeyDialog onDiscard={completeFirstRun} onClose={() => setIsConfirmingSkip(false)} />
+        <DiscardDialog
+          {...t('ai.unsavedKey', { returnObjects: true })}
+          onDiscard={completeFirstRun}
+          onClose={() => setIsConfirmingSkip(false)}
+        />
       )}
     </ScreenFrame>
   );
