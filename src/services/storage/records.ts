@@ -15,6 +15,7 @@ async function selectRecords(
   connection: Connection,
   memoryIds: string[],
   logLimit: number,
+  logCondition = inArray(occurrenceLog.memoryId, memoryIds),
 ): Promise<MemoryRecord[]> {
   const memoryRows = await connection
     .select()
@@ -33,7 +34,7 @@ async function selectRecords(
   const logRows = await connection
     .select()
     .from(occurrenceLog)
-    .where(inArray(occurrenceLog.memoryId, memoryIds))
+    .where(logCondition)
     .orderBy(desc(occurrenceLog.recordedAt), desc(sql`rowid`))
     .limit(logLimit);
 
@@ -66,6 +67,22 @@ export function selectCompleteRecords(
   memoryIds: string[],
 ): Promise<MemoryRecord[]> {
   return selectRecords(connection, memoryIds, NO_LIMIT);
+}
+
+/**
+ * Like `selectCompleteRecords`, for reading only. The log holds just the latest entry of each action
+ * on each reminder, so a record stays small after years of a daily repeat.
+ */
+export function selectCondensedRecords(
+  connection: Connection,
+  memoryIds: string[],
+): Promise<MemoryRecord[]> {
+  const latestRowIds = connection
+    .select({ rowId: sql`max(rowid)` })
+    .from(occurrenceLog)
+    .where(inArray(occurrenceLog.memoryId, memoryIds))
+    .groupBy(occurrenceLog.reminderId, occurrenceLog.itemId, occurrenceLog.action);
+  return selectRecords(connection, memoryIds, NO_LIMIT, inArray(sql`rowid`, latestRowIds));
 }
 
 export async function insertRecords(
