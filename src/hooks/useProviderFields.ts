@@ -30,6 +30,7 @@ export function useProviderFields() {
   return {
     input,
     hasChanges: ALL_FIELDS.some((field) => input[field] !== savedInput[field]),
+    hasDisplayedErrors: validatedFields.some((field) => errors[field]),
 
     /** Spread the result onto a `LabelledField`. */
     getFieldProps(field: Field) {

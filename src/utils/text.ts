@@ -34,7 +34,9 @@ export function splitWords(text: string): string[] {
   return text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
+/** Leaves a web address as it is. */
 export function capitaliseFirstLetter(text: string): string {
+  if (/^(?:https?:\/\/|www\.)/.test(text)) return text;
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

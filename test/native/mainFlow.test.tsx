@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { TestDevice } from '../support/testDevice';
 import { pressButton, prepareDevice, renderApp, saveTestProvider } from './support/renderApp';
 
@@ -42,6 +42,18 @@ test('a spoken thought is saved in two taps', async () => {
   await screen.findByText('Listening…');
   act(() => speechRecogniser.emitEvent({ type: 'result', transcript: THOUGHT, isFinal: false }));
   await pressButton('Save');
+
+  expect(await screen.findByText('0/1')).toBeOnTheScreen();
+});
+
+test('pull to refresh runs a pending job when no network event arrived', async () => {
+  const { network } = await openHome();
+  const isOnline = jest.spyOn(network, 'isOnline').mockResolvedValue(false);
+  await saveTypedThought();
+  const cardText = await screen.findByText('Suggested on this phone');
+  isOnline.mockResolvedValue(true);
+
+  fireEvent(cardText, 'refresh');
 
   expect(await screen.findByText('0/1')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ interface ScheduledEntry {
 }
 
 /** Plain JSON, so that the preview can persist it across reloads as the system does. */
-export interface NotificationState {
+interface NotificationState {
   permission: NotificationPermission;
   scheduled: ScheduledEntry[];
   presented: NotificationRequest[];

@@ -67,7 +67,7 @@ export function RecoveryScreen({ ports, cause, hasRetryFailed, onRetry }: Recove
           onSubmit={startAfresh}
           onClose={() => setIsConfirmingReset(false)}
         >
-          <Typography>{t('recovery.reset.message')}</Typography>
+          <Typography tone="muted">{t('recovery.reset.message')}</Typography>
         </FormDialog>
       )}
     </RecoveryLayout>

@@ -48,6 +48,7 @@ export function ChecklistSection({ record }: ChecklistSectionProps) {
       <SectionHeading
         title={t('memory.checklist')}
         detail={itemCount > 0 ? `${doneItemCount}/${itemCount}` : undefined}
+        detailLabel={t('common.checklistProgress', { doneCount: doneItemCount, itemCount })}
       />
       {record.items.map((item, index) =>
         isReordering ? (

@@ -74,7 +74,7 @@ export function DataSettingsSection() {
           onSubmit={deleteAllData}
           onClose={() => setIsConfirmingDeletion(false)}
         >
-          <Typography>{t('backup.deletion.message')}</Typography>
+          <Typography tone="muted">{t('backup.deletion.message')}</Typography>
         </FormDialog>
       )}
     </>

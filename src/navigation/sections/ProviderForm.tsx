@@ -34,8 +34,7 @@ export function ProviderForm({ onSaved, onUnsavedKeyChange }: ProviderFormProps)
   const [sendsWaitingNotes, setSendsWaitingNotes] = useState(true);
 
   const saving = useAsyncAction(async () => {
-    // On a small screen the field with the error may be scrolled out of view.
-    if (!fields.validateFields()) return showMessage({ text: t('ai.form.hasErrors') });
+    if (!fields.validateFields()) return;
     await provider.saveProvider({ ...fields.input, sendsWaitingNotes, testResult: test.result });
     Keyboard.dismiss();
     fields.resetFields();
@@ -46,7 +45,10 @@ export function ProviderForm({ onSaved, onUnsavedKeyChange }: ProviderFormProps)
 
   const isSaved = settings.hasCustomKey && !fields.hasChanges;
   const typedStatus = test.result && getNextProviderStatus(UNTESTED_STATUS, test.result.errorCode);
-  const errorMessage = saving.errorMessage ?? test.errorMessage;
+  // On a small screen the field with the error may be scrolled out of view.
+  const errorMessage = fields.hasDisplayedErrors
+    ? t('ai.form.hasErrors')
+    : (saving.errorMessage ?? test.errorMessage);
   const hasUnsavedKey = fields.input.key !== '' && !test.result?.errorCode;
   useEffect(() => {
     onUnsavedKeyChange(hasUnsavedKey);

@@ -13,8 +13,6 @@ async function visitAiSettings(context: TourContext) {
   await pressRow(t('settings.sorting.ai'));
   await pressButton('ai.form.save');
   await inspectScreen('AI form with errors', t('ai.fieldErrors.addressEmpty'));
-  // The snackbar would cover Save key until its timeout.
-  await context.page.clock.fastForward(10_000);
   await context.fillProviderForm();
   await pressButton('common.back');
   await inspectDialog(t('ai.unsavedKey.title'));
