@@ -3,12 +3,12 @@ import type { Instant, LocalTime } from './time';
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /**
- * What a notification refers to. `reminder` has the Done and Snooze buttons, `advanceNotice` opens
+ * What a notification refers to. `reminder` has the Done and Snooze buttons, `memory` only opens
  * its memory, `briefing` uses its own Android channel, and `notice` only opens the app.
  */
 export type NotificationPayload =
   | { type: 'reminder'; memoryId: string; reminderId: string; occurrenceKey: string }
-  | { type: 'advanceNotice'; memoryId: string }
+  | { type: 'memory'; memoryId: string }
   | { type: 'briefing' }
   | { type: 'notice' };
 

@@ -55,7 +55,7 @@ test('promise 13: an addition that cannot be stored stays in the field', async (
   await expect(getField(page, 'Add something')).toHaveValue('bread, rice');
 });
 
-test('several spoken things are added at once', async ({ page }) => {
+test('several spoken items are added at once', async ({ page }) => {
   await setDictationPhrase(page, 'butter and six eggs');
   await getButton(page, 'Start dictation').click();
   await expect(getField(page, 'Add something')).toHaveValue(/butter and six eggs/i);
@@ -113,7 +113,7 @@ test('Back asks before it discards the text in the composer', async ({ page }) =
   await expect(getButton(page, 'Capture a thought')).toBeVisible();
 });
 
-test('an unsorted note’s things to buy join the list with one tap', async ({ page }) => {
+test('an unsorted note’s items to buy join the list with one tap', async ({ page }) => {
   await goBack(page);
   await captureThought(page, 'we’re out of rice');
   await getButton(page, 'To buy').click();

@@ -84,7 +84,7 @@ export function listTickOptions(
   };
 }
 
-/** Offers to remove the things to buy that a purchase of `subjects` would tick. */
+/** Offers to remove the items to buy that a purchase of `subjects` would tick. */
 export function listRemovalOptions(
   subjects: TickSubject[],
   time: CurrentTime,

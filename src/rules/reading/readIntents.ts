@@ -16,7 +16,7 @@ import type { Clause } from './clauses/splitClauses';
 import { hasFiniteVerb } from './clauses/tense';
 import { hasDay } from './dates/timeFields';
 import { hasEnoughProducts } from './lists/findBareProducts';
-import { isThing, removeContraction } from './lists/findPurchases';
+import { isPurchasable, removeContraction } from './lists/findPurchases';
 import { findProducts, isNameWord } from './lists/nounPhrases';
 import { splitList } from './lists/splitList';
 import { findPattern } from './tokens';
@@ -61,7 +61,7 @@ function isUnknownEntry({ kind, isHeading, listStyle, tokens, subject }: ReadCla
     !tokens.some(isMoment) &&
     !hasFiniteVerb(subject.slice(1)) &&
     !LIST_TITLE_HEADS.has(subject.at(-1)) &&
-    isThing(subject, subject)
+    isPurchasable(subject, subject)
   );
 }
 
@@ -76,7 +76,7 @@ function completeShoppingList(clauses: ReadClause[]): ReadClause[] {
 }
 
 /** Returns the last known product in `clause`, or else the subject of "the wok's cracked". */
-function findLastThing({ kind, subject }: ReadClause): Token[] {
+function findLastNounPhrase({ kind, subject }: ReadClause): Token[] {
   const words = subject.slice(kind === 'task' ? 1 : 0);
   const product = findProducts(words).at(-1);
   if (product) {
@@ -90,10 +90,10 @@ function findLastThing({ kind, subject }: ReadClause): Token[] {
       index > 0 && (!isNameWord(token) || /['’]s$/.test(words[index - 1]?.text ?? '')),
   );
   const name = words.slice(1, endIndex < 0 ? undefined : endIndex);
-  return isThing(name, name) ? name : [];
+  return isPurchasable(name, name) ? name : [];
 }
 
-/** In "last roll of foil, need more", the thing to buy is in the clause before. */
+/** In "last roll of foil, need more", the item to buy is in the clause before. */
 function resolveReplacement(clause: ReadClause, previous: ReadClause | undefined): ReadClause {
   const echo = previous?.kind === 'buy' && findPattern(clause.tokens, ECHO);
   if (echo) {
@@ -102,7 +102,7 @@ function resolveReplacement(clause: ReadClause, previous: ReadClause | undefined
   }
   if (!previous || !findPattern(clause.subject, REPLACEMENT_REQUEST)) return clause;
   if (previous.kind === 'buy') return { ...clause, kind: 'buy', entries: previous.entries };
-  const name = findLastThing(previous);
+  const name = findLastNounPhrase(previous);
   return name.length > 0 ? { ...clause, kind: 'buy', entries: [removeContraction(name)] } : clause;
 }
 

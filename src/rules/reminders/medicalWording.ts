@@ -41,7 +41,7 @@ function hasMedicalTerm(text: string): boolean {
   );
 }
 
-/** The category alone misses an unsorted memory, and a medicine in a note about other things. */
+/** The category alone misses an unsorted memory, and a medicine in a note on another subject. */
 export function hasMedicalWording(row: SchedulableReminder, context: ReadingContext): boolean {
   const { reminder, memory, unsortedText } = row;
   if (memory.category === 'medical' || hasDoses(row)) return true;

@@ -86,7 +86,7 @@ function buildAlertRequest(
     body: describeAlert(alert, isPrivate, wording),
     trigger: { type: 'date', fireAt },
     payload: advanceNotice
-      ? { type: 'advanceNotice', memoryId }
+      ? { type: 'memory', memoryId }
       : { type: 'reminder', memoryId, reminderId, occurrenceKey: occurrence.key },
   };
 }
@@ -114,7 +114,7 @@ export function buildAlertRequests(
       number: simultaneous.indexOf(alert) + 1,
       total: simultaneous.length,
     });
-    return { ...request, body, payload: { type: 'advanceNotice', memoryId: alert.memory.id } };
+    return { ...request, body, payload: { type: 'memory', memoryId: alert.memory.id } };
   });
 }
 

@@ -47,8 +47,8 @@ type RuleOptions = z.infer<typeof OPTIONS_SCHEMA>;
 function parseOptions(rule: string): RuleOptions | null {
   if (rule.length > MAX_RULE_LENGTH) return null;
   try {
-    const tidyRule = rule.toUpperCase().replace(/\s/g, '').replace(/;$/, '');
-    return OPTIONS_SCHEMA.parse(RRule.parseString(tidyRule));
+    const normalisedRule = rule.toUpperCase().replace(/\s/g, '').replace(/;$/, '');
+    return OPTIONS_SCHEMA.parse(RRule.parseString(normalisedRule));
   } catch {
     return null;
   }

@@ -64,7 +64,7 @@ export const PAST_ADVERBS = defineWords('already, ago');
 
 export const INFINITIVE_MARKERS = defineWords('to, id, wed, hed, shed, theyd');
 
-/** These start a clause with no punctuation before it if a thing to buy follows. */
+/** These start a clause with no punctuation before it if an item to buy follows. */
 export const PURCHASE_VERBS = defineWords(`
 get, grab, need, pick, order`);
 

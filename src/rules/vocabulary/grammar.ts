@@ -110,7 +110,7 @@ export const CORRECTION_FILLERS = defineWords(`
 no, wait, actually, hang on, hold on, rather, um, uh, er, erm, oh, its, it is, thats, lets say, lets do
 lets, say, maybe, better, nope, i think, well, hmm, or`);
 
-/** Verbs that describe how things are, and not what will happen. */
+/** Verbs that describe a state, and not what will happen. */
 export const STATE_VERBS = defineWords(`
 is, are, am, im, its, hes, shes, theyre, isnt, arent, has, have, seems, looks, feels, feel, feeling
 gets, keeps, takes, sleeps, wakes, can, cant, doesnt, dont, flowers, blooms, worse, better, best
@@ -123,7 +123,7 @@ keeps, sleeps, wakes, naps, seems, gets really, gets very, gets too, gets so, ge
 gets busy, gets the sun, comes on, turns on, turns off, kicks in, is set, worse, worst, quiet, busy, reads
 come on, kick in, switches on, switches off, sunrise, sunset`);
 
-/** No word of these lexicons is part of a thing's name. */
+/** No word of these lexicons is part of an item's name. */
 export const FUNCTION_WORDS = [
   CONJUNCTIONS,
   PREPOSITIONS,

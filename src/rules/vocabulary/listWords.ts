@@ -20,7 +20,7 @@ some, more, any, the, another, whatever, whichever`);
 
 export const INDEFINITE_ARTICLES = defineWords('a, an');
 
-/** Words that start where, when or why a thing is bought. */
+/** Words that start where, when or why an item is bought. */
 export const REMARK_STARTS = defineWords(`
 from, at, on, after, before, to, left, during, next time, in the, for when
 no rush, but not, instead of, rather than, mine, ours, hers, thats, theyve, online, asap, please
@@ -51,7 +51,7 @@ is, are, was, were, isnt, arent, has, have, had, will, wont, would, doesnt, dont
 went, gone, keeps, likes, loves, hates, wants, needs, said, says, ate, lost, got, take, takes, cost
 costs, taste, tastes, smell, smells`);
 
-/** Words that start a comment and never the name of a thing. */
+/** Words that start a comment and never the name of an item. */
 export const ASIDE_STARTS = defineWords(`
 nothing, none, nobody, everyone, feeling, only, too, very, totally, completely, nearly, almost, enough
 hopefully, usually, especially, whoever, love, lol, getting, having, trying, thinking, hoping, all

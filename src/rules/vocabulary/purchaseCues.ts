@@ -2,8 +2,8 @@
 import { splitEntries } from './lexicon';
 import { SHOP_NAMES } from './shopping';
 
-/** What the rest of a clause must name: anything, a thing, a known product, or one that gets used up. */
-type Evidence = 'none' | 'thing' | 'product' | 'consumable';
+/** What the rest of a clause must name: anything, an item, a known product, or one that gets used up. */
+type Evidence = 'none' | 'purchasable' | 'product' | 'consumable';
 
 /** Any few words that neither negate the verb after them nor make it a question. */
 const SUBJECT =
@@ -27,9 +27,9 @@ function defineCue(evidence: Evidence, source: string) {
 export const PURCHASE_CUES = [
   defineCue('none', `^${TRIP}?(?:to |and )?${BUY} `),
   defineCue('product', `^${TRIP}(?:for|(?:to|and) (?:${GET}|${COLLECT})) `),
-  defineCue('thing', '^(?:call and )?(?:re ?|pre ?)?order (?:the |my |our )?'),
+  defineCue('purchasable', '^(?:call and )?(?:re ?|pre ?)?order (?:the |my |our )?'),
   defineCue(
-    'thing',
+    'purchasable',
     `^(?:${SUBJECT}(?:(?:r[ua]n|running) (?:out of|low on)|low on)|${SPEAKER}(?:out of|outta|short (?:of|on)|no more|(?:down to|on|${USED}) (?:the|our|my) last(?: of the)?)) (?!office|town|control|order|date|bed|here|school)`,
   ),
   defineCue(
@@ -41,13 +41,13 @@ export const PURCHASE_CUES = [
     `^${SUBJECT}finished (?:off )?the |\\b(?:is|are) (?:empty|finished|gone|off) $`,
   ),
   defineCue('product', `\\b(?:(?:is|are|has|have) )?${DEPLETED} (?:again )?$`),
-  defineCue('thing', `^(?:go )?${GET} (?:me |us )?`),
+  defineCue('purchasable', `^(?:go )?${GET} (?:me |us )?`),
   defineCue(
     'product',
     `^${SUBJECT}(?:(?:grown out of|grew out of|outgrown|outgrew) (?:his |her |their |my )?|${USED} (?:all|the last)(?: of)?(?: the)? )`,
   ),
   defineCue('product', `^(?:the )?(?:${splitEntries(SHOP_NAMES).join('|')})s? (?:run |trip )?for `),
-  defineCue('thing', '^(?:(?:gonna|going to) )?(?:need|could (?:\\w+ly )?(?:do with|use)) '),
+  defineCue('purchasable', '^(?:(?:gonna|going to) )?(?:need|could (?:\\w+ly )?(?:do with|use)) '),
   defineCue(
     'product',
     `^${SUBJECT}(?:need(?:s|ing)?|wants?|ask(?:ed|ing) for|would like|could (?:do with|use)|(?:is|are|be|all|almost|\\w+ly) out of) (?!to )`,

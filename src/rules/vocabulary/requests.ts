@@ -99,7 +99,7 @@ export const PROHIBITION = /^no (?!more )(?!.* left )/;
 export const REPEATED_ADDITION =
   /^(?:add|include|put|stick|pop|write|jot) (?:it|that|them|those|these|this|some|more|both) (?:(?:on|down|there|to|it) )*$/;
 
-/** Wording that says of one more thing what was said of the last: "and so has the jam". */
+/** Wording that says of one more item what was said of the last: "and so has the jam". */
 export const ECHO = /^(?:\W |and )*(?:so (?:has|have|is|are)|same (?:with|for|goes for)|ditto) /;
 
 /** The words before "to" in "Mum asked me to…". */

@@ -35,7 +35,7 @@ purple, clear, wooden, metal, electric, rechargeable, disposable, reusable, wate
 antibacterial, non, bio, fitted, padded, distilled, replacement, led, gas, usual, decaf, factor, spf
 age, stage, own, brand, any, bigger, smaller, larger, same`);
 
-/** Adjacent products that name one thing: any of `modifiers`, then any of `heads`. */
+/** Adjacent products that name one item: any of `modifiers`, then any of `heads`. */
 export const PRODUCT_COMPOUNDS = [
   {
     modifiers: defineWords(`
@@ -108,7 +108,7 @@ tractor supply, wh smith, winco, chewy, instacart`;
 
 export const SHOPS = defineNouns(SHOP_NAMES);
 
-/** Things that people get, need or order and that go on no shopping list. */
+/** Items that people get, need or order and that go on no shopping list. */
 export const NON_PRODUCTS = defineNouns(`
 appointment, appt, haircut, hair cut, trim, manicure, pedicure, massage, quote, estimate, taxi, cab
 uber, lift, ride, bus, train, flight, job, sleep, rest, nap, break, holiday, vacation, help, advice
@@ -133,7 +133,7 @@ export const SHOPPING_HEADINGS = defineNouns(`
 buy, to get, to order, to pick up, need, needed, supplies, bits, groceries, essentials, boots
 pharmacy, party food, christmas food, xmas food, picnic food, food for`);
 
-/** Places from which things are collected and not bought. */
+/** Places from which items are collected and not bought. */
 export const COLLECTION_POINTS = defineNouns(
   'dry cleaner, the cleaners, tailor, cobbler, library, from school, from work, lost property, loft, attic',
 );

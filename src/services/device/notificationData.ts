@@ -16,7 +16,7 @@ const requestSchema = z.object({
       reminderId: z.string(),
       occurrenceKey: z.string(),
     }),
-    z.object({ type: z.literal('advanceNotice'), memoryId: z.string() }),
+    z.object({ type: z.literal('memory'), memoryId: z.string() }),
     z.object({ type: z.literal('briefing') }),
     z.object({ type: z.literal('notice') }),
   ]),

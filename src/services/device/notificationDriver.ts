@@ -69,7 +69,7 @@ function buildTrigger(request: NotificationRequest): Notifications.NotificationT
   return { type: DAILY, hour: Number(hour), minute: Number(minute), channelId };
 }
 
-async function schedule(request: NotificationRequest): Promise<void> {
+async function scheduleRequest(request: NotificationRequest): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: request.id,
     content: {
@@ -98,7 +98,7 @@ export const notificationDriver: NotificationDriver = {
   configure,
   getPermission,
   requestPermission,
-  schedule,
+  schedule: scheduleRequest,
   cancel: Notifications.cancelScheduledNotificationAsync,
   dismiss: Notifications.dismissNotificationAsync,
   listScheduled: async () => parseRequests(await Notifications.getAllScheduledNotificationsAsync()),

@@ -27,7 +27,7 @@ const BRIEFING: NotificationRequest = {
 const REQUESTS: NotificationRequest[] = [
   REMINDER,
   BRIEFING,
-  { ...REMINDER, payload: { type: 'advanceNotice', memoryId: 'm1' } },
+  { ...REMINDER, payload: { type: 'memory', memoryId: 'm1' } },
   { ...REMINDER, payload: { type: 'notice' } },
 ];
 const GROUP_SUMMARY = { request: { identifier: 'summary', content: { dataString: '{}' } } };

@@ -2,7 +2,7 @@ import { splitShoppingText } from '../../../src/rules/reading/splitShoppingText'
 import { findProductAisle } from '../../../src/rules/vocabulary/products';
 import { listItemTexts, readEnglishNote } from './support';
 
-describe('things to buy', () => {
+describe('items to buy', () => {
   test.each([
     ['buy 3 tins of tuna, rice and a melon', ['3 tins of tuna', 'Rice', 'Melon']],
     ['Lidl\n- kale\n2) tofu x2\n• kombu', ['Kale', 'Tofu x2', 'Kombu']],
@@ -106,7 +106,7 @@ describe('tasks', () => {
 });
 
 describe('splitShoppingText', () => {
-  test('splits unknown things at separators', () => {
+  test('splits unknown items at separators', () => {
     expect(splitShoppingText('we need kombu; 2 widgets & jam')).toEqual([
       'Kombu',
       '2 widgets',

@@ -94,7 +94,7 @@ test('an open task is not reported as done', async () => {
   expect((await askOnDevice(app, 'when did I last change the filter?')).fact).toBeNull();
 });
 
-test('a later purchase does not hide the note that a thing was changed', async () => {
+test('a later purchase does not hide the note that an object was changed', async () => {
   await app.saveThought('changed the filter');
   app.device.clock.advanceBy(DAY_MS);
   const { items } = await app.addOrganisedMemory({ items: [buildItem('Filter', { kind: 'buy' })] });

@@ -28,7 +28,7 @@ test.each([
   expect((await askOnDevice(app, question)).fact.text).toBe('moved the passports to the safe');
 });
 
-test('a plan to take a thing somewhere is not its place', async () => {
+test('a plan to take an object somewhere is not its location', async () => {
   await saveNotes('passports are in the safe', 'take the passports to the bank');
   expect((await askOnDevice(app, 'where are the passports')).fact.text).toContain('safe');
 });

@@ -95,7 +95,7 @@ test('private alerts at the same time have no buttons, and each opens its memory
     '2 of 2 due now. Tap to see which it is.',
   ]);
   expect(new Set(requests.map(({ payload }) => payload))).toEqual(
-    new Set(records.map(({ memory }) => ({ type: 'advanceNotice', memoryId: memory.id }))),
+    new Set(records.map(({ memory }) => ({ type: 'memory', memoryId: memory.id }))),
   );
 });
 

@@ -136,7 +136,7 @@ function listAlerts(model: ModelReminder, nowMs: number, timeZone: string) {
     .filter((ms) => ms > nowMs);
   return [
     ...upcoming.map(({ ms }) => ({ ms, type: 'reminder', label: model.label })),
-    ...[...new Set(noticeTimes)].map((ms) => ({ ms, type: 'advanceNotice', label: model.label })),
+    ...[...new Set(noticeTimes)].map((ms) => ({ ms, type: 'memory', label: model.label })),
   ];
 }
 

@@ -57,7 +57,7 @@ export function describeRun(tokens: NoteToken[]) {
 }
 export type Run = ReturnType<typeof describeRun>;
 
-/** In "buy milk, water and paint", the last two are things and not verbs. */
+/** In "buy milk, water and paint", the last two are items and not verbs. */
 function continuesPurchase({ words, isPurchase }: Run): boolean {
   const [first, second] = words;
   if (isPurchase || DEFINITE_DETERMINERS.has(second) || OBJECT_PRONOUNS.has(second)) return false;
@@ -88,12 +88,12 @@ function hasOwnSubject(current: Run, { words }: Run, connector: NoteToken): bool
 /** True for "dentist Tuesday, milk" and "ring the bank, milk", and false for "pack hats, milk". */
 function startsShoppingList(current: Run, { words }: Run, connector: NoteToken): boolean {
   if (!current.isAction) return Boolean(current.time) && trimStart(words, PRODUCTS).length === 0;
-  const takesThings =
+  const takesObjectList =
     current.isPurchase ||
     CARRYING_VERBS.has(current.body[0]) ||
     PRODUCTS.has(current.words.at(-1)) ||
     STORAGE_PLACES.has(current.words.at(-1));
-  if (takesThings || connector.text !== ',' || DEFINITE_DETERMINERS.has(words[0])) return false;
+  if (takesObjectList || connector.text !== ',' || DEFINITE_DETERMINERS.has(words[0])) return false;
   return isConsumable(words) || (isProduct(words) && SHOPS.occursIn(words));
 }
 

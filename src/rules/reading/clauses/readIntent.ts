@@ -45,11 +45,11 @@ export interface Intent {
 const NEEDED_ACTION =
   /^(?:\S+ ){1,5}(?:needs? (?:\w+ing|to \w+|an? (?:good )?(?:clean|wash|trim|service|cut))|has to) /;
 
-function tidyWords(words: readonly Token[]): Token[] {
+function trimFillerWords(words: readonly Token[]): Token[] {
   return trimEnd(trimStart(words, LEADING_FILLERS), TRAILING_FILLERS, DANGLING_WORDS);
 }
 
-/** Turns "pack shoes, a hat and sun cream" into one instruction for each thing. */
+/** Turns "pack shoes, a hat and sun cream" into one instruction for each item. */
 function distributeVerb(body: Token[]): Token[][] {
   const [verb, ...object] = body;
   if (!verb || !DISTRIBUTIVE_VERBS.has(verb) || PARTICLES.has(object[0])) return [body];
@@ -70,7 +70,7 @@ function getOwnWords(clause: Clause): Token[] {
   const tokens = clause.isRequested
     ? clause.tokens.filter(({ time }) => !time?.fields.shift)
     : clause.tokens;
-  const words = tidyWords(removeMoments(tokens));
+  const words = trimFillerWords(removeMoments(tokens));
   if (!tokens.some(isMoment) && findPattern(readOpening(words).body, REPEATED_ADDITION)) return [];
   if (!clause.hasDestination) return words;
   const { body } = readOpening(
@@ -90,8 +90,8 @@ function hasObject([first, second]: readonly Token[]): boolean {
   return isVerb && DEFINITE_DETERMINERS.has(second);
 }
 
-/** On a shopping list, "water" and "paint brushes" are things. */
-function namesThings({ hasDestination }: Clause, words: Token[]): boolean {
+/** On a shopping list, "water" and "paint brushes" are items. */
+function namesProducts({ hasDestination }: Clause, words: Token[]): boolean {
   const { body, isInstruction } = readOpening(words);
   if (hasObject(body) || SUBJECT_PRONOUNS.has(words[0]) || words[0]?.word === 'were') return false;
   if (isInstruction)
@@ -119,13 +119,13 @@ export function readIntent(clause: Clause): Intent {
       : findBareProducts(words, listStyle);
   if (products) return { kind: 'buy', entries: products, subject: words };
 
-  if (listKind === 'buy' && namesThings(clause, words))
+  if (listKind === 'buy' && namesProducts(clause, words))
     return { kind: 'buy', entries: splitList(words, listStyle), subject: words };
   if (isInstruction) return { kind: 'task', entries: distributeVerb(body), subject: body };
   if (listKind === 'task' || (listKind && hasObject(words))) {
     const isSeparator = ({ word }: Token) =>
       word === ',' || word === ';' || (clause.hasDestination && word === 'and');
-    const entries = splitTokens(words, isSeparator).map(tidyWords);
+    const entries = splitTokens(words, isSeparator).map(trimFillerWords);
     return { kind: 'task', entries, subject: words };
   }
   return findPattern(words, NEEDED_ACTION)

@@ -51,7 +51,7 @@ const adverbParser = defineParser(
       /^ (?:(?:\w+ )?(?:reminder|alarm|alert)|starting|until|after|before|\w+days?\b)/.test(
         surroundings.after,
       );
-    // "The monthly report" names a thing and asks for no repeat.
+    // "The monthly report" names an item and asks for no repeat.
     if (
       !isAdverb ||
       (/\b(?:the|my|our) $/.test(surroundings.before) && !/^ remind/.test(surroundings.after))

@@ -8,7 +8,7 @@ import { SHOPS } from '../../vocabulary/shopping';
 import { hasFiniteVerb } from '../clauses/tense';
 import { isCapitalised } from '../tokens';
 import type { Token } from '../tokens';
-import { isProduct, isService, isThing } from './findPurchases';
+import { isProduct, isService, isPurchasable } from './findPurchases';
 import { getNounPhrase, isNameWord } from './nounPhrases';
 import type { ListStyle } from './splitDictatedList';
 import { splitList } from './splitList';
@@ -39,7 +39,7 @@ function startsWithSubject([first, second]: readonly Token[]): boolean {
   return SUBJECT_PRONOUNS.has(first) || (isName && /^[a-z]+[^e]ed$/.test(second?.text ?? ''));
 }
 
-/** "Batteries in the top drawer" and "shoe size 4" record a fact about a thing. */
+/** "Batteries in the top drawer" and "shoe size 4" record a fact about an item. */
 function isRecord(words: readonly Token[]): boolean {
   const isPlaced = words.some(
     (token) => PREPOSITIONS.has(token) && !/^f(?:or|rom)$/.test(token.word),
@@ -57,12 +57,12 @@ function isSingleProduct(words: readonly Token[], entry: readonly Token[]): bool
   )
     return false;
   const last = entry.at(-1);
-  const isNewThing =
+  const isUnknownProduct =
     RESTOCK_WORDS.matchAt(words, 0) > 0 &&
-    isThing(words, entry) &&
+    isPurchasable(words, entry) &&
     !EVENT_TERMS.has(last) &&
     !/\d/.test(last?.word ?? '');
-  return isNewThing || isProduct(entry);
+  return isUnknownProduct || isProduct(entry);
 }
 
 /** Removes "party food" from "party food: crisps" and "party food - crisps". */

@@ -60,7 +60,7 @@ export function isService(entry: readonly Token[]): boolean {
 }
 
 /** Whether `object` is something that a shop could sell, unlike "a haircut" or "the car washed". */
-export function isThing(object: readonly Token[], entry: readonly Token[]): boolean {
+export function isPurchasable(object: readonly Token[], entry: readonly Token[]): boolean {
   const [first] = object;
   const nounPhrase = getNounPhrase(entry);
   const last = nounPhrase.at(-1);
@@ -96,7 +96,7 @@ export function removeContraction(subject: Token[]): Token[] {
   return tokeniseText(joinTokens(subject).replace(/['’]s$/, ''));
 }
 
-/** Returns the things that `body` says to buy, or null if it has no wording for a purchase. */
+/** Returns the items that `body` says to buy, or null if it has no wording for a purchase. */
 export function findPurchases(
   body: readonly Token[],
   style: ListStyle = 'dictated',
@@ -118,16 +118,16 @@ export function findPurchases(
     const isErrand =
       COLLECTION_POINTS.occursIn(object) ||
       (isCollection && entries.length === 1 && DEFINITE_DETERMINERS.has(object[0]));
-    const things = isErrand ? [] : entries.filter((entry) => isThing(object, entry));
+    const purchases = isErrand ? [] : entries.filter((entry) => isPurchasable(object, entry));
     const isKnown =
-      things.some(isProduct) ||
+      purchases.some(isProduct) ||
       RESTOCK_WORDS.occursIn(getNounPhrase(object)) ||
       (isCollection && (SHOPS.occursIn(object) || isQuantity(object[0])));
     const hasEvidence = {
       none: entries.length > 0,
-      thing: things.length > 0,
-      product: things.length > 0 && isKnown,
-      consumable: evidence === 'consumable' && things.some(isConsumable),
+      purchasable: purchases.length > 0,
+      product: purchases.length > 0 && isKnown,
+      consumable: evidence === 'consumable' && purchases.some(isConsumable),
     };
     if (hasEvidence[evidence]) return entries;
   }

@@ -14,7 +14,7 @@ export function isProductPrefix(token: Token | undefined): boolean {
   return isQuantity(token) || PRODUCT_MODIFIERS.has(token) || CONTAINERS.has(token);
 }
 
-/** Whether `token` could name a thing, known or not. */
+/** Whether `token` could name an item, known or not. */
 export function isNameWord(token: Token | undefined): boolean {
   return (
     /^[a-z]{2}/.test(token?.word ?? '') &&

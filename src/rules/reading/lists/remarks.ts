@@ -1,4 +1,4 @@
-// What people say about a thing in a list, as opposed to its name.
+// What people say about an item in a list, as opposed to its name.
 import { REFERENCES } from '../../vocabulary/clauseWords';
 import {
   DEFINITE_DETERMINERS,

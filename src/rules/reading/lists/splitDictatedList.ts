@@ -31,7 +31,7 @@ const MAX_NAME_LENGTH = 3;
 /** Words that belong to the name before them: "bag of", "shoes size", "sugar free". */
 const NAME_CONTINUATION = /^(?:of|size|free(?! range)|flavou?r(?:ed)?|scented) /;
 
-/** Returns how the noun phrase at the start of `words` names its thing, or null if there is none. */
+/** Returns how the noun phrase at the start of `words` names its item, or null if there is none. */
 function classifyPhrase(words: readonly Token[]): 'known' | 'unknown' | null {
   const nameIndex = words.findIndex(
     (token, index) =>
@@ -56,14 +56,14 @@ function isCompound(entry: readonly Token[], words: readonly Token[]): boolean {
   if (BRANDS.has(modifier) || PRODUCT_MODIFIERS.has(modifier)) return !isQuantity(words[0]);
   if (CONTAINERS.has(modifier) && isQuantity(entry.at(-2)) && !isQuantity(words[0])) return true;
   if (head.length === 0 || (isPlural(modifier) && PRODUCTS.occursIn(entry))) return false;
-  // "A dress shirt" is one thing. Foods are exempt, because many take no article: "a lemon rice".
-  const isOneThing =
+  // "A dress shirt" is one item. Foods are exempt, because many take no article: "a lemon rice".
+  const isCompoundNoun =
     INDEFINITE_ARTICLES.has(entry[0]) &&
     entry.length <= MAX_NAME_LENGTH &&
     !isPlural(head.at(-1)) &&
     !FOODS.occursIn(head);
   return (
-    isOneThing ||
+    isCompoundNoun ||
     GENERIC_HEADS.matchAt(head, 0) === head.length ||
     (FOOD_HEADS.matchAt(head, 0) === head.length && !FINAL_NOUNS.has(modifier)) ||
     PRODUCT_COMPOUNDS.some(

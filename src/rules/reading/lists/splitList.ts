@@ -82,7 +82,7 @@ function removeLeadIn(words: Token[], ...fillers: Lexicon[]): Token[] {
   return words.slice(PRODUCTS.matchAt(words, nameIndex - 1) > 1 ? nameIndex - 1 : nameIndex);
 }
 
-function tidyEntry(entry: Token[]): Token[] {
+function normaliseEntry(entry: Token[]): Token[] {
   const content = removeLeadIn(entry, LEADING_FILLERS, ARTICLES);
   const [first, second] = content;
   if (NEGATIONS.has(first) || (SUBORDINATORS.has(first) && first?.word !== 'that')) return [];
@@ -92,7 +92,7 @@ function tidyEntry(entry: Token[]): Token[] {
   return trimEnd(name, TRAILING_FILLERS, DANGLING_WORDS);
 }
 
-/** Splits one line of things into its entries. */
+/** Splits one line of items into its entries. */
 export function splitList(tokens: readonly Token[], style: ListStyle): Token[][] {
   const words = trimEnd(trimStart(tokens), TRAILING_FILLERS);
   const ownStyle =
@@ -101,7 +101,7 @@ export function splitList(tokens: readonly Token[], style: ListStyle): Token[][]
     splitAtSeparators(run.filter((token) => !HESITATIONS.has(token)))
       .map((part) => removeRemark(removeSource(removeLeadIn(part, LEADING_FILLERS))))
       .flatMap((part) => splitDictatedList(part, ownStyle))
-      .map(tidyEntry)
+      .map(normaliseEntry)
       .filter((entry, index) => entry.length > 0 && (index === 0 || !isAside(entry))),
   );
 }

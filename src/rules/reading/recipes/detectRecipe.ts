@@ -52,7 +52,7 @@ export function measureTitle(firstLine: NoteToken[]): number {
   return length <= MAX_TITLE_LENGTH && sentence[length]?.text !== ',' ? length : 0;
 }
 
-/** A dish before a colon is strong evidence. On a line of its own it may be one more thing to buy. */
+/** A dish before a colon is strong evidence. On a line of its own it may be one more item to buy. */
 function scoreTitle(firstLine: NoteToken[], entryCount: number): number {
   const title = firstLine.slice(0, measureTitle(firstLine));
   if (/^(?:list|run|shop|order)$/.test(title.at(-1)?.word ?? '')) return -Infinity;

@@ -1,4 +1,4 @@
-// Things that people ask about by their purpose or their effect. The format is that of the topics.
+// Objects that people ask about by their purpose or their effect. The format is that of the topics.
 export const ASSOCIATION_GROUPS = `
 chimney, flue > sweep
 fireplace, wood burner, log burner, wood stove > chimney, flue, logs

@@ -141,7 +141,7 @@ son daughter boy girl twins family man woman lady guy bloke person
 ultima volta salvato serve servono prossimo prossima
 `;
 
-/** Topics that are a different thing after another topic: car insurance is not home insurance. */
+/** Topics that change their meaning after another topic: car insurance is not home insurance. */
 export const AMBIGUOUS_TOPICS = `
 alarm bag bank battery bill bottle box cake certificate charger cream deposit door filter game insurance key
 licence light loan lock locker manual meeting meter oil paint party permit pool remote sauce school soup
