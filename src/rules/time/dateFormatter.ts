@@ -8,7 +8,7 @@ import {
 } from './calendar';
 import { toLocalDateTime } from './zones';
 
-export interface DateFormatterOptions {
+interface DateFormatterOptions {
   languageTag: string;
   uses24HourClock: boolean;
   timeZone: string;
