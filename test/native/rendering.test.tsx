@@ -12,7 +12,12 @@ function listRenderedRows() {
   return renderCheckbox.mock.calls.map(([props]) => props.accessibilityLabel);
 }
 
-async function tickBread(getPath: (memoryId: string) => string) {
+function listBreadCheckboxes() {
+  return screen.queryAllByRole('checkbox', { name: 'Bread' });
+}
+
+/** `listCount` is the number of the screen's lists that contain the items. */
+async function tickBread(getPath: (memoryId: string) => string, listCount = 1) {
   let memoryId;
   const device = await prepareDevice(async (app) => {
     await completeFirstRun(app);
@@ -20,9 +25,9 @@ async function tickBread(getPath: (memoryId: string) => string) {
     memoryId = (await app.addOrganisedMemory({ items })).memory.id;
   });
   renderApp(device, `homewren://${getPath(memoryId)}`);
-  const [checkbox] = await screen.findAllByRole('checkbox', { name: 'Bread' });
+  await waitFor(() => expect(listBreadCheckboxes().length).toBe(listCount));
   renderCheckbox.mockClear();
-  await userEvent.press(checkbox);
+  await userEvent.press(listBreadCheckboxes()[0]);
 }
 
 test.each([
@@ -37,12 +42,12 @@ test.each([
 });
 
 test.each([
-  ['Tasks', () => 'tasks'],
-  ['the briefing', () => 'briefing'],
-])('a tick in %s removes its row and renders no other', async (_name, getPath) => {
-  await tickBread(getPath);
+  ['Tasks', () => 'tasks', 1],
+  ['the briefing', () => 'briefing', 2],
+])('a tick in %s removes its row and renders no other', async (_name, getPath, listCount) => {
+  await tickBread(getPath, listCount);
 
-  await waitFor(() => expect(screen.queryAllByRole('checkbox', { name: 'Bread' }).length).toBe(0));
+  await waitFor(() => expect(listBreadCheckboxes().length).toBe(0));
 
   expect(listRenderedRows().filter((text) => text !== 'Bread')).toEqual([]);
 });
