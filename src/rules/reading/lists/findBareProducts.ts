@@ -41,12 +41,12 @@ function startsWithSubject([first, second]: readonly Token[]): boolean {
 
 /** "Batteries in the top drawer" and "shoe size 4" record a fact about an item. */
 function isRecord(words: readonly Token[]): boolean {
-  const isPlaced = words.some(
+  const hasLocation = words.some(
     (token) => PREPOSITIONS.has(token) && !/^f(?:or|rom)$/.test(token.word),
   );
   const hasNumber =
     words.some(({ word }) => /^(?:size|\d{3,})$/.test(word)) && !PRODUCTS.has(words.at(-1));
-  return hasNumber || (isPlaced && !SHOPS.occursIn(words));
+  return hasNumber || (hasLocation && !SHOPS.occursIn(words));
 }
 
 function isSingleProduct(words: readonly Token[], entry: readonly Token[]): boolean {

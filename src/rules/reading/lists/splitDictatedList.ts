@@ -43,8 +43,8 @@ function classifyPhrase(words: readonly Token[]): 'known' | 'unknown' | null {
     if (PRODUCTS.matchAt(words, index) > 0) return 'known';
     if (isNameWord(words[index])) continue;
     // An unknown word before a place may be a verb: "candles live under the stairs".
-    const isPlaced = PREPOSITIONS.has(words[index]) && words[index]?.word !== 'for';
-    return index > nameIndex && !isPlaced ? 'unknown' : null;
+    const hasLocation = PREPOSITIONS.has(words[index]) && words[index]?.word !== 'for';
+    return index > nameIndex && !hasLocation ? 'unknown' : null;
   }
   return 'unknown';
 }
