@@ -57,7 +57,7 @@ export function ProductList(props: ProductListProps) {
       onTouchStart={onInteract}
       onScroll={onInteract}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={20}
+      initialNumToRender={12}
       windowSize={7}
       contentContainerStyle={screenPadding}
     />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BriefingSection } from '../../components/Briefing/BriefingSection';
 import { ItemRow } from '../../components/Items/ItemRow';
@@ -23,6 +24,8 @@ export function BriefingLists({ briefing }: BriefingListsProps) {
   const openMemory = useOpenMemory();
   const toggleItem = useItemToggle({ offersUndo: true });
   const emptyText = isAllClear(briefing) ? undefined : t('briefing.emptySection');
+  // The sections below the first render after the first frame.
+  const showsAllSections = useDeferredValue(true, false);
 
   function renderItems(items: ListedItem[]) {
     return items.map((item) => (
@@ -56,41 +59,45 @@ export function BriefingLists({ briefing }: BriefingListsProps) {
         )}
         {renderMoreLink(pendingTasks, 'Tasks')}
       </BriefingSection>
-      <BriefingSection
-        title={t('briefing.sections.highPriorityReminders')}
-        entryCount={highPriorityReminders.length}
-        emptyText={emptyText}
-      >
-        <OccurrenceList occurrences={highPriorityReminders} />
-      </BriefingSection>
-      <BriefingSection
-        title={t('briefing.sections.shoppingItems')}
-        entryCount={shoppingItems.totalCount}
-        emptyText={emptyText}
-      >
-        {renderItems(shoppingItems.items)}
-        {renderMoreLink(shoppingItems, 'ToBuy')}
-      </BriefingSection>
-      <BriefingSection
-        title={t('briefing.sections.familyActivities')}
-        entryCount={familyActivities.length}
-        emptyText={emptyText}
-      >
-        <OccurrenceList occurrences={familyActivities} />
-      </BriefingSection>
-      <BriefingSection
-        title={t('briefing.sections.otherRemindersToday')}
-        entryCount={otherRemindersToday.length}
-      >
-        <OccurrenceList occurrences={otherRemindersToday} />
-      </BriefingSection>
-      <BriefingSection
-        title={t('briefing.sections.tomorrow')}
-        entryCount={remindersTomorrow.length + itemsDueTomorrow.length}
-      >
-        <OccurrenceList occurrences={remindersTomorrow} showsDates={false} />
-        {renderItems(itemsDueTomorrow)}
-      </BriefingSection>
+      {showsAllSections && (
+        <>
+          <BriefingSection
+            title={t('briefing.sections.highPriorityReminders')}
+            entryCount={highPriorityReminders.length}
+            emptyText={emptyText}
+          >
+            <OccurrenceList occurrences={highPriorityReminders} />
+          </BriefingSection>
+          <BriefingSection
+            title={t('briefing.sections.shoppingItems')}
+            entryCount={shoppingItems.totalCount}
+            emptyText={emptyText}
+          >
+            {renderItems(shoppingItems.items)}
+            {renderMoreLink(shoppingItems, 'ToBuy')}
+          </BriefingSection>
+          <BriefingSection
+            title={t('briefing.sections.familyActivities')}
+            entryCount={familyActivities.length}
+            emptyText={emptyText}
+          >
+            <OccurrenceList occurrences={familyActivities} />
+          </BriefingSection>
+          <BriefingSection
+            title={t('briefing.sections.otherRemindersToday')}
+            entryCount={otherRemindersToday.length}
+          >
+            <OccurrenceList occurrences={otherRemindersToday} />
+          </BriefingSection>
+          <BriefingSection
+            title={t('briefing.sections.tomorrow')}
+            entryCount={remindersTomorrow.length + itemsDueTomorrow.length}
+          >
+            <OccurrenceList occurrences={remindersTomorrow} showsDates={false} />
+            {renderItems(itemsDueTomorrow)}
+          </BriefingSection>
+        </>
+      )}
     </>
   );
 }

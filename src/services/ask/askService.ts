@@ -14,7 +14,7 @@ import type {
 } from '../../types/answer';
 import { truncateText } from '../../utils/text';
 import { settleRequest } from '../organising/settleRequest';
-import { selectCompleteRecords } from '../storage/records';
+import { selectCondensedRecords } from '../storage/records';
 import type { AskDependencies } from './dependencies';
 import { findUnsortedSourceIds, planList } from './planList';
 import { planCaptureSearch, planSearch } from './planSearch';
@@ -28,7 +28,7 @@ export function createAskService(dependencies: AskDependencies) {
   const { clock, database, provider, search } = dependencies;
 
   function readRecords(memoryIds: string[]) {
-    return database.read((connection) => selectCompleteRecords(connection, memoryIds));
+    return database.read((connection) => selectCondensedRecords(connection, memoryIds));
   }
 
   /** Lists the best matches for text that is still being typed. It never waits for a build. */

@@ -8,7 +8,7 @@ import type { CorrectionProposal, CorrectionStatement, EntryChange } from '../..
 import type { MemoryRecord, Undo } from '../../types/record';
 import { groupBy } from '../../utils/collections';
 import type { RecordEdit } from '../memories/recordEditor';
-import { selectCompleteRecords } from '../storage/records';
+import { selectCondensedRecords } from '../storage/records';
 import type { AskDependencies } from './dependencies';
 import { getReadingContext } from './readingContext';
 
@@ -30,7 +30,7 @@ export function createCorrectionService(dependencies: AskDependencies) {
     });
     const memoryIds = hits.slice(0, MAX_CANDIDATE_COUNT).map((hit) => hit.id);
     const records = await database.read((connection) =>
-      selectCompleteRecords(connection, memoryIds),
+      selectCondensedRecords(connection, memoryIds),
     );
     return { text, concepts, records };
   }

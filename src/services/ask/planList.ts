@@ -8,7 +8,7 @@ import type { AnswerPlan, ListRequest } from '../../types/answer';
 import type { ListedOccurrence } from '../../types/reminder';
 import { yieldToEventLoop } from '../../utils/async';
 import { splitIntoBatches } from '../../utils/collections';
-import { selectCompleteRecords } from '../storage/records';
+import { selectCondensedRecords } from '../storage/records';
 import { selectNewestMemoryIds, selectOpenItemReferences } from '../storage/search';
 import type { AskDependencies } from './dependencies';
 
@@ -41,7 +41,7 @@ export async function findUnsortedSourceIds(
       'unsorted',
       UNSORTED_READ_LIMIT.newest,
     );
-    return selectCompleteRecords(connection, [...new Set([...newestIds, ...matchingIds])]);
+    return selectCondensedRecords(connection, [...new Set([...newestIds, ...matchingIds])]);
   });
 
   const context = getEditContext();

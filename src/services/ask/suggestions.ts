@@ -6,7 +6,7 @@ import { getToday, toLocalDate } from '../../rules/time/zones';
 import type { SuggestedQuestion } from '../../types/answer';
 import type { CurrentTime } from '../../types/time';
 import type { Connection } from '../storage/database';
-import { selectCompleteRecords } from '../storage/records';
+import { selectCondensedRecords } from '../storage/records';
 import { selectUpcomingReminders } from '../storage/reminders';
 import { hasOpenItem, selectNewestMemoryIds } from '../storage/search';
 
@@ -33,6 +33,6 @@ export async function selectSuggestedQuestions(
   }
 
   const recentIds = await selectNewestMemoryIds(connection, 'all', RECENT_MEMORY_COUNT);
-  const recentRecords = await selectCompleteRecords(connection, recentIds);
+  const recentRecords = await selectCondensedRecords(connection, recentIds);
   return [...questions, ...suggestFactQuestions(recentRecords)].slice(0, MAX_SUGGESTION_COUNT);
 }

@@ -6,7 +6,7 @@ import type { LocalDate } from '../../types/time';
 import { ignoreRejection } from '../../utils/async';
 import type { ServiceContext } from '../context';
 import type { createProviderService } from '../organising/providerService';
-import { selectCompleteRecords } from '../storage/records';
+import { selectCondensedRecords } from '../storage/records';
 import { selectSettings } from '../storage/settings';
 
 interface Dependencies extends ServiceContext {
@@ -35,7 +35,7 @@ export function createBriefingIntroService(dependencies: Dependencies) {
   }
 
   function readRecords(memoryIds: string[]) {
-    return database.read((connection) => selectCompleteRecords(connection, memoryIds));
+    return database.read((connection) => selectCondensedRecords(connection, memoryIds));
   }
 
   async function requestIntro(briefing: Briefing): Promise<string | null> {
