@@ -16,25 +16,26 @@ import { createSortingService } from './sorting/sortingService';
 
 export type Services = ReturnType<typeof createServices>;
 
+/** Assembles the services in three layers. A service depends only on the layers before its own. */
 export function createServices(context: ServiceContext) {
   const base = { ...context, ...createBaseServices(context) };
-  const withReminders = { ...base, ...createReminderServices(base) };
   const core = {
-    ...withReminders,
-    briefing: createBriefingService(withReminders),
-    capture: createCaptureService(withReminders),
-    dictation: createDictationService(withReminders),
-    drafts: createDraftService(withReminders),
-    items: createItemService(withReminders),
-    memories: createMemoryService(withReminders),
-    sorting: createSortingService(withReminders),
+    ...base,
+    ...createOrganisingServices(base),
+    ...createReminderServices(base),
+    ...createShoppingServices(base),
+    capture: createCaptureService(base),
+    dictation: createDictationService(base),
+    drafts: createDraftService(base),
+    items: createItemService(base),
+    sorting: createSortingService(base),
   };
-  const withOrganising = { ...core, ...createOrganisingServices(core) };
-  const withShopping = { ...withOrganising, ...createShoppingServices(withOrganising) };
-  const withAsk = { ...withShopping, ...createAskServices(withShopping) };
   return {
-    ...withAsk,
-    ...createBackupServices(withAsk),
-    briefingIntro: createBriefingIntroService(withAsk),
+    ...core,
+    ...createAskServices(core),
+    ...createBackupServices(core),
+    briefing: createBriefingService(core),
+    briefingIntro: createBriefingIntroService(core),
+    memories: createMemoryService(core),
   };
 }

@@ -33,6 +33,7 @@ export function createSearchService({ clock, database }: ServiceContext) {
         await yieldToEventLoop();
         sliceStartMs = performance.now();
       }
+      if (isStopped) return;
       action(value);
     }
   };

@@ -88,13 +88,6 @@ export function createRestoreService({ clock, database, notifications, settings 
     return merger.counts;
   }
 
-  // The user may skip the rest of the first run, and restored reminders must still ring.
-  async function requestMissingPermission() {
-    if ((await notifications.getPermission()) === 'undetermined') {
-      await notifications.requestPermission();
-    }
-  }
-
   /** Merges the file in one transaction. It rejects only if nothing was changed. */
   async function restoreFile(
     { file, preview }: CheckedBackup,
@@ -102,7 +95,8 @@ export function createRestoreService({ clock, database, notifications, settings 
   ): Promise<MergeCounts> {
     const counts = await database.write((transaction) => mergeFile(transaction, file, options));
     await Promise.allSettled([settings.applySettings(), notifications.reconcileSchedule()]);
-    if (preview.upcomingReminderCount > 0) ignoreRejection(requestMissingPermission());
+    if (preview.upcomingReminderCount > 0)
+      ignoreRejection(notifications.requestMissingPermission());
     return counts;
   }
 

@@ -141,6 +141,7 @@ export function createNotificationService(dependencies: BaseDependencies) {
     reconcileSchedule,
     getPermission: () => notificationDriver.getPermission(),
     requestPermission,
+    requestMissingPermission,
     subscribeToPermissionAnswers: permissionAnswers.subscribe,
     sendTestReminder,
     newReminderFlag,
