@@ -8,8 +8,8 @@ import { Typography } from '../../components/UI/Typography';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
-import { ProviderForm } from '../sections/ProviderForm';
-import { UnsavedInputGuard } from '../sections/UnsavedInputGuard';
+import { ProviderForm } from '../sections/Provider/ProviderForm';
+import { UnsavedInputGuard } from '../sections/Shared/UnsavedInputGuard';
 
 export function AiSettingsScreen() {
   const { t } = useTranslation();

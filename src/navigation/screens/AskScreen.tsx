@@ -13,9 +13,9 @@ import { useIsIndexReady } from '../../hooks/useIsIndexReady';
 import { QUESTION_CONSTRAINTS } from '../../rules/answers/parseQuestion';
 import { findTextError } from '../../rules/memories/validation';
 import { countCodePoints } from '../../utils/text';
-import { ExchangeSection } from '../sections/ExchangeSection';
-import { LiveMatchesSection } from '../sections/LiveMatchesSection';
-import { SuggestedQuestionsSection } from '../sections/SuggestedQuestionsSection';
+import { ExchangeSection } from '../sections/Ask/ExchangeSection';
+import { LiveMatchesSection } from '../sections/Ask/LiveMatchesSection';
+import { SuggestedQuestionsSection } from '../sections/Ask/SuggestedQuestionsSection';
 
 export function AskScreen() {
   const { t } = useTranslation();

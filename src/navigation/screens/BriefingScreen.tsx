@@ -12,9 +12,9 @@ import { useLocale } from '../../hooks/useLocale';
 import { isAllClear } from '../../rules/briefing/briefingContent';
 import { formatBriefingText } from '../../rules/briefing/formatBriefingText';
 import type { ScreenProps } from '../routes';
-import { BriefingLists } from '../sections/BriefingLists';
-import { MissedRemindersSection } from '../sections/MissedRemindersSection';
-import { ShareTextButton } from '../sections/ShareTextButton';
+import { BriefingLists } from '../sections/Briefing/BriefingLists';
+import { MissedRemindersSection } from '../sections/Reminders/MissedRemindersSection';
+import { ShareTextButton } from '../sections/Shared/ShareTextButton';
 
 export function BriefingScreen({ navigation }: ScreenProps<'Briefing'>) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useStoredData } from '../../hooks/useStoredData';
 import { useWording } from '../../hooks/useWording';
 import { formatLocalDate, parseLocalDate } from '../../rules/time/calendar';
 import type { ScreenProps } from '../routes';
-import { DayAgenda } from '../sections/DayAgenda';
+import { DayAgenda } from '../sections/Calendar/DayAgenda';
 
 export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   const { t, dates } = useWording();

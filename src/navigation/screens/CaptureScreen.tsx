@@ -3,7 +3,7 @@ import { ScreenFrame } from '../../components/UI/ScreenFrame';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useStoredData } from '../../hooks/useStoredData';
 import type { ScreenProps } from '../routes';
-import { CaptureForm } from '../sections/CaptureForm';
+import { CaptureForm } from '../sections/Capture/CaptureForm';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   const goBack = useGoBack();

@@ -15,9 +15,9 @@ import { ScreenFrame } from '../../components/UI/ScreenFrame';
 import { SectionHeading } from '../../components/UI/SectionHeading';
 import { SPACE } from '../../constants/theme';
 import { SLIDES, useFirstRun } from '../../hooks/useFirstRun';
-import { DeviceSortingSwitch } from '../sections/DeviceSortingSwitch';
-import { ProviderForm } from '../sections/ProviderForm';
-import { RestoreButton } from '../sections/RestoreButton';
+import { DeviceSortingSwitch } from '../sections/Sorting/DeviceSortingSwitch';
+import { ProviderForm } from '../sections/Provider/ProviderForm';
+import { RestoreButton } from '../sections/Backup/RestoreButton';
 
 const DRAWINGS = { intro: HOUSE_DRAWING, notifications: ALARM_DRAWING, ai: WASHING_LINE_DRAWING };
 

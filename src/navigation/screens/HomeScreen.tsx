@@ -16,13 +16,13 @@ import { useServices } from '../../hooks/useServices';
 import { useStoredPages } from '../../hooks/useStoredData';
 import type { Category } from '../../types/memory';
 import type { ScreenProps } from '../routes';
-import { AiQueueBanner } from '../sections/AiQueueBanner';
-import { BacklogBanner } from '../sections/BacklogBanner';
-import { DeviceSortingOffer } from '../sections/DeviceSortingOffer';
-import { ExportPromptBanner } from '../sections/ExportPromptBanner';
-import { MemoryListCard } from '../sections/MemoryListCard';
-import { MissedRemindersSection } from '../sections/MissedRemindersSection';
-import { ReminderAccessBanner } from '../sections/ReminderAccessBanner';
+import { AiQueueBanner } from '../sections/Provider/AiQueueBanner';
+import { BacklogBanner } from '../sections/Sorting/BacklogBanner';
+import { DeviceSortingOffer } from '../sections/Sorting/DeviceSortingOffer';
+import { ExportPromptBanner } from '../sections/Backup/ExportPromptBanner';
+import { MemoryListCard } from '../sections/Memories/MemoryListCard';
+import { MissedRemindersSection } from '../sections/Reminders/MissedRemindersSection';
+import { ReminderAccessBanner } from '../sections/Reminders/ReminderAccessBanner';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { ScreenFrame } from '../../components/UI/ScreenFrame';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useStoredData } from '../../hooks/useStoredData';
 import type { ScreenProps } from '../routes';
-import { MemoryContent } from '../sections/MemoryContent';
-import { ShareMemoryButton } from '../sections/ShareMemoryButton';
+import { MemoryContent } from '../sections/Memories/MemoryContent';
+import { ShareMemoryButton } from '../sections/Memories/ShareMemoryButton';
 
 export function MemoryDetailScreen({ route }: ScreenProps<'MemoryDetail'>) {
   const { id } = route.params;

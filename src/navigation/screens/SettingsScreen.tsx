@@ -4,12 +4,12 @@ import { ScreenFrame } from '../../components/UI/ScreenFrame';
 import { SectionHeading } from '../../components/UI/SectionHeading';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { ScreenProps } from '../routes';
-import { AppearanceSettingsSection } from '../sections/AppearanceSettingsSection';
-import { BriefingSettingsSection } from '../sections/BriefingSettingsSection';
-import { DataSettingsSection } from '../sections/DataSettingsSection';
-import { DictationSettingsSection } from '../sections/DictationSettingsSection';
-import { ReminderSettingsSection } from '../sections/ReminderSettingsSection';
-import { SortingSettingsSection } from '../sections/SortingSettingsSection';
+import { AppearanceSettingsSection } from '../sections/Settings/AppearanceSettingsSection';
+import { BriefingSettingsSection } from '../sections/Settings/BriefingSettingsSection';
+import { DataSettingsSection } from '../sections/Backup/DataSettingsSection';
+import { DictationSettingsSection } from '../sections/Settings/DictationSettingsSection';
+import { ReminderSettingsSection } from '../sections/Reminders/ReminderSettingsSection';
+import { SortingSettingsSection } from '../sections/Settings/SortingSettingsSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();

@@ -15,9 +15,9 @@ import { useTickableList } from '../../hooks/useTickableList';
 import { formatSharedList } from '../../rules/sharing/formatSharedList';
 import { resolveAisleOrder } from '../../rules/shopping/aisles';
 import type { AisleRow } from '../../rules/shopping/buildList';
-import { ShareTextButton } from '../sections/ShareTextButton';
-import { ShoppingComposer } from '../sections/ShoppingComposer';
-import { UnsortedShoppingOffer } from '../sections/UnsortedShoppingOffer';
+import { ShareTextButton } from '../sections/Shared/ShareTextButton';
+import { ShoppingComposer } from '../sections/Shopping/ShoppingComposer';
+import { UnsortedShoppingOffer } from '../sections/Shopping/UnsortedShoppingOffer';
 
 export function ToBuyScreen() {
   const { t } = useTranslation();
