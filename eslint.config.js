@@ -45,7 +45,12 @@ function restrictImports(files, patterns) {
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report']),
   expoConfig,
-  { rules: { 'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }] } },
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {

@@ -34,8 +34,9 @@ export function useExchanges() {
       controllersRef.current.set(id, controller);
 
       function setResult(status: Exchange['status'], answer: Exchange['answer']) {
-        if (!controller.signal.aborted)
+        if (!controller.signal.aborted) {
           updateExchange(id, () => ({ id, question, status, answer }));
+        }
       }
 
       try {

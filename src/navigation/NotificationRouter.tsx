@@ -27,8 +27,9 @@ export function NotificationRouter() {
       const { action, request } = response;
       if (action === 'open') return openScreen(request.payload);
       const applied = await notificationResponses.applyButton(response);
-      if (applied)
+      if (applied) {
         offerUndo(t(`reminders.feedback.${action}`, { label: applied.label }), applied.undo);
+      }
     }
 
     return notificationResponses.subscribe((response) => runAction(() => handleResponse(response)));

@@ -122,8 +122,9 @@ test('household week', async ({ page }) => {
 
   await test.step('one shop empties the list', async () => {
     const products = ['Apples', 'Lemons', 'Bread', 'Milk', 'Eggs', 'Rice', 'Flour', 'Nappies'];
-    for (const product of [...products, 'Washing up liquid'])
+    for (const product of [...products, 'Washing up liquid']) {
       await getCheckbox(page, product).click();
+    }
     await expect(page.getByRole('heading', { level: 2 })).toHaveText(['In the basket']);
     await goBack(page);
   });

@@ -20,8 +20,9 @@ export function ReminderRow({ listed, occurrence, log, onPress }: ReminderRowPro
   const { label, repeat, advanceNotices, state, fireAt } = listed.reminder;
 
   function formatStatus() {
-    if (!occurrence)
+    if (!occurrence) {
       return t(state === 'cancelled' ? 'reminders.status.stopped' : 'reminders.status.finished');
+    }
     if (occurrence.status === 'past') return t('reminders.status.passed');
     return describeStatus({ ...listed, occurrence }, wording) ?? undefined;
   }

@@ -20,8 +20,9 @@ export function SchedulePreview({ repeat, start, nextTimes }: SchedulePreviewPro
   const wording = useWording();
   const { t, dates } = wording;
   const { colors } = useAppTheme();
-  if (!nextTimes)
+  if (!nextTimes) {
     return <NoticeBanner variant="error" message={t('reminders.editor.invalidRepeat')} />;
+  }
   if (nextTimes.length === 0) return <NoticeBanner message={t('reminders.editor.neverRings')} />;
   if (!repeat) return null;
   return (

@@ -58,8 +58,9 @@ function listDoneEvidence(records: MemoryRecord[], concepts: Concept[]): Evidenc
         instant: record.memory.createdAt,
       })),
     );
-  if (completion)
+  if (completion) {
     evidence.push({ fact: completion, text: completion.label, instant: completion.instant });
+  }
   return evidence;
 }
 

@@ -54,8 +54,9 @@ export function describeChanges(changes: EntryChange[], wording: Wording): Chang
   const label = joinDistinct(labels, ', ');
   const details = changes.map((change) => describeDetail(change, wording));
   const isRepeat = 'listed' in firstChange && firstChange.listed.reminder.repeat !== null;
-  if (isRepeat && (action === 'move' || action === 'cancel'))
+  if (isRepeat && (action === 'move' || action === 'cancel')) {
     details.push(t('corrections.repeatContinues'));
+  }
   const newTime = formatNewTime(firstChange, wording);
   return {
     action,

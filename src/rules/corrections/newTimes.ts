@@ -37,10 +37,11 @@ export function listNewTimes(
   timeZone: string,
 ): Instant[] {
   const oldDateTime = toLocalDateTime(fireAt, timeZone);
-  if (statement.action === 'shift')
+  if (statement.action === 'shift') {
     return statement.minuteOffsets.map((offset) =>
       toInstant(addMinutes(oldDateTime, offset), timeZone),
     );
+  }
   const clockTime = chooseClockTime(statement, getTimePart(oldDateTime));
   return listDates(statement, getDatePart(oldDateTime)).map((date) =>
     toInstant(joinDateAndTime(date, clockTime), timeZone),

@@ -22,8 +22,9 @@ export function listMoveOptions(
   matches: SubjectMatches,
   time: CurrentTime,
 ): EntryChange[][] {
-  if (statement.action === 'move' && matchReminders(matches).length === 0)
+  if (statement.action === 'move' && matchReminders(matches).length === 0) {
     return listItemMoves(statement, matches);
+  }
   return matchOccurrences(matches, statement.span, time)
     .flatMap((listed) =>
       listNewTimes(statement, listed.occurrence.fireAt, time.timeZone).map((fireAt) => ({

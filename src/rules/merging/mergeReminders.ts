@@ -142,8 +142,9 @@ export function mergeReminders(
     const isCovered = [...keptReminders, ...addedReminders].some((reminder) =>
       isPartOfRepeat(proposal, reminder, capturedTimeZone),
     );
-    if (!isCovered)
+    if (!isCovered) {
       addedReminders.push(createReminder(record.memory, proposal, organiser, context));
+    }
   }
   const merged = { ...record, reminders: [...keptReminders, ...addedReminders] };
   return silenceForDoneItems(

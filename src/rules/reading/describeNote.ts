@@ -58,8 +58,9 @@ function formatInlineEntry(entry: readonly Token[]): string {
 // The reader reads only English, so the words that it adds to a note's own are English too.
 function listEntries(entries: Token[][]): string {
   const names = entries.slice(0, TITLE_ENTRY_COUNT).map(formatInlineEntry);
-  if (entries.length > TITLE_ENTRY_COUNT)
+  if (entries.length > TITLE_ENTRY_COUNT) {
     names.splice(-1, 1, `${entries.length - TITLE_ENTRY_COUNT + 1} more`);
+  }
   const lastName = names.pop();
   return `${names.length > 0 ? `${names.join(', ')} and ` : ''}${lastName}`;
 }

@@ -39,8 +39,9 @@ export function findPlainTime(text: string, context: ReadingContext): PlainTime 
     fields.until ||
     fields.period ||
     fields.interval
-  )
+  ) {
     return null;
+  }
   const [reminder, ...otherReminders] = readNote(text, context)?.reminders ?? [];
   if (!reminder?.isClear || otherReminders.length > 0) return null;
   const wasClockIgnored = fields.clocks !== undefined && reminder.isTimeAssumed;

@@ -65,8 +65,9 @@ export function selectTimes(clause: ReadClause, context: ReadingContext): TimeFi
       tenses[index] !== 'past' ||
       isCertainlyFuture(token.time) ||
       isDeadline(token.time, tokens.slice(Math.max(0, index - MAX_VERB_PHRASE_LENGTH), index))
-    )
+    ) {
       return token.time;
+    }
     return isAnnouncement && isDateWithin(token.time.fields, UPCOMING_DAY_COUNT, context)
       ? token.time
       : [];

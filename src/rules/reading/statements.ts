@@ -39,8 +39,9 @@ function isVerdict({ tokens, subject }: ReadClause): boolean {
     verdictLength === 0 ||
     isCapitalised(subject[verdictLength]) ||
     PEOPLE.has(subject[verdictLength])
-  )
+  ) {
     return false;
+  }
   const namesOnlyWeekdays = listTimePhrases(tokens).every(
     ({ fields, preposition }) =>
       fields.weekdays &&

@@ -57,8 +57,9 @@ function listSoonestOccurrences(
     cursors.splice(maxCount);
   }
 
-  for (const listed of reminders)
+  for (const listed of reminders) {
     insertNext(listed, iterateUpcomingOccurrences(listed.reminder, time));
+  }
   const soonest: ListedOccurrence[] = [];
   while (soonest.length < maxCount) {
     const cursor = cursors.shift();

@@ -58,8 +58,9 @@ function buildRecurrence(
   const { unit, count, until } = pattern;
   const recurrence = ICAL.Recur.fromString(formatRule(buildDateOptions(pattern, startDate)));
   if (count) recurrence.count = slotCount;
-  else if (until)
+  else if (until) {
     recurrence.until = toCalendarTime(unit === 'hour' ? toInstant(until, timeZone) : until);
+  }
   return recurrence;
 }
 

@@ -85,8 +85,9 @@ function describeDaysOfYear(pattern: RepeatPattern, startDate: LocalDate, { t, d
 function describeFrequency(pattern: RepeatPattern, startDate: LocalDate, wording: Wording): string {
   const { t } = wording;
   const { unit, interval, months } = pattern;
-  if (pattern.fromCompletion)
+  if (pattern.fromCompletion) {
     return t(`reminders.repeat.afterCompletion.${unit}`, { count: interval });
+  }
 
   let text: string = t(`reminders.repeat.every.${unit}`, { count: interval });
   if (unit === 'year' && pattern.weekdays.length === 0) {
@@ -146,7 +147,8 @@ export function describeRepeat(
     });
   }
   if (count) text = t('reminders.repeat.withCount', { text, count });
-  if (until)
+  if (until) {
     text = t('reminders.repeat.until', { text, date: dates.formatDate(getDatePart(until)) });
+  }
   return text;
 }

@@ -145,8 +145,9 @@ export function moveOccurrence(
   const target = findTarget(record, reference, context);
   if (!target || target.occurrence.fireAt === fireAt) return record;
   const { reminder } = target;
-  if (reminder.repeat)
+  if (reminder.repeat) {
     return rescheduleOccurrence(record, target, { action: 'moved', fireAt }, context);
+  }
   const fields = { ...getReminderFields(reminder, context.timeZone), fireAt };
   return logAction(editReminder(record, reminder.id, fields, context), target, 'moved', context);
 }

@@ -80,8 +80,9 @@ export function createReminder(
 /** Returns the fields with which `editReminder` changes nothing. */
 export function getReminderFields(reminder: Reminder, timeZone: string): ReminderFields {
   const { label, itemId, advanceNotices } = reminder;
-  if (!reminder.repeat)
+  if (!reminder.repeat) {
     return { label, itemId, advanceNotices, fireAt: reminder.fireAt, repeat: null };
+  }
   const { startAt, startLocalTime, ...repeat } = reminder.repeat;
   const keepsElapsedTime = parseRepeat(repeat)?.unit === 'hour';
   const fireAt = keepsElapsedTime ? startAt : toInstant(startLocalTime, timeZone);

@@ -37,8 +37,9 @@ function scoreSentence(sentence: string, concepts: Concept[]) {
     const alternatives = listPresentAlternatives(concept, terms);
     const factor = concept.role === 'optional' ? OPTIONAL_CONCEPT_FACTOR : 1;
     score += factor * (alternatives[0]?.weight ?? 0);
-    for (const term of alternatives.flatMap((alternative) => alternative.terms))
+    for (const term of alternatives.flatMap((alternative) => alternative.terms)) {
       matchedTerms.add(term);
+    }
   }
   return { sentence, score, matchedTerms };
 }

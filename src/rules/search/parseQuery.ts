@@ -38,8 +38,9 @@ function classifyWords(words: string[], lexicon: Lexicon): Pick<Phrase, 'kind' |
   const entry = lexicon.vocabulary.findEntry(words) ?? lexicon.vocabulary.findEntry([joinedWord]);
   if (entry) return { kind: entry.kind, isKnown: true };
   // Hiragana mostly spells inflections, and a stop word is kept only as a possible prefix.
-  if (HIRAGANA.test(joinedWord) || isStopWord(joinedWord))
+  if (HIRAGANA.test(joinedWord) || isStopWord(joinedWord)) {
     return { kind: 'modifier', isKnown: false };
+  }
   return { kind: isFrequentName(joinedWord, lexicon) ? 'person' : 'topic', isKnown: false };
 }
 

@@ -38,8 +38,9 @@ function findHeadAisle(terms: Term[]): Aisle | null {
   let headEndIndex = 0;
   for (let index = 0; index < terms.length; index += 1) {
     // In "salmon fillets" the general noun says less about the aisle than the word before it.
-    if (headAisle && GENERAL_NOUNS.has(terms[index]) && PRODUCTS.matchAt(terms, index) === 1)
+    if (headAisle && GENERAL_NOUNS.has(terms[index]) && PRODUCTS.matchAt(terms, index) === 1) {
       continue;
+    }
     for (const { aisle, products } of AISLE_LEXICONS) {
       const length = products.matchAt(terms, index);
       if (length > 0 && index + length > headEndIndex) {

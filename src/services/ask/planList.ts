@@ -51,8 +51,9 @@ export async function findUnsortedSourceIds(
     for (const record of slice) {
       const reading = readMemory(record.memory, languageTag);
       const sortedRecord = reading && applyReading(record, reading, context);
-      if (sortedRecord && hasListEntry(sortedRecord, request, context))
+      if (sortedRecord && hasListEntry(sortedRecord, request, context)) {
         sourceIds.push(record.memory.id);
+      }
     }
     await yieldToEventLoop();
   }

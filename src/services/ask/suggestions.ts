@@ -25,8 +25,9 @@ export async function selectSuggestedQuestions(
   const dayCount = next
     ? countDaysBetween(today, toLocalDate(next.reminder.fireAt, time.timeZone))
     : Infinity;
-  if (dayCount <= UPCOMING_DAY_COUNT)
+  if (dayCount <= UPCOMING_DAY_COUNT) {
     questions.push({ type: dayCount === 0 ? 'today' : 'comingUp' });
+  }
 
   for (const type of ['toBuy', 'overdue', 'outstanding'] as const) {
     if (await hasOpenItem(connection, getOpenItemFilter({ type }, today))) questions.push({ type });

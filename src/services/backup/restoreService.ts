@@ -95,8 +95,9 @@ export function createRestoreService({ clock, database, notifications, settings 
   ): Promise<MergeCounts> {
     const counts = await database.write((transaction) => mergeFile(transaction, file, options));
     await Promise.allSettled([settings.applySettings(), notifications.reconcileSchedule()]);
-    if (preview.upcomingReminderCount > 0)
+    if (preview.upcomingReminderCount > 0) {
       ignoreRejection(notifications.requestMissingPermission());
+    }
     return counts;
   }
 

@@ -56,8 +56,9 @@ export function createSystemSchedule({ database, i18n, notificationDriver }: Ser
       if (
         trigger.type !== 'date' ||
         trigger.fireAt < addMilliseconds(time.now, -MAX_ALARM_DELAY_MS)
-      )
+      ) {
         return false;
+      }
       return (
         id === TEST_REQUEST_ID ||
         (trigger.fireAt <= time.now && isAwaitingAnswer(request, reminders, time))
@@ -105,8 +106,9 @@ export function createSystemSchedule({ database, i18n, notificationDriver }: Ser
     const scheduled = await notificationDriver.listScheduled();
     for (const { id } of scheduled.filter(isMatch)) await notificationDriver.cancel(id);
     const presented = await notificationDriver.listPresented().catch(() => []);
-    for (const { id } of presented.filter(isMatch))
+    for (const { id } of presented.filter(isMatch)) {
       await attemptCall(notificationDriver.dismiss(id));
+    }
   }
 
   return {

@@ -63,8 +63,9 @@ test('relaunching three times after an alert gives one alert a dose', async () =
 
 test('with three courses, the bins and the briefing, the soonest fire and the rest follow', async () => {
   await app.services.settings.updateSettings({ isFirstRunComplete: true });
-  for (const note of [COURSE_NOTE, COURSE_NOTE, COURSE_NOTE, BINS_NOTE])
+  for (const note of [COURSE_NOTE, COURSE_NOTE, COURSE_NOTE, BINS_NOTE]) {
     await addScheduledMemory(app, note);
+  }
   expect(driver.listArmedEntries()).toHaveLength(62);
   expect(driver.listArmedEntries().at(-1).request.payload).toEqual({ type: 'notice' });
 

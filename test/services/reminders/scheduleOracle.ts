@@ -94,8 +94,9 @@ const keyCaches = new WeakMap<object, { keys: string[]; generator: Generator<str
 
 /** A new schedule has a new `changes` map, which therefore identifies its cached keys. */
 function getKey(model: ModelReminder, index: number): string {
-  if (!keyCaches.has(model.changes))
+  if (!keyCaches.has(model.changes)) {
     keyCaches.set(model.changes, { keys: [], generator: generateKeys(model) });
+  }
   const { keys, generator } = keyCaches.get(model.changes);
   return (keys[index] ??= generator.next().value);
 }

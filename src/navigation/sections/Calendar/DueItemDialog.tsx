@@ -43,8 +43,9 @@ export function DueItemDialog({ item, onClose }: DueItemDialogProps) {
     openMemory(item.memoryId);
   }
 
-  if (isPickingDate)
+  if (isPickingDate) {
     return <DatePickerDialog date={item.dueDate} onSelect={changeDueDate} onClose={onClose} />;
+  }
 
   const actions: DialogAction[] = [
     {

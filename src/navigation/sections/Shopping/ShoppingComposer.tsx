@@ -39,8 +39,9 @@ export function ShoppingComposer({ list, onAdded }: ShoppingComposerProps) {
 
   useAnnouncement(confirmation);
   useEffect(() => {
-    if (confirmation)
+    if (confirmation) {
       return clock.startTimer(() => setConfirmation(null), CONFIRMATION_DURATION_MS);
+    }
   }, [clock, confirmation]);
 
   /** Clears the field at once for the next entry, and restores its text if the write fails. */

@@ -29,8 +29,9 @@ export function findHeadingEnd(line: readonly NoteToken[]): number {
 function classifyHeading(heading: NoteToken[]): ItemKind | null {
   const words = removeMoments(heading);
   const { body, isInstruction } = readOpening(words);
-  if (TASK_HEADINGS.occursIn(words))
+  if (TASK_HEADINGS.occursIn(words)) {
     return isInstruction && body.length > 1 && !HEADING_WORDS.has(body[1]) ? null : 'task';
+  }
   // "Buy milk - the blue one" has its product before the dash.
   if (findPurchases(body) && !HEADING_WORDS.has(body[1])) return null;
   if (isInstruction && body.length > 1 && SHOPPING_VERBS.matchAt(body, 0) === 0) return null;
@@ -43,12 +44,13 @@ function classifyHeading(heading: NoteToken[]): ItemKind | null {
 export function readHeading(line: NoteToken[], hasFollowingLines: boolean): HeadedLine | null {
   const markIndex = findHeadingEnd(line);
   const markedKind = markIndex > 0 ? classifyHeading(line.slice(0, markIndex)) : null;
-  if (markedKind)
+  if (markedKind) {
     return {
       heading: line.slice(0, markIndex),
       listKind: markedKind,
       content: line.slice(markIndex + 1),
     };
+  }
 
   const endIndex = skipFillers(line, 0, SHOPS, TASK_HEADINGS, HEADING_FILLERS, LEADING_FILLERS);
   const [heading, content] = [line.slice(0, endIndex), line.slice(endIndex)];

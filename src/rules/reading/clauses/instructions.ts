@@ -40,8 +40,9 @@ function startsWithSubject(words: readonly Token[]): boolean {
   if (isNoun && hasFiniteVerb(words.slice(1, 2)) && words[1]?.word !== 'will') return true;
   let hasPreposition = false;
   for (const token of words.slice(1, MAX_SUBJECT_LENGTH + 1)) {
-    if (LINKING_VERBS.has(token))
+    if (LINKING_VERBS.has(token)) {
       return words[0]?.word !== 'pay' && !(token.word === 'will' && token === words[1]);
+    }
     hasPreposition ||= PREPOSITIONS.has(token) && (token !== words[1] || token.word === 'to');
     const startsObject = !hasPreposition && OBJECT_STARTS.some((lexicon) => lexicon.has(token));
     const endsClause =
@@ -64,8 +65,9 @@ export function startsWithVerb(words: readonly Token[]): boolean {
 /** A plain lower-case word before "the" is a verb, as in "creosote the fence". */
 function startsWithUnknownVerb(words: readonly Token[]): boolean {
   const [first, second] = words;
-  if (!/^(?:the|my|our)$/.test(second?.word ?? '') || !/^[a-z-]{4,}$/.test(first?.text ?? ''))
+  if (!/^(?:the|my|our)$/.test(second?.word ?? '') || !/^[a-z-]{4,}$/.test(first?.text ?? '')) {
     return false;
+  }
   const isOtherWord =
     /(?:ing|ly|s)$/.test(first?.word ?? '') ||
     [...NOUN_LEXICONS, ...FUNCTION_WORDS].some((lexicon) => lexicon.has(first));

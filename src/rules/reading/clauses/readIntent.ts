@@ -94,8 +94,9 @@ function hasObject([first, second]: readonly Token[]): boolean {
 function namesProducts({ hasDestination }: Clause, words: Token[]): boolean {
   const { body, isInstruction } = readOpening(words);
   if (hasObject(body) || SUBJECT_PRONOUNS.has(words[0]) || words[0]?.word === 'were') return false;
-  if (isInstruction)
+  if (isInstruction) {
     return body.length === 1 || PRODUCTS.has(body[0]) || GENERIC_HEADS.has(body[1]);
+  }
   return hasDestination || words.length < 4 || !hasFiniteVerb(words.slice(1, 3));
 }
 
@@ -119,8 +120,9 @@ export function readIntent(clause: Clause): Intent {
       : findBareProducts(words, listStyle);
   if (products) return { kind: 'buy', entries: products, subject: words };
 
-  if (listKind === 'buy' && namesProducts(clause, words))
+  if (listKind === 'buy' && namesProducts(clause, words)) {
     return { kind: 'buy', entries: splitList(words, listStyle), subject: words };
+  }
   if (isInstruction) return { kind: 'task', entries: distributeVerb(body), subject: body };
   if (listKind === 'task' || (listKind && hasObject(words))) {
     const isSeparator = ({ word }: Token) =>

@@ -57,8 +57,9 @@ export function splitSegment(tokens: NoteToken[]): NoteToken[][] {
       TASK_VERBS.has(token) ||
       PURCHASE_VERBS.has(token) ||
       CLAUSE_OPENERS.matchAt(tokens, index) > 0;
-    if (!isConnector(token) && !(mayOpenClause && isContent(token) && !isConnector(previous)))
+    if (!isConnector(token) && !(mayOpenClause && isContent(token) && !isConnector(previous))) {
       return;
+    }
 
     const following = takeUntilConnector(tokens, isConnector(token) ? index + 1 : index);
     if (following.length === 0 || isInsidePhrase(tokens, index)) return;

@@ -59,13 +59,15 @@ function getTenseAt(tokens: readonly Token[], index: number): Tense | null {
   if (tokens[index + 1]?.word === 'of' || PRODUCTS.matchAt(tokens, index - 1) > 1) return null;
   // "Failed its test" has a possessive and not "it's".
   if (token.text === 'its' && /ed$/.test(tokens[index - 1]?.word ?? '')) return null;
-  if (isContractedVerb(token, tokens[index + 1]) || PRESENT_VERBS.matchAt(tokens, index) > 0)
+  if (isContractedVerb(token, tokens[index + 1]) || PRESENT_VERBS.matchAt(tokens, index) > 0) {
     return 'present';
+  }
   if (describesArrangement(tokens, index)) return 'present';
   const isRegularPast = /[^e]ed$/.test(token.word) && !PRODUCT_MODIFIERS.has(token);
   if (!isRegularPast && IRREGULAR_PAST_VERBS.matchAt(tokens, index) === 0) return null;
-  if (NON_PAST_WORDS.matchAt(tokens, index) > 0 || NON_PAST_WORDS.matchAt(tokens, index - 1) > 1)
+  if (NON_PAST_WORDS.matchAt(tokens, index) > 0 || NON_PAST_WORDS.matchAt(tokens, index - 1) > 1) {
     return null;
+  }
   return PARTICIPLE_CUES.has(tokens[index - 1]) || PRODUCTS.matchAt(tokens, index) > 0
     ? null
     : 'past';

@@ -36,8 +36,9 @@ function formatEnd(fields: TimeFields, interval: TimeSpan, timeCount: number, se
   const lastDayPart = formatUntil(end.subtract(1, 'day'));
   const formatCount = (count: number) =>
     count <= REPEAT_LIMITS.count ? `COUNT=${Math.max(1, count)}` : lastDayPart;
-  if (interval.unit === 'minute')
+  if (interval.unit === 'minute') {
     return formatCount(Math.floor(end.diff(start, 'minute') / interval.amount));
+  }
   // In "daily for 20 minutes" the length is that of each occurrence.
   if (fields.length.unit === 'minute') return null;
   if (interval.unit !== 'day') return lastDayPart;

@@ -65,8 +65,9 @@ const weekdayParser = defineParser(
       /\b(?:the|of|most|full|some|no|i|we|he|she|they|gets?|morning|afternoon|evening) $/.test(
         surroundings.before,
       )
-    )
+    ) {
       return null;
+    }
     const hasCue = /\b(?:on|by|until|till|due|is) $/.test(surroundings.before);
     const isLastWord = name !== 'sun' && /^(?:$|[\n,.])/.test(surroundings.after);
     const isDay = isLastWord || (hasCue && isAtPhraseEnd(surroundings));
@@ -123,8 +124,9 @@ const monthParser = defineParser(
   `(?:(?:${EDGE})[ -])?(?:(${DIRECTION}) )?(${MONTH_NAMES}|jan|feb|aug|sept|oct|nov|dec)(?: (\\d{4}))?(?!')`,
   ([edgeNoun = '', edgeAdjective = '', direction = '', name = '', year], surroundings) => {
     const { before } = surroundings;
-    if (followsCorrection(surroundings))
+    if (followsCorrection(surroundings)) {
       return { month: parseMonth(name), requiredNeighbour: 'before' };
+    }
     const edge = parseEdge(edgeNoun + edgeAdjective);
     const hasCue = /\b(?:in|until|during|before|due|expires|day of|since) $/.test(before);
     const isVerb = direction === 'this' && name === 'may';
@@ -149,8 +151,9 @@ const seasonParser = defineParser(
 const holidayParser = defineParser(
   `(${Object.keys(HOLIDAYS).join('|').replace(/s /g, "'?s ").replace('st ', 'st\\.? ')})`,
   ([name = ''], surroundings) => {
-    if (!/\b(?:on|by|before) $/.test(surroundings.before) || !isAtPhraseEnd(surroundings))
+    if (!/\b(?:on|by|before) $/.test(surroundings.before) || !isAtPhraseEnd(surroundings)) {
       return null;
+    }
     const [, fields] =
       Object.entries(HOLIDAYS).find(([key]) => key === name.replace(/['.]/g, '')) ?? [];
     return { ...fields, isVague: !surroundings.before.endsWith('on ') };

@@ -5,8 +5,9 @@ import type { TimeFields, TimePhrase } from './timeFields';
 export function describesSameTime(first: TimeFields, second: TimeFields): boolean {
   if (second.isCorrection) return true;
   if (!canCombine(first, second)) return false;
-  if (first.interval && second.interval)
+  if (first.interval && second.interval) {
     return first.interval.unit === second.interval.unit && !(hasDay(first) && hasDay(second));
+  }
   if (first.interval ? second.isBound : first.isBound && second.interval) return true;
   const isWeekdayOfPeriod = (first.period && second.weekdays) || (first.weekdays && second.period);
   const fixesDay = (fields: TimeFields) => hasDay(fields) || fields.elapsedMinutes !== undefined;

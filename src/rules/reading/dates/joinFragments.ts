@@ -29,8 +29,9 @@ const joinList: JoinRule = (first, second, gap, before) => {
     const weekdays = [...new Set([...first.weekdays, ...second.weekdays])];
     return { ...combineFields(first, second), weekdays, requiredNeighbour: undefined };
   }
-  if (!first.clocks || !second.clocks || first.requiredNeighbour || second.requiredNeighbour)
+  if (!first.clocks || !second.clocks || first.requiredNeighbour || second.requiredNeighbour) {
     return null;
+  }
   if (before.endsWith('between ')) return first;
   return { clocks: [...first.clocks, ...second.clocks].slice(0, MAX_CLOCK_COUNT) };
 };
@@ -87,9 +88,9 @@ function applyJoinRule(text: string, candidates: FragmentMatch[], rule: JoinRule
         text.slice(previous.end, candidate.start),
         getSurroundings(text, previous.start, previous.end).before,
       );
-    if (previous && fields)
+    if (previous && fields) {
       joined.splice(-1, 1, { start: previous.start, end: candidate.end, fields });
-    else joined.push(candidate);
+    } else joined.push(candidate);
   }
   return joined;
 }

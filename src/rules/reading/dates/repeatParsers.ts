@@ -55,8 +55,9 @@ const adverbParser = defineParser(
     if (
       !isAdverb ||
       (/\b(?:the|my|our) $/.test(surroundings.before) && !/^ remind/.test(surroundings.after))
-    )
+    ) {
       return null;
+    }
     const interval = multiplySpan(parseSpan(ADVERB_INTERVALS[adverb] ?? ''), parseFactor(factor));
     return adverb === 'nightly' ? { interval, dayParts: ['evening'] } : { interval };
   },

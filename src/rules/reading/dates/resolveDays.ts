@@ -58,8 +58,9 @@ function narrowRange(range: DayRange, fields: TimeFields): DayRange | null {
     return toRange(findWeekday(first, weekday).add(weekdayPosition - 1, 'week'));
   }
   if (edge === 'start') return toRange(first);
-  if (edge === 'middle')
+  if (edge === 'middle') {
     return toRange(first.add(Math.floor((last.diff(first, 'day') - 1) / 2), 'day'));
+  }
   if (edge === 'end') return toRange(fields.period?.unit === 'week' ? findWeekday(first, 5) : last);
   return range;
 }

@@ -43,8 +43,9 @@ export function isAmount(surroundings: Surroundings): boolean {
     /^(?:[%°"'/]|[.,:-]\d| (?:a|an|per) (?:month|week|year|kilo|pound|litre|gallon|head)\b)/.test(
       surroundings.after,
     )
-  )
+  ) {
     return true;
+  }
   const previous = getPreviousTokens(surroundings).filter(
     ({ word }) => !/^(?:at|is|was|of|set|changed|now|to|:)$/.test(word),
   );
@@ -81,28 +82,32 @@ export function weighBareNumber(
     isAmount(surroundings) ||
     isOvenSetting ||
     /\d(?:-| by | x )$|\b[23] for $|\b(?!20\d\d)\d{3,} $/.test(before)
-  )
+  ) {
     return null;
+  }
 
   const hasMinutes = /^(?:\d+[ .:]\d\d|0\d{3})/.test(numberText);
   const isAge = /^(?:1[3-9]|2\d)$/.test(numberText);
-  if (numberText.includes(':') || (!isAge && /\bat (?:about |around |like )?$/.test(before)))
+  if (numberText.includes(':') || (!isAge && /\bat (?:about |around |like )?$/.test(before))) {
     return 'sufficient';
+  }
 
   const previous = getPreviousTokens(surroundings).at(-1);
   const followsOccasion = MEDICAL_APPOINTMENTS.has(previous) || EVENT_TERMS.has(previous);
   if (followsOccasion && /[. ]\d[05]$/.test(numberText)) return 'sufficient';
 
   const isYear = /^(?:19|20)\d\d/.test(numberText);
-  if (isYear || !(hasMinutes || isAtPhraseEnd(surroundings) || /^ \w+day\b/.test(after)))
+  if (isYear || !(hasMinutes || isAtPhraseEnd(surroundings) || /^ \w+day\b/.test(after))) {
     return null;
+  }
   if (
     !isAge &&
     /\b(?:by|before|until|till|(?:com|arriv|leav)(?:ing|es?) (?:between|around|after)|(?:moved|changed|pushed) to|(?:alarm|reminder|alert|taxi|cab|meeting|appointment) for) $/.test(
       before,
     )
-  )
+  ) {
     return 'sufficient';
+  }
 
   const isPartySize =
     /^[1-6]$/.test(numberText) &&

@@ -54,8 +54,9 @@ function isSingleProduct(words: readonly Token[], entry: readonly Token[]): bool
     isRecord(words) ||
     REMARK_VERBS.has(words[entry.length]) ||
     NEGATIONS.occursIn(getNounPhrase(entry))
-  )
+  ) {
     return false;
+  }
   const last = entry.at(-1);
   const isUnknownProduct =
     RESTOCK_WORDS.matchAt(words, 0) > 0 &&

@@ -69,8 +69,9 @@ export function isPurchasable(object: readonly Token[], entry: readonly Token[])
   if (
     CAUSATIVE_PARTICIPLES.occursIn(entry.slice(1, nounPhrase.length + 1)) &&
     !PRODUCTS.has(entry.at(-1))
-  )
+  ) {
     return false;
+  }
   if (isProduct(entry)) return true;
   const isName = nounPhrase.length === 1 && isCapitalised(first) && PREPOSITIONS.has(object[1]);
   return (

@@ -42,13 +42,15 @@ function startsRemark(entry: readonly Token[], index: number): boolean {
   if (REMARK_STARTS.matchAt(entry, index) > 0 || SUBJECT_PRONOUNS.has(token)) return true;
   if (!previous || !token) return false;
   const next = entry.slice(index + 1, index + 2);
-  if (isPersonName(token) && (REMARK_VERBS.occursIn(next) || IRREGULAR_PAST_VERBS.occursIn(next)))
+  if (isPersonName(token) && (REMARK_VERBS.occursIn(next) || IRREGULAR_PAST_VERBS.occursIn(next))) {
     return true;
+  }
   if (DEFINITE_DETERMINERS.has(token) && (isNameWord(previous) || PRODUCTS.has(previous))) {
     const following = entry.slice(index + 1, index + MAX_DETAIL_LENGTH);
     // With nothing after it, "the purple ones" is a detail that the shopper needs.
-    if (DETAIL_HEADS.occursIn(following.slice(0, -1)) || REMARK_VERBS.occursIn(following))
+    if (DETAIL_HEADS.occursIn(following.slice(0, -1)) || REMARK_VERBS.occursIn(following)) {
       return true;
+    }
   }
   return SUBORDINATORS.has(token) || (token.word.endsWith('ing') && FOODS.has(previous));
 }
@@ -72,10 +74,12 @@ export function isAside(entry: Token[]): boolean {
     refersBack ||
     (PREPOSITIONS.has(words[0]) && !PRODUCTS.occursIn(words)) ||
     REMARK_VERBS.occursIn(words)
-  )
+  ) {
     return true;
-  if (PRODUCTS.occursIn(words))
+  }
+  if (PRODUCTS.occursIn(words)) {
     return FAULT_TERMS.has(words.at(-1)) && hasFiniteVerb(words.slice(-1));
+  }
   // In "fermented kombu", the past form is an adjective.
   const isSentence = hasFiniteVerb(words[0]?.word.endsWith('ed') ? words.slice(1) : words);
   return isSentence || ASIDE_STARTS.has(words[0]) || REFERENCES.has(getNounPhrase(words).at(-1));

@@ -120,9 +120,9 @@ export function splitDictatedList(tokens: readonly Token[], style: ListStyle): T
     const entry = entries.at(-1);
     const words = tokens.slice(index, index + MAX_PHRASE_LENGTH);
     const isJoined = isInBrackets || innerTokens.has(token);
-    if (entry && (isJoined || !startsEntry(entry.slice(-MAX_PHRASE_LENGTH), words, isLongList)))
+    if (entry && (isJoined || !startsEntry(entry.slice(-MAX_PHRASE_LENGTH), words, isLongList))) {
       entry.push(token);
-    else entries.push([token]);
+    } else entries.push([token]);
   });
   return entries.length >= MIN_RUN_LENGTH[style] ? entries : [[...tokens]];
 }

@@ -69,8 +69,9 @@ function splitAtSeparators(tokens: readonly Token[]): Token[][] {
 /** Removes the shop from "from Lidl rice", "Lidl for rice" and "Lidl: rice". */
 function removeSource(part: Token[]): Token[] {
   const colonIndex = part.findIndex(({ text }) => text === ':');
-  if (colonIndex > 0 && PRODUCTS.occursIn(part.slice(colonIndex)))
+  if (colonIndex > 0 && PRODUCTS.occursIn(part.slice(colonIndex))) {
     return part.slice(colonIndex + 1);
+  }
   const source = part.slice(0, skipFillers(part, 0, SHOPS, SOURCE_WORDS));
   const isSource = SHOPS.occursIn(source) && (PREPOSITIONS.occursIn(source) || colonIndex > 0);
   return isSource ? part.slice(source.length) : part;

@@ -59,10 +59,11 @@ function scoreTitle(firstLine: NoteToken[], entryCount: number): number {
   if (title.length === 0 || entryCount < 2 || title[0]?.word === 'for') return 0;
   if (title.some(({ word }) => word === 'recipe')) return RECIPE_THRESHOLD;
   const namesFood = DISHES.occursIn(title) || FOODS.occursIn(title);
-  if (findHeadingEnd(firstLine) > 0)
+  if (findHeadingEnd(firstLine) > 0) {
     return namesFood && entryCount > 2 && !/night|stuff/.test(title.at(-1)?.word ?? '')
       ? RECIPE_THRESHOLD
       : 2;
+  }
   return DISHES.occursIn(title) && PRODUCTS.matchAt(title, 0) < title.length
     ? 3
     : Number(!namesFood || DISHES.occursIn(title));
@@ -77,18 +78,21 @@ function isOvenTemperature(tokens: NoteToken[], index: number): boolean {
 function scoreToken(tokens: NoteToken[], index: number): number {
   const token = tokens[index];
   if (!token) return 0;
-  if (token.time)
+  if (token.time) {
     return hasDay(token.time.fields) ? -2 : Number(token.time.fields.length?.unit === 'minute');
+  }
   if (/^(?:degrees|°|fan)$/.test(token.word) && isOvenTemperature(tokens, index - 1)) return 2;
   if (isOvenTemperature(tokens, index)) return 2;
   const isMeasured = isQuantity(tokens[index - 1]);
   if (
     (isMeasured && SPOON_MEASURES.has(token)) ||
     /^[\d/]+(?:tb?sp|cups?)$|^[1-4]\d\d[cf]$/.test(token.word)
-  )
+  ) {
     return 2.5;
-  if ((isMeasured && MEASURES.has(token)) || /^[\d.]+(?:k?g|ml|oz|lbs?)$/.test(token.word))
+  }
+  if ((isMeasured && MEASURES.has(token)) || /^[\d.]+(?:k?g|ml|oz|lbs?)$/.test(token.word)) {
     return 1;
+  }
   if (FOODS.matchAt(tokens, index) > 0 || FOODS.matchAt(tokens, index - 1) > 1) return 0;
   if (TECHNIQUE_VERBS.has(token)) return 2;
   return Number(METHOD_VERBS.matchAt(tokens, index) > 0 || RECIPE_TERMS.matchAt(tokens, index) > 0);
@@ -99,8 +103,9 @@ export function isRecipe(lines: NoteToken[][]): boolean {
   const [firstLine = []] = lines;
   const tokens = lines.flat();
   const foodCount = FOODS.countMatches(tokens);
-  if (foodCount === 0 && !DISHES.occursIn(tokens) && !TECHNIQUE_VERBS.occursIn(tokens))
+  if (foodCount === 0 && !DISHES.occursIn(tokens) && !TECHNIQUE_VERBS.occursIn(tokens)) {
     return false;
+  }
   const hasIngredientHeading = lines.some(
     (line) => line[0]?.word === 'ingredients' && line[1]?.word !== 'for',
   );
