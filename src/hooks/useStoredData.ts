@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import type { Services } from '../services/createServices';
 import type { Page } from '../types/page';
@@ -33,8 +38,10 @@ export function useStoredPages<Row>(
   loadPage: (services: Services, offset: number) => Promise<Page<Row>>,
 ) {
   const services = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = [STORED_DATA_KEY, ...key];
   const { data, status, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [STORED_DATA_KEY, ...key],
+    queryKey,
     queryFn: ({ pageParam }) => loadPage(services, pageParam),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
@@ -51,5 +58,15 @@ export function useStoredPages<Row>(
     }
   }
 
-  return { rows: data, status, error, refetch, loadMore };
+  /** Every reload reads each loaded page, so a list that returns to its top releases the rest. */
+  function dropLaterPages() {
+    queryClient.setQueryData<InfiniteData<Page<Row>>>(
+      queryKey,
+      (loaded) =>
+        loaded && { pages: loaded.pages.slice(0, 1), pageParams: loaded.pageParams.slice(0, 1) },
+    );
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
+
+  return { rows: data, status, error, refetch, loadMore, dropLaterPages };
 }

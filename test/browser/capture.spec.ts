@@ -7,7 +7,7 @@ import {
   openHome,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { setDiskFull, shareTextIntoApp } from './support/preview';
+import { openSampleHousehold, setDiskFull, shareTextIntoApp } from './support/preview';
 
 test.beforeEach(({ page }) => openHome(page));
 
@@ -55,6 +55,15 @@ test('Capture is empty again after a save', async ({ page }) => {
   await getButton(page, 'Capture a thought').click();
 
   await expect(getField(page, 'Thought')).toHaveValue('');
+});
+
+test('a new card is in view even if Home was scrolled', async ({ page }) => {
+  await openSampleHousehold(page);
+  await page.getByTestId('memory-card').nth(5).scrollIntoViewIfNeeded();
+
+  await captureThought(page, 'the newest note');
+
+  await expect(getCard(page, 'the newest note')).toBeInViewport();
 });
 
 test('text over 5,000 characters is blocked with a counter', async ({ page }) => {

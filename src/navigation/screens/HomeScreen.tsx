@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { CaptureComposer } from '../../components/Home/CaptureComposer';
@@ -14,7 +14,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useJustSavedMemoryId } from '../../hooks/useJustSavedMemoryId';
 import { useServices } from '../../hooks/useServices';
 import { useStoredPages } from '../../hooks/useStoredData';
-import type { Category } from '../../types/memory';
+import type { Category, MemoryOverview } from '../../types/memory';
 import type { ScreenProps } from '../routes';
 import { AiQueueBanner } from '../sections/Provider/AiQueueBanner';
 import { BacklogBanner } from '../sections/Sorting/BacklogBanner';
@@ -29,6 +29,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { aiQueue } = useServices();
   const { runAction } = useFeedback();
   const availability = useAiAvailability();
+  const listRef = useRef<FlatList<MemoryOverview>>(null);
   const [category, setCategory] = useState<Category | null>(null);
   const overviews = useStoredPages(['overviews', category], ({ memories }, offset) =>
     memories.listOverviews(category, offset),
@@ -40,7 +41,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   );
 
   function openCapture(startsListening: boolean) {
-    // A filter would hide the card of the memory that is about to be saved.
+    // A filter or a scrolled list would hide the card of the memory that is about to be saved.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    overviews.dropLaterPages();
     setCategory(null);
     navigation.navigate('Capture', startsListening ? { startsListening } : undefined);
   }
