@@ -76,6 +76,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <ScreenFrame isScrollable={false} footer={composer}>
       <FlatList
+        ref={listRef}
         data={overviews.rows}
         keyExtractor={({ memory }) => memory.id}
         renderItem={({ item }) => (
