@@ -26,6 +26,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

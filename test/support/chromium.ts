@@ -1,6 +1,12 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser interface, which makes the tests a third faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns `CHROMIUM_PATH` if it is set, and otherwise the first Chromium on PATH. */
 export function findChromium(): string {
