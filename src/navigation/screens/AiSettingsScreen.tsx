@@ -9,7 +9,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { useSettings, useSettingsUpdate } from '../../hooks/useSettings';
 import { ProviderForm } from '../sections/Provider/ProviderForm';
-import { UnsavedInputGuard } from '../sections/Shared/UnsavedInputGuard';
+import { UnsavedInputGuard } from '../sections/Common/UnsavedInputGuard';
 
 export function AiSettingsScreen() {
   const { t } = useTranslation();

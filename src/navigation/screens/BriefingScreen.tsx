@@ -14,7 +14,7 @@ import { formatBriefingText } from '../../rules/briefing/formatBriefingText';
 import type { ScreenProps } from '../routes';
 import { BriefingLists } from '../sections/Briefing/BriefingLists';
 import { MissedRemindersSection } from '../sections/Reminders/MissedRemindersSection';
-import { ShareTextButton } from '../sections/Shared/ShareTextButton';
+import { ShareTextButton } from '../sections/Common/ShareTextButton';
 
 export function BriefingScreen({ navigation }: ScreenProps<'Briefing'>) {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { useTickableList } from '../../hooks/useTickableList';
 import { formatSharedList } from '../../rules/sharing/formatSharedList';
 import { resolveAisleOrder } from '../../rules/shopping/aisles';
 import type { AisleRow } from '../../rules/shopping/buildList';
-import { ShareTextButton } from '../sections/Shared/ShareTextButton';
+import { ShareTextButton } from '../sections/Common/ShareTextButton';
 import { ShoppingComposer } from '../sections/Shopping/ShoppingComposer';
 import { UnsortedShoppingOffer } from '../sections/Shopping/UnsortedShoppingOffer';
 

@@ -1,7 +1,7 @@
 import { ignoreRejection } from '../../utils/async';
 import type { Unsubscribe } from '../../utils/emitter';
 import type { BaseDependencies } from '../baseServices';
-import type { NotificationService } from '../reminders/notificationService';
+import type { NotificationScheduler } from '../reminders/notificationScheduler';
 import { deleteAllRows, hasMemories } from '../storage/backup';
 import { writeSettings } from '../storage/settings';
 import { deleteBackupFiles, deleteDeviceData } from './deviceData';
@@ -10,7 +10,7 @@ import { deleteBackupFiles, deleteDeviceData } from './deviceData';
 const DELETION_MARKER_KEY = 'isDeletionInProgress';
 
 interface Dependencies extends BaseDependencies {
-  notifications: NotificationService;
+  notifications: NotificationScheduler;
 }
 
 export function createDeletionService(dependencies: Dependencies) {

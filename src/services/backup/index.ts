@@ -1,11 +1,11 @@
 import type { BaseDependencies } from '../baseServices';
-import type { NotificationService } from '../reminders/notificationService';
+import type { NotificationScheduler } from '../reminders/notificationScheduler';
 import { createDeletionService } from './deletionService';
 import { createExportService } from './exportService';
 import { createRestoreService } from './restoreService';
 
 interface Dependencies extends BaseDependencies {
-  notifications: NotificationService;
+  notifications: NotificationScheduler;
 }
 
 export function createBackupServices(dependencies: Dependencies) {

@@ -8,7 +8,7 @@ import type { MemoryRecord } from '../../types/record';
 import { ignoreRejection } from '../../utils/async';
 import type { BaseDependencies } from '../baseServices';
 import type { PickedFile } from '../ports/sharing';
-import type { NotificationService } from '../reminders/notificationService';
+import type { NotificationScheduler } from '../reminders/notificationScheduler';
 import {
   hasConflictingIds,
   hasMemories,
@@ -21,7 +21,7 @@ import { selectSettings, writeSettings } from '../storage/settings';
 import { readBackupFile } from './readBackupFile';
 
 interface Dependencies extends BaseDependencies {
-  notifications: NotificationService;
+  notifications: NotificationScheduler;
 }
 
 /** A file that has passed validation. Restoring reads it again instead of holding its content. */

@@ -4,7 +4,7 @@ import { applyEditedText } from '../../rules/sorting/applyEditedText';
 import type { Category } from '../../types/memory';
 import type { MemoryRecord, Undo } from '../../types/record';
 import type { ServiceContext } from '../context';
-import type { NotificationService } from '../reminders/notificationService';
+import type { NotificationScheduler } from '../reminders/notificationScheduler';
 import { replaceJob } from '../storage/aiJobs';
 import { selectMemoryOverviews } from '../storage/memories';
 import {
@@ -17,7 +17,7 @@ import type { RecordEditor } from './recordEditor';
 
 interface Dependencies extends ServiceContext {
   editor: RecordEditor;
-  notifications: NotificationService;
+  notifications: NotificationScheduler;
 }
 
 export function createMemoryService(dependencies: Dependencies) {

@@ -1,7 +1,7 @@
 import type { BaseDependencies } from '../baseServices';
 import { createEventSharing } from './eventSharing';
 import { createNotificationResponses } from './notificationResponses';
-import { createNotificationService } from './notificationService';
+import { createNotificationScheduler } from './notificationScheduler';
 import { createReminderEdits } from './reminderEdits';
 import { createReminderQueries } from './reminderQueries';
 
@@ -9,7 +9,7 @@ export type ReminderService = ReturnType<typeof createReminderServices>['reminde
 
 export function createReminderServices(dependencies: BaseDependencies) {
   return {
-    notifications: createNotificationService(dependencies),
+    notifications: createNotificationScheduler(dependencies),
     notificationResponses: createNotificationResponses(dependencies),
     reminders: {
       ...createReminderQueries(dependencies),

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../hooks/useLocale';
 import { formatSharedMemory } from '../../../rules/sharing/formatSharedMemory';
 import type { MemoryRecord } from '../../../types/record';
-import { ShareTextButton } from '../Shared/ShareTextButton';
+import { ShareTextButton } from '../Common/ShareTextButton';
 
 interface ShareMemoryButtonProps {
   record: MemoryRecord;

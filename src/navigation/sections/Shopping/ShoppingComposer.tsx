@@ -16,7 +16,7 @@ import { suggestProducts } from '../../../rules/shopping/suggestions';
 import type { Suggestion } from '../../../rules/shopping/suggestions';
 import type { Draft } from '../../../types/draft';
 import { describeError } from '../../../utils/describeError';
-import { UnsavedInputGuard } from '../Shared/UnsavedInputGuard';
+import { UnsavedInputGuard } from '../Common/UnsavedInputGuard';
 
 interface ShoppingComposerProps {
   list: ShoppingList;

@@ -30,9 +30,9 @@ function getNextDueTime([soonest]: NotificationRequest[], time: CurrentTime): In
   return trigger?.type === 'date' && trigger.fireAt < midnight ? trigger.fireAt : midnight;
 }
 
-export type NotificationService = ReturnType<typeof createNotificationService>;
+export type NotificationScheduler = ReturnType<typeof createNotificationScheduler>;
 
-export function createNotificationService(dependencies: BaseDependencies) {
+export function createNotificationScheduler(dependencies: BaseDependencies) {
   const { clock, database, i18n, lifecycle, notificationDriver } = dependencies;
   const requestPlanner = createRequestPlanner(dependencies);
   const systemSchedule = createSystemSchedule(dependencies);
