@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DictationComposer } from '../../../components/Dictation/DictationComposer';
-import { SuggestionChips } from '../../../components/Shopping/SuggestionChips';
+import { ProductChips } from '../../../components/Shopping/ProductChips';
 import { NoticeBanner } from '../../../components/UI/NoticeBanner';
 import { Typography } from '../../../components/UI/Typography';
 import { SPACE } from '../../../constants/theme';
@@ -82,7 +82,7 @@ export function ShoppingComposer({ list, onAdded }: ShoppingComposerProps) {
           {confirmation}
         </Typography>
       )}
-      <SuggestionChips
+      <ProductChips
         suggestions={suggestProducts(purchases ?? [], list, lastEntry)}
         onSelect={addSuggestion}
       />

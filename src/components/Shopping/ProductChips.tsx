@@ -4,12 +4,12 @@ import { SPACE } from '../../constants/theme';
 import type { Suggestion } from '../../rules/shopping/suggestions';
 import { ChoiceChip } from '../UI/ChoiceChip';
 
-interface SuggestionChipsProps {
+interface ProductChipsProps {
   suggestions: Suggestion[];
   onSelect: (suggestion: Suggestion) => void;
 }
 
-export function SuggestionChips({ suggestions, onSelect }: SuggestionChipsProps) {
+export function ProductChips({ suggestions, onSelect }: ProductChipsProps) {
   const { t } = useTranslation();
   if (suggestions.length === 0) return null;
   return (
