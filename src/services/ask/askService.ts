@@ -18,7 +18,7 @@ import { selectCondensedRecords } from '../storage/records';
 import type { AskDependencies } from './dependencies';
 import { findUnsortedSourceIds, planList } from './planList';
 import { planCaptureSearch, planSearch } from './planSearch';
-import { getReadingContext } from './readingContext';
+import { getReadingContext } from '../readingContext';
 import { selectSuggestedQuestions } from './suggestions';
 
 const MAX_LIVE_MATCH_COUNT = 8;

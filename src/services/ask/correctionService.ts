@@ -10,7 +10,7 @@ import { groupBy } from '../../utils/collections';
 import type { RecordEdit } from '../memories/recordEditor';
 import { selectCondensedRecords } from '../storage/records';
 import type { AskDependencies } from './dependencies';
-import { getReadingContext } from './readingContext';
+import { getReadingContext } from '../readingContext';
 
 const MAX_CANDIDATE_COUNT = 15;
 const MAX_OPTION_COUNT = 4;

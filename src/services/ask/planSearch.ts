@@ -8,7 +8,7 @@ import { getDateRange } from '../../rules/time/zones';
 import type { AnswerPlan } from '../../types/answer';
 import { selectDocumentPage } from '../storage/search';
 import type { AskDependencies } from './dependencies';
-import { getReadingContext } from './readingContext';
+import { getReadingContext } from '../readingContext';
 
 const MIN_FACT_RELEVANCE = 0.8;
 

@@ -6,28 +6,20 @@ import {
   buildNoticeRequest,
   REFILL_REQUEST_ID,
 } from '../../rules/reminders/notificationRequests';
-import { toLocalDateTime } from '../../rules/time/zones';
 import type { NotificationRequest } from '../../types/notification';
 import type { SchedulableReminder } from '../../types/reminder';
 import type { CurrentTime } from '../../types/time';
 import type { BaseDependencies } from '../baseServices';
+import { getReadingContext } from '../readingContext';
 
-export function createRequestPlanner({
-  i18n,
-  localisation,
-  settings,
-  systemSettings,
-}: BaseDependencies) {
+export function createRequestPlanner(dependencies: BaseDependencies) {
+  const { i18n, localisation, settings } = dependencies;
   // Reading a note is too slow to repeat after every commit. Only the latest results are kept, so
   // that the text of a deleted memory is released.
   let medicalResults = new Map<string, boolean>();
 
-  function findMedicalReminderIds(
-    rows: SchedulableReminder[],
-    { now, timeZone }: CurrentTime,
-  ): Set<string> {
-    const { languageTag } = systemSettings.getLocale();
-    const context = { now: toLocalDateTime(now, timeZone), languageTag };
+  function findMedicalReminderIds(rows: SchedulableReminder[]): Set<string> {
+    const context = getReadingContext(dependencies);
     const previousResults = medicalResults;
     medicalResults = new Map();
     const reminderIds = new Set<string>();
@@ -54,7 +46,7 @@ export function createRequestPlanner({
 
     const alertedIds = new Set(alerts.map(({ reminder }) => reminder.id));
     const alertedRows = rows.filter(({ reminder }) => alertedIds.has(reminder.id));
-    const privateIds = findMedicalReminderIds(areMedicalDetailsShown ? [] : alertedRows, time);
+    const privateIds = findMedicalReminderIds(areMedicalDetailsShown ? [] : alertedRows);
 
     const requests = buildAlertRequests(alerts, privateIds, wording);
     if (refillAt) requests.push(buildNoticeRequest(REFILL_REQUEST_ID, refillAt, t));

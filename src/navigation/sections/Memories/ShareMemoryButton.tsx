@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../../hooks/useLocale';
+import { useWording } from '../../../hooks/useWording';
 import { formatSharedMemory } from '../../../rules/sharing/formatSharedMemory';
 import type { MemoryRecord } from '../../../types/record';
 import { ShareTextButton } from '../Common/ShareTextButton';
@@ -9,7 +8,6 @@ interface ShareMemoryButtonProps {
 }
 
 export function ShareMemoryButton({ record }: ShareMemoryButtonProps) {
-  const { t } = useTranslation();
-  const { dates } = useLocale();
-  return <ShareTextButton getText={() => formatSharedMemory(record, { t, dates })} />;
+  const wording = useWording();
+  return <ShareTextButton getText={() => formatSharedMemory(record, wording)} />;
 }

@@ -1,6 +1,6 @@
-import { toLocalDateTime } from '../../rules/time/zones';
-import type { ReadingContext } from '../../types/reading';
-import type { ServiceContext } from '../context';
+import { toLocalDateTime } from '../rules/time/zones';
+import type { ReadingContext } from '../types/reading';
+import type { ServiceContext } from './context';
 
 /** Returns the context for reading the dates in text that is written now. */
 export function getReadingContext({ clock, systemSettings }: ServiceContext): ReadingContext {
